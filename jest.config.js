@@ -1,0 +1,10 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['./jest.setup.js'],
+  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list))'],
+  // The first render of a test file includes Babel's transform of its imports when the cache is cold.
+  testTimeout: 120_000,
+};
