@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { authenticateRequest } from './auth/sessions.js';
+import { registerHealthRoutes } from './health/routes.js';
+import type { RegisterRoutes } from './http/api.js';
+import { handleError } from './http/errorHandler.js';
+import { NotFoundError } from './http/errors.js';
+import { MAX_ID_LENGTH } from './http/schemas.js';
+import type { Services } from './services.js';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+/** Routes that are open, or that check a credential of their own. */
+const publicRoutes: RegisterRoutes[] = [registerHealthRoutes];
+
+/** Routes that need a session; `request.userId` is set in their handlers. */
+const sessionRoutes: RegisterRoutes[] = [];
+
+/** Builds the API without starting it, so that the caller can add routes and hooks. */
+export async function buildApp(services: Services): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = services.logger;
+  const app = Fastify({
+    loggerInstance,
+    genReqId: () => randomUUID(),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: MAX_ID_LENGTH },
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(request => {
+    throw new NotFoundError(`No route for ${request.method} at this path`);
+  });
+
+  await app.register(helmet);
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ['gzip'] });
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Pitchwire API', version: '1.0.0' } },
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
+  });
+
+  app.register((api, _options, done) => {
+    for (const registerRoutes of publicRoutes) registerRoutes(api, services);
+    done();
+  });
+  app.register((api, _options, done) => {
+    api.decorateRequest('userId', '');
+    api.decorateRequest('sessionId', '');
+    api.addHook('onRequest', request => authenticateRequest(services.database, request));
+    for (const registerRoutes of sessionRoutes) registerRoutes(api, services);
+    done();
+  });
+  return app;
+}

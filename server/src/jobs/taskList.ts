@@ -1,0 +1,3 @@
+import type { TaskDefinition } from './taskDefinition.js';
+
+export const taskDefinitions: TaskDefinition[] = [];

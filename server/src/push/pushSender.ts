@@ -1,0 +1,27 @@
+export interface PushDevice {
+  id: string;
+  platform: 'ios' | 'android' | null;
+  /** The APNs environment that issued the device id. */
+  environment: 'production' | 'sandbox' | null;
+}
+
+export interface PushMessage {
+  device: PushDevice;
+  title: string;
+  body: string;
+  matchId: string;
+  /** Also the collapse id, so that a repeated delivery is displayed once. */
+  triggerId: string;
+  expiresAt: Date;
+}
+
+export type PushResult =
+  | { outcome: 'sent' }
+  | { outcome: 'deviceGone' }
+  | { outcome: 'retry'; reason: string; retryAfterSeconds?: number }
+  | { outcome: 'failed'; reason: string };
+
+export interface PushSender {
+  /** Settles within 20 s. Gateway and network failures are results, not rejections. */
+  send(message: PushMessage): Promise<PushResult>;
+}

@@ -1,0 +1,22 @@
+import { systemClock, type Clock } from './clock.js';
+import type { ServerConfig } from './config.js';
+import { createDatabase, type Database } from './database/database.js';
+import { createLogger, type Logger } from './logger.js';
+
+/** Everything that differs between production, development and tests. The entry point passes it in. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  ingestToken: string;
+}
+
+export function createServices(config: ServerConfig): Services {
+  const logger = createLogger(config.LOG_LEVEL);
+  return {
+    database: createDatabase(config.DATABASE_URL, logger),
+    clock: systemClock,
+    logger,
+    ingestToken: config.INGEST_TOKEN,
+  };
+}

@@ -1,0 +1,48 @@
+import type { Queryable } from '../database/database.js';
+import { packClock, packSeries, unpackTimeline, type PackedTimeline } from './packing.js';
+import { STAT_NAMES, type StatName, type Timeline } from './timeline.js';
+
+function getColumnName(name: StatName): string {
+  return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+/** The select list that reads a PackedTimeline from `match_timelines`. */
+export function getTimelineSelectList(names: readonly StatName[] = STAT_NAMES): string {
+  return ['clock', ...names.map(name => `${getColumnName(name)} as "${name}"`)].join(', ');
+}
+
+export async function findTimelines(database: Queryable, matchIds: string[]): Promise<Map<string, Timeline>> {
+  const { rows } = await database.query<PackedTimeline & { matchId: string }>(
+    `select match_id as "matchId", ${getTimelineSelectList()} from match_timelines where match_id = any($1)`,
+    [matchIds],
+  );
+  return new Map(rows.map(row => [row.matchId, unpackTimeline(row)]));
+}
+
+export async function findTimeline(database: Queryable, matchId: string): Promise<Timeline | undefined> {
+  return (await findTimelines(database, [matchId])).get(matchId);
+}
+
+const COLUMN_NAMES = ['clock', ...STAT_NAMES.map(getColumnName)];
+const UPSERT_TIMELINES_SQL = `
+  insert into match_timelines (match_id, ${COLUMN_NAMES.join(', ')})
+  select * from unnest($1::text[], ${COLUMN_NAMES.map((_, index) => `$${index + 2}::bytea[]`).join(', ')})
+  on conflict (match_id) do update set ${COLUMN_NAMES.map(name => `${name} = excluded.${name}`).join(', ')}`;
+
+export async function saveTimelines(
+  database: Queryable,
+  timelinesByMatchId: Map<string, Timeline>,
+): Promise<void> {
+  if (timelinesByMatchId.size === 0) return;
+  const timelines = [...timelinesByMatchId.values()];
+  await database.query(UPSERT_TIMELINES_SQL, [
+    [...timelinesByMatchId.keys()],
+    timelines.map(packClock),
+    ...STAT_NAMES.map(name => timelines.map(timeline => packSeries(timeline.stats[name]))),
+  ]);
+}
+
+export async function deleteTimelines(database: Queryable, matchIds: string[]): Promise<void> {
+  if (matchIds.length === 0) return;
+  await database.query('delete from match_timelines where match_id = any($1)', [matchIds]);
+}

@@ -1,0 +1,52 @@
+import { runOnce } from 'graphile-worker';
+import { onTestFinished } from 'vitest';
+import { buildApp } from '../../src/app.js';
+import { createRunnerOptions } from '../../src/jobs/startWorker.js';
+import { taskDefinitions } from '../../src/jobs/taskList.js';
+import { createLogger } from '../../src/logger.js';
+import { openTestDatabase } from './testDatabase.js';
+
+export const TEST_START_TIME = '2026-03-14T15:00:00.000Z';
+
+function createTestClock() {
+  let time = Date.parse(TEST_START_TIME);
+  return {
+    now: () => new Date(time),
+    setTime: (isoTime: string) => void (time = Date.parse(isoTime)),
+    advanceSeconds: (seconds: number) => void (time += seconds * 1000),
+  };
+}
+
+/** Builds the API on an empty database. `overrides` replaces services. */
+export async function buildTestApp(overrides = {}) {
+  const { database, databaseUrl } = await openTestDatabase();
+  const sentPushes = [];
+  const services = {
+    database,
+    clock: createTestClock(),
+    logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
+    ingestToken: 'test-ingest-token',
+    pushSender: {
+      async send(message) {
+        sentPushes.push(message);
+        return { outcome: 'sent' };
+      },
+    },
+    ...overrides,
+  };
+  const app = await buildApp(services);
+  onTestFinished(() => app.close());
+
+  return {
+    ...services,
+    services,
+    app,
+    databaseUrl,
+    sentPushes,
+    /** Runs every queued job that is due. */
+    runJobs: () => runOnce(createRunnerOptions(services)),
+    /** Runs one task directly, as its schedule would. */
+    runTask: (name: string, payload = {}) =>
+      taskDefinitions.find(task => task.name === name).run(services, payload),
+  };
+}
