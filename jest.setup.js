@@ -1,4 +1,5 @@
-const { configure } = require('@testing-library/react-native');
+const { notifyManager, timeoutManager } = require('@tanstack/react-query');
+const { act, configure } = require('@testing-library/react-native');
 
 jest.mock(
   'react-native-safe-area-context',
@@ -6,3 +7,18 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Query updates arrive from timers, outside any act() scope of a test.
+notifyManager.setNotifyFunction(notify => act(notify));
+
+// A pending garbage-collection timer must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => {
+    const timer = setTimeout(callback, delay);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: timer => clearInterval(timer),
+});

@@ -1,0 +1,21 @@
+import { AppRegistry } from 'react-native';
+import { createStandIns } from '../createStandIns';
+import { DevApp, type DevServices } from '../DevApp';
+import { createPlainTokenStore } from '../standIns/storage';
+import { browserConnectivity, browserStorage } from './browserServices';
+
+const apiUrl = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:3000';
+
+const services: DevServices = {
+  apiUrl,
+  linkOrigin: location.origin,
+  fetch: (url, init) => fetch(url, init),
+  tokenStore: createPlainTokenStore(browserStorage),
+  settings: browserStorage,
+  cache: browserStorage,
+  connectivity: browserConnectivity,
+  ...createStandIns(apiUrl, browserStorage),
+};
+
+AppRegistry.registerComponent('Pitchwire', () => () => <DevApp services={services} />);
+AppRegistry.runApplication('Pitchwire', { rootTag: document.getElementById('root') });

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNotificationTaps } from '@ui/app/push/useNotificationTaps';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const UnregisteredScreen = () => null;
+
+/** Stays mounted for as long as the user is signed in. */
+export function TabNavigator() {
+  useNotificationTaps();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Matches" component={UnregisteredScreen} />
+      <Tab.Screen name="Summary" component={UnregisteredScreen} />
+      <Tab.Screen name="Alerts" component={UnregisteredScreen} />
+      <Tab.Screen name="Leagues" component={UnregisteredScreen} />
+      <Tab.Screen name="Account" component={UnregisteredScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export { app } from './en/app';
+export { components } from './en/components';
+export { errors } from './en/errors';
