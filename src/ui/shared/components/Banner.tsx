@@ -1,0 +1,57 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_SIZE, radii, spacing, toneColors, useTheme, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { TextLink } from './TextLink';
+
+const defaultIcons: Record<Tone, IconName> = {
+  neutral: 'information-outline',
+  primary: 'check-circle-outline',
+  guru: 'creation',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  tone: Tone;
+  message: string;
+  icon?: IconName;
+  actionLabel?: string;
+  onAction?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  tone,
+  message,
+  icon = defaultIcons[tone],
+  actionLabel,
+  onAction,
+  style,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = toneColors[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <Icon name={icon} size={18} color={foreground} />
+      <AppText variant="label" color={foreground} aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {actionLabel !== undefined && onAction && (
+        <TextLink label={actionLabel} color={foreground} underlined onPress={onAction} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

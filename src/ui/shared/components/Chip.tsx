@@ -1,0 +1,74 @@
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, useStyles, type ColorName, type Theme } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { SurfaceContext } from './SurfaceContext';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Leave undefined for a chip that is an action, not a choice. */
+  selected?: boolean;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailingIcon?: IconName;
+  /** Hides the label, which remains the accessible name. */
+  iconOnly?: boolean;
+  color?: ColorName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** 36 pt high inside a 44 pt touch target, so wrapped rows of chips need no row gap. */
+export function Chip(props: ChipProps) {
+  const {
+    label,
+    selected,
+    icon,
+    leading,
+    trailingIcon,
+    iconOnly,
+    color = 'textSecondary',
+    ...pressableProps
+  } = props;
+  const styles = useStyles(createStyles);
+  const isOnSurface = use(SurfaceContext);
+  const enabledColor = selected ? 'primaryText' : color;
+  const foreground = props.disabled ? 'textMuted' : enabledColor;
+  const leadingIcon = icon ?? (selected && !leading && !trailingIcon ? 'check' : undefined);
+  return (
+    <AppPressable role="button" label={label} selected={selected} {...pressableProps}>
+      <View style={[styles.chip, isOnSurface && styles.raised, selected && styles.selected]}>
+        {leading}
+        {leadingIcon && <Icon name={leadingIcon} size={iconOnly ? 18 : 16} color={foreground} />}
+        {!iconOnly && (
+          <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+            {label}
+          </AppText>
+        )}
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
+      </View>
+    </AppPressable>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    chip: {
+      minHeight: 36,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs + 1,
+      paddingHorizontal: spacing.lg - 1,
+      borderRadius: radii.pill,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    raised: { borderColor: colors.surfaceRaised, backgroundColor: colors.surfaceRaised },
+    selected: { borderColor: colors.primaryText, backgroundColor: colors.primaryTint },
+    label: { flexShrink: 1 },
+  });

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { radii, useTheme } from '../theme';
+import { countryFlags } from './countryFlags';
+import { Icon } from './Icon';
+
+export function LeagueFlag({ country, size = 16 }: { country: string | null | undefined; size?: number }) {
+  const { colors } = useTheme();
+  const svgMarkup = countryFlags.get(country?.toLowerCase() ?? '');
+  if (!svgMarkup) return <Icon name="earth" size={size} color="textMuted" />;
+  return (
+    <View aria-hidden style={[styles.flag, { width: size, height: size, outlineColor: colors.border }]}>
+      <SvgXml xml={svgMarkup} width={size} height={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flag: { borderRadius: radii.pill, overflow: 'hidden', outlineStyle: 'solid', outlineWidth: 1 },
+});

@@ -1,0 +1,24 @@
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { fonts, spacing, typography, useColor, useTheme, type ColorValue } from '../theme';
+
+// Only emphasis and lists are parsed. Links, images and HTML stay plain text, so a team or alert name cannot add them.
+const parser = MarkdownIt('zero').enable(['emphasis', 'list', 'newline', 'escape']);
+
+interface MarkdownTextProps {
+  children: string;
+  color?: ColorValue;
+}
+
+export function MarkdownText({ children, color = 'textSecondary' }: MarkdownTextProps) {
+  const { colors } = useTheme();
+  const style = {
+    body: { ...typography.body, color: useColor(color), gap: spacing.md },
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    strong: { fontFamily: fonts.semibold, fontWeight: 'normal', color: colors.text },
+  } as const;
+  return (
+    <Markdown markdownit={parser} style={style}>
+      {children}
+    </Markdown>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { TrailingContent } from './TrailingContent';
+
+interface SectionHeaderProps {
+  title: string;
+  count?: number | string;
+  trailing?: ReactNode;
+  variant?: 'heading' | 'overline';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SectionHeader({ title, count, trailing, variant = 'heading', style }: SectionHeaderProps) {
+  return (
+    <View style={[styles.row, style]}>
+      <View style={styles.titleGroup}>
+        <AppText
+          variant={variant}
+          color={variant === 'overline' ? 'textMuted' : 'text'}
+          role="heading"
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {count !== undefined && (
+          <AppText variant="subheading" color="textMuted">
+            {count}
+          </AppText>
+        )}
+      </View>
+      <TrailingContent>{trailing}</TrailingContent>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  titleGroup: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, flexShrink: 1 },
+  title: { flexShrink: 1 },
+});

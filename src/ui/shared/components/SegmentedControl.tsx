@@ -1,0 +1,77 @@
+import { use } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useTransitionStyle } from '../hooks/useTransitionStyle';
+import { COMPACT_FONT_SCALE, radii, spacing, useTheme } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { SurfaceContext } from './SurfaceContext';
+
+const TRACK_PADDING = 3;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>) {
+  const { label, options, value, onChange, style } = props;
+  const { colors } = useTheme();
+  const backgroundColor = use(SurfaceContext) ? colors.surfaceRaised : colors.surface;
+  const transitionStyle = useTransitionStyle('opacity');
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor }, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <AppPressable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <Animated.View
+              style={[
+                styles.highlight,
+                { backgroundColor: colors.primary, opacity: isSelected ? 1 : 0 },
+                transitionStyle,
+              ]}
+            />
+            <AppText
+              variant="label"
+              align="center"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {option.label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING, borderRadius: radii.input },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  highlight: {
+    position: 'absolute',
+    top: TRACK_PADDING,
+    bottom: TRACK_PADDING,
+    left: 0,
+    right: 0,
+    borderRadius: radii.input - TRACK_PADDING,
+  },
+});

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type SeriesColors } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ProgressBar } from './ProgressBar';
+
+interface StatBarProps {
+  label: string;
+  home: number;
+  away: number;
+  colors: SeriesColors;
+  /** The value that fills one side. Defaults to the sum of both. */
+  max?: number;
+  formatValue?: (value: number) => string;
+  /** Marks a stat that an alert matched. */
+  highlighted?: boolean;
+}
+
+/** Two bars that grow from the centre, home to the left. */
+export function StatBar(props: StatBarProps) {
+  const { label, home, away, colors, max = home + away, formatValue = String, highlighted } = props;
+  const { t } = useTranslation();
+  const summary = t('components.statComparison', { label, home: formatValue(home), away: formatValue(away) });
+  const renderValue = (value: number, opponentValue: number, align: 'left' | 'right') => (
+    <AppText
+      weight={value >= opponentValue ? 'bold' : 'medium'}
+      color={value >= opponentValue ? 'text' : 'textMuted'}
+      align={align}
+      tabular
+      style={styles.value}
+    >
+      {formatValue(value)}
+    </AppText>
+  );
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.stat}>
+      <View style={styles.row}>
+        {renderValue(home, away, 'left')}
+        <View style={styles.labelGroup}>
+          {highlighted && <Icon name="bell" size={13} color="warning" />}
+          <AppText
+            variant="label"
+            weight={highlighted ? 'semibold' : 'medium'}
+            color={highlighted ? 'warning' : 'textSecondary'}
+            align="center"
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </View>
+        {renderValue(away, home, 'right')}
+      </View>
+      <View style={styles.row}>
+        <ProgressBar progress={home / max} color={colors.home} reversed style={styles.bar} />
+        <ProgressBar progress={away / max} color={colors.away} style={styles.bar} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { minWidth: 44 },
+  labelGroup: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  label: { flexShrink: 1 },
+  bar: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ColorValue } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+
+interface TextLinkProps {
+  label: string;
+  onPress: () => void;
+  color?: ColorValue;
+  underlined?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextLink({ label, color = 'primaryText', underlined, disabled, ...props }: TextLinkProps) {
+  return (
+    <AppPressable role="button" label={label} disabled={disabled} {...props}>
+      <AppText
+        variant="label"
+        align="center"
+        color={disabled ? 'textMuted' : color}
+        style={underlined && styles.underlined}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({ underlined: { textDecorationLine: 'underline' } });

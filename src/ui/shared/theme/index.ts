@@ -1,0 +1,4 @@
+export { toneColors, type ColorName, type Tone } from './colors';
+export { hasTextContrast, useSeriesColors, type SeriesColors } from './seriesColors';
+export * from './tokens';
+export { useColor, useStyles, useTheme, type ColorValue, type Theme } from './useTheme';
