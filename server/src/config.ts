@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pushConfigSchema } from './push/createPushSender.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -13,6 +14,7 @@ export const databaseConfigSchema = z.object({
 
 export const serverConfigSchema = z.object({
   ...databaseConfigSchema.shape,
+  ...pushConfigSchema.shape,
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   INGEST_TOKEN: secretSchema,

@@ -2,6 +2,8 @@ import { systemClock, type Clock } from './clock.js';
 import type { ServerConfig } from './config.js';
 import { createDatabase, type Database } from './database/database.js';
 import { createLogger, type Logger } from './logger.js';
+import { createPushSender } from './push/createPushSender.js';
+import type { PushSender } from './push/pushSender.js';
 
 /** Everything that differs between production, development and tests. The entry point passes it in. */
 export interface Services {
@@ -9,6 +11,7 @@ export interface Services {
   clock: Clock;
   logger: Logger;
   ingestToken: string;
+  pushSender: PushSender;
 }
 
 export function createServices(config: ServerConfig): Services {
@@ -18,5 +21,6 @@ export function createServices(config: ServerConfig): Services {
     clock: systemClock,
     logger,
     ingestToken: config.INGEST_TOKEN,
+    pushSender: createPushSender(config, systemClock),
   };
 }

@@ -1,12 +1,6 @@
-export interface PushDevice {
-  id: string;
-  platform: 'ios' | 'android' | null;
-  /** The APNs environment that issued the device id. */
-  environment: 'production' | 'sandbox' | null;
-}
-
 export interface PushMessage {
-  device: PushDevice;
+  /** `<channel>:<token>`, as the phone reports it. */
+  deviceId: string;
   title: string;
   body: string;
   matchId: string;

@@ -8,7 +8,7 @@ import { openTestDatabase } from './testDatabase.js';
 
 export const TEST_START_TIME = '2026-03-14T15:00:00.000Z';
 
-function createTestClock() {
+export function createTestClock() {
   let time = Date.parse(TEST_START_TIME);
   return {
     now: () => new Date(time),
