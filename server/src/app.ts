@@ -10,22 +10,31 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { registerAccountRoutes } from './account/routes.js';
+import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
 import { authenticateRequest } from './auth/sessions.js';
+import { registerBillingRoutes, registerStoreNotificationRoutes } from './billing/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import type { RegisterRoutes } from './http/api.js';
 import { handleError } from './http/errorHandler.js';
 import { NotFoundError } from './http/errors.js';
 import { MAX_ID_LENGTH } from './http/schemas.js';
+import { registerPageRoutes } from './pages/routes.js';
 import type { Services } from './services.js';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 
 /** Routes that are open, or that check a credential of their own. */
-const publicRoutes: RegisterRoutes[] = [registerHealthRoutes];
+const publicRoutes: RegisterRoutes[] = [
+  registerSignInRoutes,
+  registerPageRoutes,
+  registerStoreNotificationRoutes,
+  registerHealthRoutes,
+];
 
 /** Routes that need a session; `request.userId` is set in their handlers. */
-const sessionRoutes: RegisterRoutes[] = [];
+const sessionRoutes: RegisterRoutes[] = [registerSignOutRoutes, registerAccountRoutes, registerBillingRoutes];
 
 /** Builds the API without starting it, so that the caller can add routes and hooks. */
 export async function buildApp(services: Services): Promise<FastifyInstance> {

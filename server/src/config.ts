@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountConfigSchema } from './account/config.js';
 import { pushConfigSchema } from './push/createPushSender.js';
 
 const MIN_SECRET_LENGTH = 32;
@@ -15,9 +16,11 @@ export const databaseConfigSchema = z.object({
 export const serverConfigSchema = z.object({
   ...databaseConfigSchema.shape,
   ...pushConfigSchema.shape,
+  ...accountConfigSchema.shape,
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   INGEST_TOKEN: secretSchema,
+  AUTH_SECRET: secretSchema,
 });
 
 export type ServerConfig = z.output<typeof serverConfigSchema>;

@@ -1,3 +1,4 @@
+import { createAccountServices, type AccountServices } from './account/services.js';
 import { systemClock, type Clock } from './clock.js';
 import type { ServerConfig } from './config.js';
 import { createDatabase, type Database } from './database/database.js';
@@ -6,7 +7,7 @@ import { createPushSender } from './push/createPushSender.js';
 import type { PushSender } from './push/pushSender.js';
 
 /** Everything that differs between production, development and tests. The entry point passes it in. */
-export interface Services {
+export interface Services extends AccountServices {
   database: Database;
   clock: Clock;
   logger: Logger;
@@ -17,6 +18,7 @@ export interface Services {
 export function createServices(config: ServerConfig): Services {
   const logger = createLogger(config.LOG_LEVEL);
   return {
+    ...createAccountServices(config, systemClock),
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     logger,

@@ -20,8 +20,9 @@ export interface IdentityProviders {
 export interface Identity {
   provider: keyof IdentityProviders;
   subject: string;
-  /** Present only when the provider vouches that the subject owns this address now. */
-  trustedEmail?: string;
+  email?: string;
+  /** Whether the provider vouches that the subject owns `email` now. */
+  isEmailTrusted: boolean;
 }
 
 export class InvalidTokenError extends Error {}
@@ -72,7 +73,8 @@ export async function verifyAppleIdentity(
   return {
     provider: 'apple',
     subject: claims.sub,
-    trustedEmail: claims.email_verified ? claims.email : undefined,
+    email: claims.email,
+    isEmailTrusted: claims.email_verified,
   };
 }
 
@@ -86,6 +88,7 @@ export async function verifyGoogleIdentity(
   return {
     provider: 'google',
     subject: claims.sub,
-    trustedEmail: claims.email_verified && isHostedByGoogle ? claims.email : undefined,
+    email: claims.email,
+    isEmailTrusted: claims.email_verified && isHostedByGoogle,
   };
 }

@@ -33,3 +33,15 @@ export async function authenticateRequest(database: Queryable, request: FastifyR
   request.userId = session.userId;
   request.sessionId = session.id;
 }
+
+export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
+  await database.query('delete from sessions where id = $1', [sessionId]);
+}
+
+/** Keeps the session from being deleted as unused. */
+export async function recordSessionUse(database: Queryable, sessionId: string, now: Date): Promise<void> {
+  await database.query(
+    'update sessions set last_used_on = $2 where id = $1 and last_used_on is distinct from $2',
+    [sessionId, now.toISOString().slice(0, 10)],
+  );
+}

@@ -11,6 +11,10 @@ await runCommand(async () => {
   // Registering routes opens no connection, so these settings only have to pass validation.
   const config = parseConfig(serverConfigSchema, {
     DATABASE_URL: 'postgres://unused.invalid',
+    PUBLIC_URL: 'https://unused.invalid',
+    SMTP_URL: 'smtp://unused.invalid',
+    MAIL_FROM: 'unused@unused.invalid',
+    AUTH_SECRET: generateToken(),
     INGEST_TOKEN: generateToken(),
   });
   const app = await buildApp(createServices(config));

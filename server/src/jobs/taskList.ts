@@ -1,3 +1,10 @@
+import { deleteExpiredCredentialsTask, revokeAppleTokenTask } from '../auth/tasks.js';
+import { checkSubscriptionsTask, sendDowngradeMailsTask } from '../billing/tasks.js';
 import type { TaskDefinition } from './taskDefinition.js';
 
-export const taskDefinitions: TaskDefinition[] = [];
+export const taskDefinitions: TaskDefinition[] = [
+  deleteExpiredCredentialsTask,
+  revokeAppleTokenTask,
+  checkSubscriptionsTask,
+  sendDowngradeMailsTask,
+];

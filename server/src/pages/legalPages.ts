@@ -1,11 +1,11 @@
 import { html, type SafeHtml } from './html.js';
 import type { Page } from './layout.js';
 
-function renderMailLink(supportEmail: string): SafeHtml {
-  return html`<a href="mailto:${supportEmail}">${supportEmail}</a>`;
+function renderMailLink(contactEmail: string): SafeHtml {
+  return html`<a href="mailto:${contactEmail}">${contactEmail}</a>`;
 }
 
-export function buildPrivacyPage(supportEmail: string): Page {
+export function buildPrivacyPage(contactEmail: string): Page {
   return {
     title: 'Privacy Policy',
     content: html`<p>
@@ -33,12 +33,12 @@ export function buildPrivacyPage(supportEmail: string): Page {
       <h2>Your choices</h2>
       <p>
         You can <a href="/delete-account">delete your account</a> at any time. To get a copy of your data or
-        correct it, write to ${renderMailLink(supportEmail)}.
+        correct it, write to ${renderMailLink(contactEmail)}.
       </p>`,
   };
 }
 
-export function buildTermsPage(supportEmail: string): Page {
+export function buildTermsPage(contactEmail: string): Page {
   return {
     title: 'Terms of Use',
     content: html`<h2>The service</h2>
@@ -63,11 +63,11 @@ export function buildTermsPage(supportEmail: string): Page {
         may close accounts that do.
       </p>
       <h2>Contact</h2>
-      <p>${renderMailLink(supportEmail)}</p>`,
+      <p>${renderMailLink(contactEmail)}</p>`,
   };
 }
 
-export function buildDeletionPage(supportEmail: string): Page {
+export function buildDeletionPage(contactEmail: string): Page {
   return {
     title: 'Delete your account',
     content: html`<h2>In the app</h2>
@@ -77,7 +77,7 @@ export function buildDeletionPage(supportEmail: string): Page {
       </p>
       <h2>Without the app</h2>
       <p>
-        Write to ${renderMailLink(supportEmail)} from the address that you sign in with, and ask us to delete
+        Write to ${renderMailLink(contactEmail)} from the address that you sign in with, and ask us to delete
         your account. We will confirm with you and delete it within 30 days.
       </p>
       <h2>What is deleted</h2>

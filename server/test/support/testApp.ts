@@ -21,10 +21,20 @@ export function createTestClock() {
 export async function buildTestApp(overrides = {}) {
   const { database, databaseUrl } = await openTestDatabase();
   const sentPushes = [];
+  const sentMails = [];
   const services = {
     database,
     clock: createTestClock(),
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
+    authSecret: 'test-auth-secret',
+    site: {
+      publicUrl: 'https://pitchwire.test',
+      contactEmail: 'hello@pitchwire.test',
+      applicationId: 'com.pitchwire.app',
+    },
+    mailer: { send: async message => void sentMails.push(message) },
+    identityProviders: {},
+    storeClients: {},
     ingestToken: 'test-ingest-token',
     pushSender: {
       async send(message) {
@@ -43,6 +53,7 @@ export async function buildTestApp(overrides = {}) {
     app,
     databaseUrl,
     sentPushes,
+    sentMails,
     /** Runs every queued job that is due. */
     runJobs: () => runOnce(createRunnerOptions(services)),
     /** Runs one task directly, as its schedule would. */
