@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 
@@ -25,13 +24,12 @@ export function createHttp2Client(origin: string, timeoutMs: number) {
     const session = getSession();
     const signal = AbortSignal.timeout(timeoutMs);
     try {
+      let status: number | undefined;
       const stream = session.request({ ':method': 'POST', ':path': path, ...headers }, { signal });
-      stream.end(body);
-      const [[responseHeaders], responseBody] = await Promise.all([
-        once(stream, 'response', { signal }),
-        text(stream),
-      ]);
-      return { status: Number(responseHeaders[':status']), body: responseBody };
+      stream.on('response', responseHeaders => (status = responseHeaders[':status']));
+      const responseBody = await text(stream.end(body));
+      if (status === undefined) throw new Error(`origin=${origin} closed the stream without a response`);
+      return { status, body: responseBody };
     } catch (error) {
       // A timeout can mean that the connection was dropped without notice.
       session.close();
