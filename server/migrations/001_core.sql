@@ -16,8 +16,6 @@ create table sessions (
   user_id uuid not null references users on delete cascade,
   token_hash bytea not null unique,
   push_device_id text unique,
-  push_platform text check (push_platform in ('ios', 'android')),
-  push_environment text check (push_environment in ('production', 'sandbox')),
   created_at timestamptz not null
 );
 create index on sessions (user_id);
@@ -41,7 +39,8 @@ create table leagues (
 create table league_seasons (
   league_id text not null references leagues,
   season text not null,
-  points_adjustments jsonb not null,
+  points_adjustments jsonb,
+  zones jsonb,
   primary key (league_id, season)
 );
 
@@ -78,9 +77,25 @@ create table matches (
 create index on matches (kickoff);
 create index on matches (league_id, season);
 create index on matches (league_id, kickoff);
-create index on matches (home_id, away_id, kickoff);
+create index on matches (home_id, kickoff);
 create index on matches (away_id, kickoff);
 create index matches_in_play_index on matches (kickoff) where status in ('live', 'ht');
+
+-- Points from a team's last 5 finished matches in a league before a kickoff; null with fewer.
+create function get_form_points(form_league_id text, team_id text, before_kickoff timestamptz)
+returns integer language sql stable parallel safe as $$
+  select case when count(*) = 5 then sum(case sign(margin) when 1 then 3 when 0 then 1 else 0 end) end
+    from (
+      (select kickoff, home_score - away_score as margin from matches
+        where home_id = team_id and league_id = form_league_id and status = 'finished' and kickoff < before_kickoff
+        order by kickoff desc limit 5)
+      union all
+      (select kickoff, away_score - home_score from matches
+        where away_id = team_id and league_id = form_league_id and status = 'finished' and kickoff < before_kickoff
+        order by kickoff desc limit 5)
+      order by kickoff desc limit 5
+    ) as recent_matches
+$$;
 
 -- Each bytea holds two runs of little-endian Int16 values, one value per snapshot (src/timeline/packing.ts).
 -- The tuple target keeps a 6 kB row inline and uncompressed, which is what a backtest scan needs.

@@ -11,16 +11,20 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { registerAccountRoutes } from './account/routes.js';
+import { registerAlertRoutes } from './alerts/routes.js';
 import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
 import { authenticateRequest } from './auth/sessions.js';
 import { registerBillingRoutes, registerStoreNotificationRoutes } from './billing/routes.js';
+import { registerFeedRoutes } from './feed/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import type { RegisterRoutes } from './http/api.js';
 import { handleError } from './http/errorHandler.js';
 import { NotFoundError } from './http/errors.js';
 import { MAX_ID_LENGTH } from './http/schemas.js';
+import { registerMatchRoutes } from './matches/routes.js';
 import { registerPageRoutes } from './pages/routes.js';
 import type { Services } from './services.js';
+import { registerTriggerRoutes } from './triggers/routes.js';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -31,10 +35,18 @@ const publicRoutes: RegisterRoutes[] = [
   registerPageRoutes,
   registerStoreNotificationRoutes,
   registerHealthRoutes,
+  registerFeedRoutes,
 ];
 
 /** Routes that need a session; `request.userId` is set in their handlers. */
-const sessionRoutes: RegisterRoutes[] = [registerSignOutRoutes, registerAccountRoutes, registerBillingRoutes];
+const sessionRoutes: RegisterRoutes[] = [
+  registerSignOutRoutes,
+  registerAccountRoutes,
+  registerBillingRoutes,
+  registerMatchRoutes,
+  registerAlertRoutes,
+  registerTriggerRoutes,
+];
 
 /** Builds the API without starting it, so that the caller can add routes and hooks. */
 export async function buildApp(services: Services): Promise<FastifyInstance> {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, feedIdSchema } from '../http/schemas.js';
+import { createTextSchema, feedIdSchema, timestampSchema } from '../http/schemas.js';
 import { LAST_MINUTE } from '../timeline/matchClock.js';
 import { METRIC_NAMES } from './metrics.js';
 import { findConditionProblems } from './validation.js';
@@ -98,3 +98,28 @@ export const alertChangesSchema = z
   .object({ name: alertNameSchema, ...ruleShape, active: z.boolean() })
   .partial();
 export type AlertChanges = z.output<typeof alertChangesSchema>;
+
+const lastTriggerSchema = z.object({
+  id: z.uuid(),
+  matchId: z.string(),
+  home: z.string(),
+  away: z.string(),
+  createdAt: timestampSchema,
+});
+
+export const alertSchema = z
+  .object({
+    id: z.uuid(),
+    userId: z.uuid(),
+    name: z.string(),
+    ...ruleShape,
+    active: z.boolean(),
+    summary: z.string(),
+    lastTrigger: lastTriggerSchema.nullable(),
+    recentTriggerCount: z.int().describe('In the last 24 hours.'),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    notice: z.string().optional().describe('Says why a new alert was saved inactive.'),
+  })
+  .meta({ id: 'Alert' });
+export type Alert = z.output<typeof alertSchema>;

@@ -9,7 +9,8 @@ const MAX_NAME_LENGTH = 100;
 const MAX_SCORE = 200;
 
 const countSchema = z.int().min(0).max(9999).nullish();
-const scoreSchema = z.int().min(0).max(MAX_SCORE).nullish();
+const goalCountSchema = z.int().min(0).max(MAX_SCORE);
+const scoreSchema = goalCountSchema.nullish();
 const colorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/, 'Expected a colour such as #EF0107');
 
 const sideStatsSchema = z
@@ -57,6 +58,13 @@ const feedTeamSchema = z.object({
 });
 export type FeedTeam = z.output<typeof feedTeamSchema>;
 
+const zoneSchema = z.object({
+  name: createTextSchema(MAX_NAME_LENGTH),
+  kind: z.enum(['qualification', 'relegation']),
+  fromRank: z.int().min(1).max(100),
+  toRank: z.int().min(1).max(100),
+});
+
 const feedLeagueSchema = z.object({
   id: feedIdSchema,
   name: createTextSchema(MAX_NAME_LENGTH),
@@ -67,6 +75,8 @@ const feedLeagueSchema = z.object({
     .array(z.object({ teamId: feedIdSchema, points: z.int().min(-200).max(200) }))
     .max(100)
     .nullish(),
+  /** The table's qualification and relegation ranks, for the match's season. */
+  zones: z.array(zoneSchema).max(20).nullish(),
 });
 export type FeedLeague = z.output<typeof feedLeagueSchema>;
 
@@ -85,6 +95,7 @@ export const feedMatchSchema = z
     updatedAt: inputTimestampSchema,
     homeScore: scoreSchema,
     awayScore: scoreSchema,
+    halfTimeScore: z.object({ home: goalCountSchema, away: goalCountSchema }).nullish(),
     market: z.object({ home: priceSchema, draw: priceSchema, away: priceSchema }).nullish(),
     snapshots: z.array(snapshotSchema).max(MAX_SNAPSHOT_COUNT).nullish(),
     events: z.array(feedEventSchema).max(MAX_EVENT_COUNT).nullish(),

@@ -1,5 +1,6 @@
 import { deleteExpiredCredentialsTask, revokeAppleTokenTask } from '../auth/tasks.js';
 import { checkSubscriptionsTask, sendDowngradeMailsTask } from '../billing/tasks.js';
+import { pushTasks } from '../push/tasks.js';
 import type { TaskDefinition } from './taskDefinition.js';
 
 export const taskDefinitions: TaskDefinition[] = [
@@ -7,4 +8,5 @@ export const taskDefinitions: TaskDefinition[] = [
   revokeAppleTokenTask,
   checkSubscriptionsTask,
   sendDowngradeMailsTask,
+  ...pushTasks,
 ];

@@ -7,13 +7,17 @@ function getColumnName(name: StatName): string {
 }
 
 /** The select list that reads a PackedTimeline from `match_timelines`. */
-export function getTimelineSelectList(names: readonly StatName[] = STAT_NAMES): string {
+export function getTimelineSelectList(names: readonly StatName[]): string {
   return ['clock', ...names.map(name => `${getColumnName(name)} as "${name}"`)].join(', ');
 }
 
-export async function findTimelines(database: Queryable, matchIds: string[]): Promise<Map<string, Timeline>> {
+export async function findTimelines(
+  database: Queryable,
+  matchIds: string[],
+  names: readonly StatName[] = STAT_NAMES,
+): Promise<Map<string, Timeline>> {
   const { rows } = await database.query<PackedTimeline & { matchId: string }>(
-    `select match_id as "matchId", ${getTimelineSelectList()} from match_timelines where match_id = any($1)`,
+    `select match_id as "matchId", ${getTimelineSelectList(names)} from match_timelines where match_id = any($1)`,
     [matchIds],
   );
   return new Map(rows.map(row => [row.matchId, unpackTimeline(row)]));

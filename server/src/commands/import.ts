@@ -1,0 +1,71 @@
+import { databaseConfigSchema, parseConfig } from '../config.js';
+import { createDatabase, type Database } from '../database/database.js';
+import { importMatches, type ImportProgress } from '../feed/importMatches.js';
+import type { MatchUpdate } from '../feed/matchUpdate.js';
+import { readTimelineFile, type FileRow } from '../feed/readTimelineFile.js';
+import { createLogger } from '../logger.js';
+import { resolveArgumentPath, runCommand } from './runCommand.js';
+
+const MAX_LISTED_SKIP_COUNT = 50;
+const PROGRESS_INTERVAL = 2000;
+
+interface FileResult extends ImportProgress {
+  skippedCount: number;
+}
+
+async function* readUpdates(path: string): AsyncGenerator<FileRow<MatchUpdate>> {
+  if (/\.ndjson(\.gz)?$/i.test(path)) {
+    for await (const row of readTimelineFile(path)) {
+      yield 'record' in row ? { ...row, record: { source: 'feed', record: row.record } } : row;
+    }
+  } else {
+    throw new Error('Unsupported file type: expected .ndjson, .ndjson.gz or .csv');
+  }
+}
+
+function describeResult({ changedCount, unchangedCount, skippedCount }: FileResult): string {
+  const importedCount = changedCount + unchangedCount;
+  return `${importedCount} imported (${unchangedCount} already up to date), ${skippedCount} skipped`;
+}
+
+async function importFile(database: Database, fileName: string): Promise<FileResult> {
+  let skippedCount = 0;
+  async function* readValidUpdates(): AsyncGenerator<MatchUpdate> {
+    for await (const row of readUpdates(resolveArgumentPath(fileName))) {
+      if ('record' in row) yield row.record;
+      else if (++skippedCount <= MAX_LISTED_SKIP_COUNT) {
+        console.log(`${fileName}: line ${row.lineNumber} skipped: ${row.skipReason}`);
+      }
+    }
+  }
+  function printProgress({ changedCount, unchangedCount }: ImportProgress): void {
+    const rowCount = changedCount + unchangedCount;
+    if (rowCount % PROGRESS_INTERVAL === 0) console.log(`${fileName}: ${rowCount} matches so far`);
+  }
+  const progress = await importMatches(database, readValidUpdates(), new Date(), printProgress);
+  return { ...progress, skippedCount };
+}
+
+await runCommand(async () => {
+  const fileNames = process.argv.slice(2);
+  if (fileNames.length === 0) throw new Error('Usage: import FILE... (.ndjson, .ndjson.gz or .csv)');
+  const config = parseConfig(databaseConfigSchema, process.env);
+  const database = createDatabase(config.DATABASE_URL, createLogger(config.LOG_LEVEL));
+  await database.query('select from matches limit 0');
+
+  const total: FileResult = { changedCount: 0, unchangedCount: 0, skippedCount: 0 };
+  for (const fileName of fileNames) {
+    try {
+      const result = await importFile(database, fileName);
+      console.log(`${fileName}: ${describeResult(result)}`);
+      total.changedCount += result.changedCount;
+      total.unchangedCount += result.unchangedCount;
+      total.skippedCount += result.skippedCount;
+    } catch (error) {
+      console.error(`${fileName}: failed: ${error instanceof Error ? error.message : String(error)}`);
+      process.exitCode = 1;
+    }
+  }
+  console.log(`Total: ${describeResult(total)}`);
+  await database.end();
+});

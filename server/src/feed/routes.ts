@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { createStaticTokenHook } from '../auth/tokens.js';
+import type { RegisterRoutes } from '../http/api.js';
+import { describeFields, getIssueFields } from '../http/errors.js';
+import { errorResponses } from '../http/schemas.js';
+import { toMarket } from '../matches/market.js';
+import { ingestMatch } from './ingestMatch.js';
+import { feedMatchSchema } from './schemas.js';
+
+const MAX_BATCH_SIZE = 1000;
+const BODY_LIMIT_BYTES = 32 * 1024 * 1024;
+
+const problemsSchema = z.array(z.object({ index: z.int(), message: z.string() }));
+
+const ingestResultSchema = z.object({
+  acceptedCount: z.int().describe('Valid updates, those that changed nothing included.'),
+  rejectedMatches: problemsSchema,
+  warnings: problemsSchema,
+});
+
+export const registerFeedRoutes: RegisterRoutes = (api, services) => {
+  api.post(
+    '/ingest/matches',
+    {
+      bodyLimit: BODY_LIMIT_BYTES,
+      onRequest: createStaticTokenHook('INGEST_TOKEN', services.ingestToken),
+      schema: {
+        operationId: 'ingestMatches',
+        // The handler validates each match, so that an invalid one does not block the others.
+        body: z.object({ matches: z.array(z.unknown()).max(MAX_BATCH_SIZE) }),
+        response: { 200: ingestResultSchema, ...errorResponses },
+      },
+    },
+    async ({ body }) => {
+      const result: z.output<typeof ingestResultSchema> = {
+        acceptedCount: 0,
+        rejectedMatches: [],
+        warnings: [],
+      };
+      for (const [index, input] of body.matches.entries()) {
+        const { data: match, error } = feedMatchSchema.safeParse(input);
+        if (error) {
+          result.rejectedMatches.push({ index, message: describeFields(getIssueFields(error)) });
+          continue;
+        }
+        if (match.market && !toMarket(match.market)) {
+          result.warnings.push({
+            index,
+            message: 'market was ignored: home, draw and away must all be above 1',
+          });
+        }
+        await ingestMatch(services, match);
+        result.acceptedCount++;
+      }
+      return result;
+    },
+  );
+};
