@@ -1,6 +1,7 @@
 import type { Handler } from './fakeApi';
+import { signInHandlers } from './handlers/signIn';
 
 /** What the fake answers in every screen test, unless the test adds its own handler for the route. */
 export function createDefaultHandlers(): Handler[] {
-  return [];
+  return [...signInHandlers];
 }

@@ -31,6 +31,8 @@ export class ApiError extends Error {
   /** Validation messages by field path. */
   readonly fields?: Record<string, string>;
   readonly retryAfterSeconds?: number;
+  /** When a rate limit ends, in epoch milliseconds. */
+  readonly retryAt?: number;
   readonly limit?: QuotaLimit;
   readonly resetsAt?: string;
 
@@ -41,6 +43,7 @@ export class ApiError extends Error {
     this.code = details.code;
     this.fields = details.fields;
     this.retryAfterSeconds = details.retryAfterSeconds;
+    this.retryAt = details.retryAfterSeconds && Date.now() + details.retryAfterSeconds * 1000;
     this.limit = details.limit;
     this.resetsAt = details.resetsAt;
   }

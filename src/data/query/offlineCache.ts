@@ -29,7 +29,7 @@ export function createOfflineCacheOptions(storage: KeyValueStorage): OfflineCach
 }
 
 function serializeClient(client: PersistedClient): string {
-  const queries = selectOfflineQueries(client.clientState.queries).map(removeError);
+  const queries = selectOfflineQueries(client.clientState.queries).map(resetQueryState);
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
@@ -40,6 +40,10 @@ function selectOfflineQueries(queries: StoredQuery[]): StoredQuery[] {
   );
 }
 
-function removeError(query: StoredQuery): StoredQuery {
-  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
+/** A restored query starts without an error, and refreshes as soon as a screen shows it. */
+function resetQueryState(query: StoredQuery): StoredQuery {
+  return {
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+  };
 }

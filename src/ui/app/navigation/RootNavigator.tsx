@@ -1,6 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Session } from '@data/session/sessionStore';
 import { useServices } from '@ui/app/ServicesContext';
+import { useSession } from '@ui/app/session/useSession';
+import {
+  CheckEmailScreen,
+  NotificationPromptScreen,
+  SignInLinkScreen,
+  SignInScreen,
+} from '@ui/features/signIn';
 import { APP_LINK_PREFIX, linkTable } from './links';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -8,14 +16,32 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const signInScreens = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="CheckEmail" component={CheckEmailScreen} />
+    <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+  </>
+);
+
+const notificationPromptScreen = (
+  <Stack.Screen name="NotificationPrompt" component={NotificationPromptScreen} />
+);
+
 const mainScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
   </>
 );
 
+function selectScreens({ token, hasAnsweredNotificationPrompt }: Session) {
+  if (token === null) return signInScreens;
+  return hasAnsweredNotificationPrompt ? mainScreens : notificationPromptScreen;
+}
+
 export function RootNavigator() {
   const { navigationRef, linkOrigin } = useServices();
+  const screens = useSession(selectScreens);
   const theme = useNavigationTheme();
 
   return (
@@ -24,7 +50,7 @@ export function RootNavigator() {
       theme={theme}
       linking={{ prefixes: [APP_LINK_PREFIX, linkOrigin], config: linkTable }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{mainScreens}</Stack.Navigator>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{screens}</Stack.Navigator>
     </NavigationContainer>
   );
 }

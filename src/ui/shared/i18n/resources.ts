@@ -1,3 +1,4 @@
 export { app } from './en/app';
 export { components } from './en/components';
 export { errors } from './en/errors';
+export { signIn } from './en/signIn';

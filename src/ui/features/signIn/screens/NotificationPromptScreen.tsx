@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@ui/shared/components/AppText';
+import { Button } from '@ui/shared/components/Button';
+import { IconTile } from '@ui/shared/components/IconTile';
+import { Screen } from '@ui/shared/components/Screen';
+import { TextLink } from '@ui/shared/components/TextLink';
+import { spacing } from '@ui/shared/theme';
+import { FloodlightGlow } from '../components/FloodlightGlow';
+import { Hero } from '../components/Hero';
+import { useNotificationPrompt } from '../hooks/useNotificationPrompt';
+
+const ASSURANCES = [
+  { key: 'ownAlertsOnly', icon: 'tune-variant' },
+  { key: 'noPromotions', icon: 'tag-off-outline' },
+  { key: 'quietHours', icon: 'weather-night' },
+] as const;
+
+export function NotificationPromptScreen() {
+  const { t } = useTranslation();
+  const { requestPermission, isRequesting, skip } = useNotificationPrompt();
+
+  return (
+    <Screen header={<FloodlightGlow />}>
+      <Hero
+        renderEmblem={size => <IconTile icon="bell-ring-outline" tone="primary" size={size} round />}
+        title={t('signIn.notificationPrompt.title')}
+        message={t('signIn.notificationPrompt.message')}
+        showsExample
+      />
+      <View style={styles.assurances}>
+        {ASSURANCES.map(({ key, icon }) => (
+          <View key={key} style={styles.assurance}>
+            <IconTile icon={icon} tone="primary" />
+            <AppText variant="subheading" weight="medium" style={styles.assuranceText}>
+              {t(`signIn.notificationPrompt.${key}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('signIn.notificationPrompt.allow')}
+          loading={isRequesting}
+          onPress={requestPermission}
+        />
+        <TextLink label={t('signIn.notificationPrompt.skip')} onPress={skip} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  assurances: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    maxWidth: '100%',
+  },
+  assurance: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  assuranceText: { flexShrink: 1 },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+});
