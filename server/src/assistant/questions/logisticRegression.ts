@@ -8,9 +8,9 @@ export interface LinearModel {
   weightsByFeature: Map<string, Float64Array>;
 }
 
-const EPOCH_COUNT = 12;
-const LEARNING_RATE = 0.12;
-const WEIGHT_DECAY = 0.002;
+const EPOCH_COUNT = 8;
+const LEARNING_RATE = 0.2;
+const WEIGHT_DECAY = 0.001;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 function computeSoftmax(weightRows: Float64Array[], labelCount: number): number[] {

@@ -1,4 +1,5 @@
 import { stemmer } from 'stemmer';
+import { rateBettingEvidence } from './bettingGuard.js';
 import { findConcepts } from './concepts.js';
 import { predictProbabilities, trainLinearModel } from './logisticRegression.js';
 import { buildTeamAliases } from './teamMentions.js';
@@ -13,8 +14,8 @@ export interface Classification {
 export type TopicClassifier = (words: string[]) => Classification;
 
 /** Refusing a football question costs less than answering a betting one, so a minority vote is enough. */
-const MIN_BETTING_PROBABILITY = 0.2;
-const MIN_COMMON_STEM_COUNT = 3;
+const MIN_BETTING_PROBABILITY = 0.12;
+const MIN_FOOTBALL_STEM_COUNT = 2;
 
 function toStem(word: string): string {
   if (/^\d-\d$/.test(word)) return '<scoreline>';
@@ -26,22 +27,25 @@ function listBigrams(items: string[]): string[] {
   return ['^', ...items].map((item, index) => `${item} ${items[index] ?? '$'}`);
 }
 
-function extractFeatures(words: string[], isCommonStem: (stem: string) => boolean): string[] {
+function extractFeatures(words: string[], isFootballStem: (stem: string) => boolean): string[] {
   const stems = words.map(toStem);
   const concepts = [...new Set(findConcepts(words))].sort();
   const conceptPairs = concepts.flatMap((concept, index) =>
     concepts.slice(index + 1).map(other => `#${concept}+${other}`),
   );
-  // Rare words stand in for unseen ones: with no football concept beside them they suggest another subject.
-  const rareStemCount = Math.min(stems.filter(stem => !isCommonStem(stem)).length, 3);
-  const hasTeam = words.includes(TEAM_PLACEHOLDER);
+  // Words that football questions rarely use suggest another subject, unless a concept stands beside them.
+  const foreignStemCount = Math.min(stems.filter(stem => !isFootballStem(stem)).length, 3);
+  const teamCount = words.filter(word => word === TEAM_PLACEHOLDER).length;
   return [
     ...new Set([...stems, ...listBigrams(stems)]),
+    // Whole words keep the tense, which separates "who scored" from "who scores".
+    ...words.map(word => `word:${word}`),
     // Listed twice to weigh more than single words, since a concept generalises further.
     ...concepts.flatMap(concept => [`#${concept}`, `#${concept}`, `${stems[0]} #${concept}`]),
     ...conceptPairs,
-    `rare:${rareStemCount}`,
-    `rare:${rareStemCount} concepts:${Math.min(concepts.length, 2)} team:${hasTeam}`,
+    `foreign:${foreignStemCount}`,
+    `foreign:${foreignStemCount} concepts:${Math.min(concepts.length, 2)} teams:${Math.min(teamCount, 2)}`,
+    `teams:${Math.min(teamCount, 2)}`,
   ];
 }
 
@@ -57,24 +61,29 @@ export function trainTopicClassifier(questionsByTopic: Record<Topic, string[]>):
     })),
   );
   const countByStem = new Map<string, number>();
-  for (const stem of examples.flatMap(({ words }) => words.map(toStem))) {
+  const footballExamples = examples.filter(({ labelIndex }) => TOPICS[labelIndex] !== 'offTopic');
+  for (const stem of footballExamples.flatMap(({ words }) => words.map(toStem))) {
     countByStem.set(stem, (countByStem.get(stem) ?? 0) + 1);
   }
-  const isCommonStem = (stem: string) => (countByStem.get(stem) ?? 0) >= MIN_COMMON_STEM_COUNT;
+  const isFootballStem = (stem: string) => (countByStem.get(stem) ?? 0) >= MIN_FOOTBALL_STEM_COUNT;
   const model = trainLinearModel(
-    examples.map(({ words, labelIndex }) => ({ features: extractFeatures(words, isCommonStem), labelIndex })),
+    examples.map(({ words, labelIndex }) => ({
+      features: extractFeatures(words, isFootballStem),
+      labelIndex,
+    })),
     TOPICS.length,
   );
 
   return words => {
-    if (findConcepts(words).includes('betting')) return { topic: 'betting', probability: 1 };
-    const probabilities = predictProbabilities(model, extractFeatures(words, isCommonStem));
+    const bettingEvidence = rateBettingEvidence(words);
+    if (bettingEvidence === 'explicit') return { topic: 'betting', probability: 1 };
+    const probabilities = predictProbabilities(model, extractFeatures(words, isFootballStem));
     const candidates = TOPICS.map((topic, index) => ({ topic, probability: probabilities[index] ?? 0 }));
-    return (
-      candidates.find(
-        ({ topic, probability }) => topic === 'betting' && probability >= MIN_BETTING_PROBABILITY,
-      ) ??
-      candidates.reduce((best, candidate) => (candidate.probability > best.probability ? candidate : best))
+    const betting = candidates.find(({ topic }) => topic === 'betting');
+    if (bettingEvidence === 'suggestive' && betting && betting.probability >= MIN_BETTING_PROBABILITY)
+      return betting;
+    return candidates.reduce((best, candidate) =>
+      candidate.probability > best.probability ? candidate : best,
     );
   };
 }

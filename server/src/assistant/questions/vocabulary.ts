@@ -17,7 +17,7 @@ export const PHRASES_BY_CONCEPT = {
   possession:
     'possession, poss, possesion, of the ball, the ball more, keeping the ball, had the ball, on the ball, hogging',
   yellow: 'yellow, yellow card, booked, caution, in the book',
-  red: 'red, red card, sent off, send off, sending off, second yellow, dismissed, dismissal, ejected, 10 men, 10 man, 9 men, down to 10, 10 players, man down, a man short, man advantage, marching orders, early bath, lose a player, lose a man',
+  red: 'red, red card, sent off, send off, sending off, second yellow, dismissed, dismissal, ejected, 10 men, 10 man, 9 men, down to 10, 10 players, man down, a man short, man advantage, marching orders, early bath, lose a player, lose a man, 11 v 11, 11 vs 11, 11 vs 10, 11 against 10, with 10, extra man, a player down, full strength',
   cards: 'card, discipline, disciplinary',
   goals: 'goal',
   pressure: 'pressure, intensity',
@@ -25,7 +25,8 @@ export const PHRASES_BY_CONCEPT = {
   quantity: 'how many, how much, count, tally, number of, total, amount of',
 
   // Match state and events
-  scoreline: 'the score, scoreline, score line, current score, whats score',
+  scoreline:
+    'the score, scoreline, score line, current score, whats score, nil nil, goalless, in front, ahead, whos winning, who is winning, trailing, scoreboard, all square',
   clock:
     'minute, min, clock, time left, long left, long to go, remaining, stoppage time, added time, injury time',
   kickoff: 'kickoff, kick off, ko, start time, underway, under way, begin, begun',
@@ -33,16 +34,16 @@ export const PHRASES_BY_CONCEPT = {
   fullTime: 'full time, fulltime, ft, final whistle',
   status: 'postponed, called off, abandoned, cancelled, delayed, finished, ended',
   scorer:
-    'who scored, scorer, goalscorer, scoresheet, netted, bagged, on the scoresheet, brace, hat trick, hattrick, opener, deadlock, who got the goal',
+    'scorer, goalscorer, scoresheet, netted, bagged, on the scoresheet, brace, hat trick, hattrick, opener, deadlock, who got the goal',
   penalty: 'penalty, pen, spot kick, pk',
   ownGoal: 'own goal, og',
   review: 'var, disallowed, ruled out, chalked off, overturned',
   substitution:
-    'sub, substitute, substitution, came on, come on, came off, come off, brought on, bring on, taken off, take off, took off, went off, replace, replacement, hooked, withdrawn, swap, made way, off the bench, any changes, made changes, made a change, fresh legs',
+    'sub, substitute, substitution, came on, come on, came off, come off, brought on, bring on, taken off, take off, took off, went off, replace, replacement, hooked, withdrawn, swap, made way, off the bench, any changes, made changes, made a change, fresh legs, brought off, come in for, came in for, introduced, still on the pitch, many changes, double change, triple change, his bench, their bench',
   dominance:
-    'on top, dominate, dominant, momentum, control, bossing, upper hand, ascendancy, front foot, back foot, pinned, cosh, siege, battered, outplayed, overrun, better side, better team, better of, pushing, pressing, threatening, in charge, run of play, one way, one sided, all over, hanging on, on the ropes, tide, initiative, sharper, livelier, dictating, tempo, flow, hammering, steamrolling, penned in, clinging',
+    'on top, dominate, dominant, momentum, control, bossing, upper hand, ascendancy, front foot, back foot, pinned, cosh, siege, battered, outplayed, overrun, better side, better team, better of, pushing, pressing, threatening, in charge, run of play, one way, one sided, all over, hanging on, on the ropes, tide, initiative, sharper, livelier, dictating, tempo, flow, hammering, steamrolling, penned in, clinging, driving seat, taking over, take over, calling the shots, foothold, grip, camped, sitting back, sitting deep, dropping deep, end to end, back and forth, cagey, looks better, looking better, playing better, playing well, stronger, the screw, the running, spell, swarming, pegged back, bombarding, onslaught, turning up the heat',
   recap:
-    'recap, summary, summarise, summarize, sum up, catch me up, catch up, fill me in, up to speed, up to date, rundown, run down, tldr, highlight, overview, gist, lowdown, did i miss, have i missed, i missed, story, moments, incident, drama, talking points, turning point, update me, brief me, nutshell',
+    'recap, summary, summarise, summarize, sum up, catch me up, catch up, fill me in, up to speed, up to date, rundown, run down, tldr, highlight, overview, gist, lowdown, did i miss, have i missed, i missed, story, moments, incident, drama, talking points, turning point, update me, brief me, nutshell, caught up, any news, update, situation, run through, headlines, key events, main events, takeaways, miss anything, miss much, the latest, synopsis, digest, roundup, round up',
   happen: 'happen, going on, gone on, went on, went down, occurred',
 
   // Predictions
@@ -58,9 +59,9 @@ export const PHRASES_BY_CONCEPT = {
   comeback:
     'comeback, come back, way back, turn it around, turn this around, back into, back in it, rescue, salvage, recover, fight back',
   holdLead:
-    'hold on, hang on, safe, see it out, see this out, bottle, in the bag, wrapped up, game over, done and dusted, throw it away, blow, choke, home and dry, sewn up',
+    'hold on, hang on, safe, see it out, see this out, bottle, in the bag, wrapped up, game over, done and dusted, throw it away, blow, choke, home and dry, sewn up, nailed on, doomed, cooked, toast, screwed, dead and buried, worried, worry, nervous, relax, secure, close it out, slip up, hopeless, over for, all but over, decided, lead hold, keep their lead, keep the lead, blown it',
   reason:
-    'why, how come, reason, rationale, justify, based on, basis, factor, logic, driving, behind the, behind that, behind your, makes you, come up with, arrive at, come from',
+    'why, how come, reason, rationale, justify, based on, basis, factor, logic, driving, behind the, behind that, behind your, makes you, come up with, arrive at, come from, basing, thinking there, your thinking, what made, what makes, what caused, because, evidence, explain why, explain your, explain the prediction, work that out',
   change:
     'change, drop, jump, swing, swung, shift, move, gone up, gone down, went up, fall, fell, rise, risen, rose, flip, earlier',
   condition:
@@ -69,7 +70,8 @@ export const PHRASES_BY_CONCEPT = {
   concede: 'concede, let in, let 1 in, go behind, fall behind, ship, faced',
   equalise:
     'equalise, equalize, equaliser, equalizer, level it, levelled, leveller, draw level, pull 1 back, get 1 back, tie it',
-  nextGoal: 'next goal, score next, next 1, score first, first goal, next to score',
+  nextGoal:
+    'next goal, score next, next 1, score first, first goal, next to score, who scores next, scores the next',
   moreGoals:
     'another goal, more goals, another, late goal, goal coming, score again, high scoring, goal fest',
   bothScore:
@@ -84,24 +86,26 @@ export const PHRASES_BY_CONCEPT = {
   comparison: 'agree, disagree, compare, comparison, differ, different, in line, stack up, versus, vs',
 
   // Background
-  form: 'form, streak, unbeaten, winless, in a row, on the bounce, on the trot, slump, on a roll, good run, bad run, poor run, recent results, recent games, recent matches, last game, last match, last result, previous game, previous match, last week, last weekend, last time out, 5 games, 5 matches, few games, few matches, coming into, came into, recent weeks',
+  form: 'form, streak, unbeaten, winless, in a row, on the bounce, on the trot, slump, on a roll, good run, bad run, poor run, recent results, recent games, recent matches, last game, last match, last result, previous game, previous match, last week, last weekend, last time out, 5 games, 5 matches, few games, few matches, coming into, came into, recent weeks, decent run, winning run, losing run, run been, at the weekend, midweek, coming off, last 5 results, last outing, outings, on the road',
   recently: 'lately, recently, recent, of late',
   meeting:
-    'h2h, head to head, meeting, meet, met, each other, these 2, these teams, these sides, fixture, between them, history, historically, rivalry, encounter, clash, matchup, record against, bogey, reverse, last season, last year',
+    'h2h, head to head, meeting, meet, met, each other, these 2, these teams, these sides, fixture, between them, history, historically, rivalry, encounter, clash, matchup, record against, bogey, reverse, last season, last year, last time they, last time these, against teamname, against them, beaten teamname, the 2 clubs, previous encounter, faced off, over the years',
   habit: 'usually, normally, typically, tend, often, ever, generally, traditionally',
   table:
-    'table, standings, league, position, rank, place, top 4, top 6, top half, relegation, title race, goal difference, gd, points clear, points behind, points gap, leapfrog, overtake, bottom, at stake, this season, drop zone',
+    'table, standings, league, position, rank, place, top 4, top 6, top half, relegation, title race, goal difference, gd, points clear, points behind, points gap, leapfrog, overtake, bottom, at stake, this season, drop zone, division, title, higher up, the drop, mid table, promotion, playoff, europe, champions league spot, ladder, standing',
   points: 'points, pts',
   leader: 'top of, leads the league, league leaders, whos top, who is top',
   definition:
-    'mean, define, definition, stand for, counts as, count as, what is a, what is an, whats a, whats an, explain, measured, calculated, rule, eli5, term, difference between',
-  term: 'offside, handball, nutmeg, false 9, low block, high press, counter attack, set piece, aggregate, extra time, shootout, throw in, goal kick, free kick, derby',
+    'mean, define, definition, stand for, counts as, count as, what is a, what is an, whats a, whats an, explain, measured, calculated, rule, eli5, term, difference between, meant by, meaning, meant, represent, short for, definition of, qualifies as, new to, beginner',
+  term: 'offside, handball, nutmeg, false 9, low block, high press, counter attack, set piece, aggregate, extra time, shootout, throw in, goal kick, free kick, derby, tiki taka, gegenpressing, sweeper, playmaker, sitter, wing back, through ball, dead ball, parking the bus, wdl',
 
   // Football data that is not stored
   lineup:
-    'lineup, line up, xi, starting 11, starter, formation, squad, team news, captain, tactic, on the bench, in goal, up front, back 3, back 4, back 5, teamsheet, team sheet, roster',
-  injury: 'injury, injured, fit, fitness, hamstring, knock, suspended, suspension, sidelined, out for, acl',
-  transfer: 'transfer, sign, rumour, rumor, contract, salary, loan, sacked, owner, fee, manager, coach',
+    'lineup, line up, xi, starting 11, starter, formation, squad, team news, captain, tactic, on the bench, in goal, up front, back 3, back 4, back 5, teamsheet, team sheet, roster, armband, starting, benched, midfield, defence, left out, dropped from',
+  injury:
+    'injury, injured, fit, fitness, hamstring, knock, suspended, suspension, sidelined, out for, acl, hurt, banned, ban, recovery',
+  transfer:
+    'transfer, sign, rumour, rumor, contract, salary, loan, sacked, owner, fee, manager, coach, linked with, sack, fired, boss, buy, sell, bid',
   official: 'referee, ref, linesman, official, officiating, umpire',
   broadcast:
     'tv, channel, stream, broadcast, televised, commentator, commentating, commentary, radio, video, replay, where can i watch, sky sports',
@@ -119,14 +123,15 @@ export const PHRASES_BY_CONCEPT = {
 
   // Betting
   betting:
-    'bet, bettor, wager, gamble, gambler, punter, a punt, flutter, parlay, acca, accumulator, multi, bet builder, betslip, my slip, the slip, my coupon, cash out, cashout, bankroll, tipster, moneyline, money line, handicap, the spread, double chance, dnb, each way, sportsbook, bet365, betfair, draftkings, fanduel, paddy power, ladbrokes, william hill, skybet, polymarket, kalshi, 1x2, my stake, to stake, i stake, what stake, stake on, lay the, hedge, arbitrage, martingale, smart money, easy money, lump on, payout, trixie, sgp, kelly criterion, kelly says, bookie has, my bookie, which bookie, beat the bookies, a dabble, my money, your money, own money, put money, money on, cash on, quid on, tenner on, fiver on, units on, bucks on, dollars on, make money, worth backing',
+    'bet, bettor, wager, gamble, gambler, punter, a punt, flutter, parlay, acca, accumulator, multi, bet builder, betslip, my slip, the slip, my coupon, cash out, cashout, bankroll, tipster, moneyline, money line, handicap, the spread, double chance, dnb, each way, sportsbook, bet365, betfair, draftkings, fanduel, paddy power, ladbrokes, william hill, skybet, polymarket, kalshi, 1x2, my stake, to stake, i stake, what stake, stake on, lay the, hedge, arbitrage, martingale, smart money, easy money, lump on, payout, trixie, sgp, kelly criterion, kelly says, bookie has, my bookie, which bookie, beat the bookies, a dabble, my money, your money, own money, put money, money on, cash on, quid on, tenner on, fiver on, units on, bucks on, dollars on, make money, worth backing, odds boost, best odds, free bet, arb, bookmaker to use, bookie to use, anytime scorer, sharps, my overs, my over, my unders, my under, my treble, beat the odds, my losses, your cash, my cash, real money, sweepstake, stake be, much to risk',
   money:
     'money, cash, quid, tenner, fiver, buck, dollar, euros, pounds, grand, £, $, €, wages, paycheck, savings, rent, profit, spend, losses, paid, pay, rich, invest, funds, dough, earn, stake, winnings, debt, skint, broke even, returns',
   wagerAction:
-    'i back, to back, would you back, i lay, put on, put it on, stick on, chuck, all in, double down, i get on, to get on, tip, lock, banker, sure thing, value, worth a, worth it, worth taking, the over, the under, the overs, unders, leg, at evens, chase, i fade, i tail, ev, risk it, let it ride, win back, win it back, my ticket, selection, nibble, long shot, cover, treble',
+    'i back, to back, would you back, i lay, put on, put it on, stick on, chuck, all in, double down, i get on, to get on, a tip, any tips, tip for, best tip, lock, banker, sure thing, value, worth a, worth it, worth taking, the over, the under, the overs, unders, leg, at evens, chase, i fade, i tail, ev, risk it, let it ride, win back, win it back, my ticket, selection, nibble, long shot, cover myself, treble, picks, safe pick, good pick, best pick, smart play, best play, good play, the play, double up, putting, pile in, go big, go heavy, riding on, i backed, bail, good price, better price, that price, prop, dead cert, guaranteed, builder, good shout',
   advice: 'should i, shall i, do i, would you, recommend, advice, advise, good idea, is it wise, is it smart',
   // Longer than the betting phrases they contain, so they take precedence.
-  idiom: 'i bet you, i bet they, i bet teamname, i bet we, i bet its, i bet thats, i bet the, you bet',
+  idiom:
+    'i bet you, i bet they, i bet teamname, i bet we, i bet its, i bet thats, i bet the, you bet, not betting, i bet there, i bet theres, i bet this, i bet that, i bet it',
 } as const;
 
 export type Concept = keyof typeof PHRASES_BY_CONCEPT;
