@@ -54,18 +54,18 @@ function compareDescending(firstKeys: number[], secondKeys: number[]): number {
   );
 }
 
-/** `results` are oldest first. Teams that no rule separates keep the order of `teamIds`. */
-export function rankTeams(
-  teamIds: string[],
+/** `results` are oldest first. Teams that no rule separates keep the order of `teams`. */
+export function rankTeams<Team extends { id: string }>(
+  teams: Team[],
   results: MatchResult[],
   { tieBreak, pointsAdjustments }: RankingRules,
 ) {
-  const rows = teamIds.map(teamId => {
-    const totals = computeTotals(teamId, results);
+  const rows = teams.map(team => {
+    const totals = computeTotals(team.id, results);
     const pointsAdjustment = pointsAdjustments
-      .filter(adjustment => adjustment.teamId === teamId)
+      .filter(adjustment => adjustment.teamId === team.id)
       .reduce((sum, { points }) => sum + points, 0);
-    return { ...totals, points: totals.points + pointsAdjustment, pointsAdjustment };
+    return { ...totals, team, points: totals.points + pointsAdjustment, pointsAdjustment };
   });
   return rows
     .map(row => {

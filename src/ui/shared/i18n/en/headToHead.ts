@@ -1,0 +1,42 @@
+export const headToHead = {
+  loadFailed: 'Head-to-head didn’t load',
+  venue: { label: 'Venue', all: 'All meetings', home: '{{team}} home', away: '{{team}} away' },
+  empty: {
+    title: 'No earlier meetings',
+    all: 'We have no finished match between {{home}} and {{away}}.',
+    venue: 'We have no finished match in which {{host}} hosted {{visitor}}.',
+    showAll: 'Show all meetings',
+  },
+  record: {
+    title_one: 'Last meeting',
+    title_other: 'Last {{count}} meetings',
+    goals: 'Goals {{home}}–{{away}}',
+    wins: '{{team}} wins',
+    draws: 'Draws',
+  },
+  periods: {
+    title: 'Goals by 15-minute period',
+    summary: 'Goals by period, {{home}} then {{away}}. {{periods}}',
+    periodSummary: 'Minutes {{period}}: {{home}} and {{away}}.',
+    sample: 'From the {{count}} of {{total}} meetings with goal times.',
+    unknown: 'Goal times aren’t known for these meetings.',
+  },
+  rates: {
+    bothScored: 'Both teams scored',
+    ratio: '{{count}} of {{total}}',
+    unknown: '–',
+    cleanSheets: 'Clean sheets',
+    cleanSheetsNote: 'Meetings without conceding',
+    comebacks: 'Comeback rate',
+    comebacksNote: 'Not beaten after trailing',
+    goalsPerShot: 'Shot efficiency',
+    goalsPerShotNote_one: 'Goals per shot, {{count}} meeting',
+    goalsPerShotNote_other: 'Goals per shot, {{count}} meetings',
+  },
+  meetings: {
+    title: 'Results',
+    row: '{{date}}: {{home}} {{homeScore}}, {{away}} {{awayScore}}',
+    showAll: 'Show all {{count}}',
+    showFewer: 'Show fewer',
+  },
+} as const;
