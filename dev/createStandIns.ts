@@ -1,12 +1,12 @@
 import type { KeyValueStorage } from '@data/services';
-import type { Billing } from '@domain/billing';
+import { createFakeBilling } from './standIns/billing';
 import { createFakeIdentity } from './standIns/identity';
 import { createFakePush } from './standIns/push';
 
 /** Replacements for the services that need a store account or credentials, on the phone and in the preview. */
 export function createStandIns(apiUrl: string, storage: KeyValueStorage) {
   return {
-    billing: {} as Billing,
+    billing: createFakeBilling(storage),
     push: createFakePush(storage),
     identity: createFakeIdentity(apiUrl),
     crashReporter: { reportError: (error: Error) => console.error(error) },

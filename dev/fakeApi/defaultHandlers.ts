@@ -1,7 +1,8 @@
 import type { Handler } from './fakeApi';
+import { createAccountHandlers } from './handlers/account';
 import { signInHandlers } from './handlers/signIn';
 
 /** What the fake answers in every screen test, unless the test adds its own handler for the route. */
 export function createDefaultHandlers(): Handler[] {
-  return [...signInHandlers];
+  return [...signInHandlers, ...createAccountHandlers()];
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNotificationTaps } from '@ui/app/push/useNotificationTaps';
+import { AccountScreen, useTransactionSync } from '@ui/features/account';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -10,6 +11,7 @@ const UnregisteredScreen = () => null;
 /** Stays mounted for as long as the user is signed in. */
 export function TabNavigator() {
   useNotificationTaps();
+  useTransactionSync();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
@@ -17,7 +19,7 @@ export function TabNavigator() {
       <Tab.Screen name="Summary" component={UnregisteredScreen} />
       <Tab.Screen name="Alerts" component={UnregisteredScreen} />
       <Tab.Screen name="Leagues" component={UnregisteredScreen} />
-      <Tab.Screen name="Account" component={UnregisteredScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }

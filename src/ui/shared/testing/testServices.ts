@@ -1,8 +1,8 @@
 import type { Services } from '@data/services';
 import { NOTIFICATION_PROMPT_KEY } from '@data/session/sessionStore';
-import type { Billing } from '@domain/billing';
 import { createDefaultHandlers } from '../../../../dev/fakeApi/defaultHandlers';
 import { createFakeApi, type Handler } from '../../../../dev/fakeApi/fakeApi';
+import { createFakeBilling } from '../../../../dev/standIns/billing';
 import { createFakeConnectivity } from '../../../../dev/standIns/connectivity';
 import { createFakePush, PUSH_PERMISSION_KEY } from '../../../../dev/standIns/push';
 import { createMemoryStorage, createPlainTokenStore, TOKEN_KEY } from '../../../../dev/standIns/storage';
@@ -34,7 +34,7 @@ export function createTestServices({
     tokenStore: createPlainTokenStore(createMemoryStorage(isSignedIn ? { [TOKEN_KEY]: TEST_TOKEN } : {})),
     settings: createMemoryStorage({ [NOTIFICATION_PROMPT_KEY]: 'true' }),
     cache: createMemoryStorage(),
-    billing: {} as Billing,
+    billing: createFakeBilling(createMemoryStorage()),
     push,
     identity: { providers: [], signInWithApple: async () => null, signInWithGoogle: async () => null },
     crashReporter: { reportError: jest.fn() },

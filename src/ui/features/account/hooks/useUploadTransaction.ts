@@ -1,0 +1,18 @@
+import { recordPurchase } from '@data/endpoints/billing';
+import type { StoreTransaction } from '@domain/billing';
+import { useServices } from '@ui/app/ServicesContext';
+import { useSetAccount } from './useAccount';
+
+/** Returns a function that has the server verify a transaction. Until that succeeds, the store keeps offering it. */
+export function useUploadTransaction() {
+  const { api, billing, crashReporter } = useServices();
+  const setAccount = useSetAccount();
+
+  return async (transaction: StoreTransaction) => {
+    const result = await recordPurchase(api, { store: billing.store, receipt: transaction.receipt });
+    await setAccount(result.account);
+    if (result.status !== 'pending')
+      await billing.finishTransaction(transaction).catch(crashReporter.reportError);
+    return result;
+  };
+}
