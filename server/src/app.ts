@@ -16,11 +16,13 @@ import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
 import { authenticateRequest } from './auth/sessions.js';
 import { registerBillingRoutes, registerStoreNotificationRoutes } from './billing/routes.js';
 import { registerFeedRoutes } from './feed/routes.js';
+import { registerHeadToHeadRoutes } from './headToHead/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import type { RegisterRoutes } from './http/api.js';
 import { handleError } from './http/errorHandler.js';
 import { NotFoundError } from './http/errors.js';
 import { MAX_ID_LENGTH } from './http/schemas.js';
+import { registerLeagueRoutes } from './leagues/routes.js';
 import { registerMatchRoutes } from './matches/routes.js';
 import { registerPageRoutes } from './pages/routes.js';
 import type { Services } from './services.js';
@@ -44,6 +46,8 @@ const sessionRoutes: RegisterRoutes[] = [
   registerAccountRoutes,
   registerBillingRoutes,
   registerMatchRoutes,
+  registerLeagueRoutes,
+  registerHeadToHeadRoutes,
   registerAlertRoutes,
   registerTriggerRoutes,
 ];
