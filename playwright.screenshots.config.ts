@@ -8,5 +8,5 @@ export default defineConfig(baseConfig, {
   globalSetup: './e2e/support/globalSetup.ts',
   // React logs its warnings only in a development build.
   metadata: { hasSimulator: true, previewMode: 'development' },
-  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: { deviceScaleFactor: 2 },
 });
