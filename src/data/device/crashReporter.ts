@@ -7,7 +7,12 @@ import { getSetting } from './config';
 const ENGINE_ERROR_CLASSES = ['TypeError', 'ReferenceError', 'RangeError'];
 
 /** The metadata sections in which Bugsnag attaches a thrown value that is not an Error. */
-const THROWN_VALUE_SECTIONS = ['notify()', 'global handler', 'unhandledRejection handler', 'error cause'];
+const THROWN_VALUE_SECTIONS = [
+  'notify()',
+  'ErrorUtils globalHandler',
+  'promise rejection tracking',
+  'error cause',
+];
 
 function removeUserContent(event: Event) {
   for (const error of event.errors) {
