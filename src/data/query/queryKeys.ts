@@ -6,8 +6,12 @@ export const queryKeys = {
   unfinishedTransactions: ['unfinishedTransactions'],
   signInProviders: ['signInProviders'],
 
+  allMatches: ['matches'],
   matches: (date: string, timeZone: string) => ['matches', date, timeZone],
   matchStats: (matchId: string) => ['matchStats', matchId],
+  matchTriggers: (matchId: string) => ['matchTriggers', matchId],
+  triggerGroup: (matchId: string, triggerId: string | undefined) => ['matchTriggers', matchId, triggerId],
+  matchFilters: ['matchFilters'],
 
   alerts: ['alerts'],
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNotificationTaps } from '@ui/app/push/useNotificationTaps';
 import { AccountScreen, useTransactionSync } from '@ui/features/account';
+import { MatchesScreen } from '@ui/features/matches';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,7 +16,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Matches" component={UnregisteredScreen} />
+      <Tab.Screen name="Matches" component={MatchesScreen} />
       <Tab.Screen name="Summary" component={UnregisteredScreen} />
       <Tab.Screen name="Alerts" component={UnregisteredScreen} />
       <Tab.Screen name="Leagues" component={UnregisteredScreen} />

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
@@ -17,6 +18,8 @@ interface ConfirmationSheetProps {
   error?: string | null;
   onConfirm: () => void;
   onClose: () => void;
+  /** Rendered after the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmationSheet(props: ConfirmationSheetProps) {
@@ -28,6 +31,7 @@ export function ConfirmationSheet(props: ConfirmationSheetProps) {
     loading,
     error,
     onConfirm,
+    children,
     ...sheetProps
   } = props;
   const { t } = useTranslation();
@@ -51,6 +55,7 @@ export function ConfirmationSheet(props: ConfirmationSheetProps) {
   return (
     <BottomSheet {...sheetProps} trailing={null} footer={actions}>
       <AppText color="textSecondary">{message}</AppText>
+      {children}
       <FieldError message={error} />
     </BottomSheet>
   );

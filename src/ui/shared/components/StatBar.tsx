@@ -5,25 +5,30 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ProgressBar } from './ProgressBar';
 
-interface StatBarProps {
+interface StatValuesProps {
   label: string;
   home: number;
   away: number;
-  colors: SeriesColors;
-  /** The value that fills one side. Defaults to the sum of both. */
-  max?: number;
+  variant?: 'body' | 'heading';
   formatValue?: (value: number) => string;
   /** Marks a stat that an alert matched. */
   highlighted?: boolean;
 }
 
-/** Two bars that grow from the centre, home to the left. */
-export function StatBar(props: StatBarProps) {
-  const { label, home, away, colors, max = home + away, formatValue = String, highlighted } = props;
+/** A label between both teams' values, of which the higher is bold. */
+export function StatValues({
+  label,
+  home,
+  away,
+  variant,
+  formatValue = String,
+  highlighted,
+}: StatValuesProps) {
   const { t } = useTranslation();
   const summary = t('components.statComparison', { label, home: formatValue(home), away: formatValue(away) });
   const renderValue = (value: number, opponentValue: number, align: 'left' | 'right') => (
     <AppText
+      variant={variant}
       weight={value >= opponentValue ? 'bold' : 'medium'}
       color={value >= opponentValue ? 'text' : 'textMuted'}
       align={align}
@@ -34,26 +39,46 @@ export function StatBar(props: StatBarProps) {
     </AppText>
   );
   return (
-    <View accessible role="img" aria-label={summary} style={styles.stat}>
-      <View style={styles.row}>
-        {renderValue(home, away, 'left')}
-        <View style={styles.labelGroup}>
-          {highlighted && <Icon name="bell" size={13} color="warning" />}
-          <AppText
-            variant="label"
-            weight={highlighted ? 'semibold' : 'medium'}
-            color={highlighted ? 'warning' : 'textSecondary'}
-            align="center"
-            style={styles.label}
-          >
-            {label}
-          </AppText>
-        </View>
-        {renderValue(away, home, 'right')}
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      accessibilityHint={highlighted ? t('components.matchedByAlert') : undefined}
+      style={styles.row}
+    >
+      {renderValue(home, away, 'left')}
+      <View style={styles.labelGroup}>
+        {highlighted && <Icon name="bell" size={13} color="warning" />}
+        <AppText
+          variant="label"
+          weight={highlighted ? 'semibold' : 'medium'}
+          color={highlighted ? 'warning' : 'textSecondary'}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
       </View>
+      {renderValue(away, home, 'right')}
+    </View>
+  );
+}
+
+interface StatBarProps extends StatValuesProps {
+  colors: SeriesColors;
+  /** The value that fills one side. Defaults to the sum of both. */
+  max?: number;
+}
+
+/** Two bars that grow from the centre, home to the left. */
+export function StatBar({ colors, max, ...values }: StatBarProps) {
+  const fullValue = max ?? values.home + values.away;
+  return (
+    <View style={styles.stat}>
+      <StatValues {...values} />
       <View style={styles.row}>
-        <ProgressBar progress={home / max} color={colors.home} reversed style={styles.bar} />
-        <ProgressBar progress={away / max} color={colors.away} style={styles.bar} />
+        <ProgressBar progress={values.home / fullValue} color={colors.home} reversed style={styles.bar} />
+        <ProgressBar progress={values.away / fullValue} color={colors.away} style={styles.bar} />
       </View>
     </View>
   );

@@ -44,3 +44,8 @@ export function formatDate(input: DateInput, style: keyof typeof datePatterns = 
 export function formatCountdown(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
+
+/** An IANA name, such as "Europe/London". */
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

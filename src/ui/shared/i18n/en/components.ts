@@ -21,6 +21,7 @@ export const components = {
   },
   form: { summary: 'Form, oldest first: {{results}}', W: 'won', D: 'drew', L: 'lost' },
   statComparison: '{{label}}: home {{home}}, away {{away}}',
+  matchedByAlert: 'Matched by your alert',
   calendar: {
     today: 'Go to today',
     pickEnd: 'Now pick the last day',

@@ -1,0 +1,18 @@
+import type { Match } from '@data/api/generated/types.gen';
+import type { MatchScreenState } from '../hooks/useMatchScreen';
+import { StatsTab } from './StatsTab';
+
+/** Every tab but Ask Guru renders inside the screen's scroll view. */
+export function MatchTabContent({ match, screen }: { match: Match; screen: MatchScreenState }) {
+  switch (screen.tab) {
+    case 'stats':
+      return (
+        <StatsTab
+          match={match}
+          query={screen.statsQuery}
+          triggerId={screen.triggerId}
+          onSelectTab={screen.selectTab}
+        />
+      );
+  }
+}

@@ -1,0 +1,165 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Match, MatchEvent, Team } from '@data/api/generated/types.gen';
+import { describeEvents, type DescribedEvent } from '@domain/matchEvents';
+import { hasKickedOff, useMatchStatus } from '@ui/features/matches';
+import { AppText } from '@ui/shared/components/AppText';
+import { Dot } from '@ui/shared/components/Dot';
+import { Icon } from '@ui/shared/components/Icon';
+import { Pulse } from '@ui/shared/components/Pulse';
+import { Tag } from '@ui/shared/components/Tag';
+import { TeamBadge } from '@ui/shared/components/TeamBadge';
+import { formatDate, formatTime } from '@ui/shared/format/dates';
+import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
+import { COMPACT_FONT_SCALE, durationsMs, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
+
+const MAX_SCORER_LINE_COUNT = 3;
+
+function formatHeadline(match: Match): string {
+  return hasKickedOff(match) ? `${match.homeScore} – ${match.awayScore}` : formatTime(match.kickoff);
+}
+
+export function Scoreboard({ match, events }: { match: Match; events: readonly MatchEvent[] }) {
+  const { t } = useTranslation();
+  const goals = describeEvents(events, { home: match.homeScore, away: match.awayScore }).filter(
+    event => event.type === 'goal',
+  );
+  const { halfTimeScore } = match;
+  return (
+    <View style={styles.scoreboard}>
+      <TeamColumn team={match.homeTeam} goals={goals.filter(goal => goal.side === 'home')} />
+      <View accessible style={styles.center}>
+        <AppText
+          variant={hasKickedOff(match) ? 'display' : 'title'}
+          color={match.status === 'postponed' ? 'textMuted' : 'text'}
+          tabular
+          allowFontScaling={false}
+          style={match.status === 'postponed' && styles.cancelled}
+        >
+          {formatHeadline(match)}
+        </AppText>
+        <StatusBadge match={match} />
+        {halfTimeScore && match.status !== 'ht' && (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t('matchDetail.halfTimeScore', { score: formatScore(halfTimeScore.home, halfTimeScore.away) })}
+          </AppText>
+        )}
+      </View>
+      <TeamColumn team={match.awayTeam} goals={goals.filter(goal => goal.side === 'away')} />
+    </View>
+  );
+}
+
+function StatusBadge({ match }: { match: Match }) {
+  const { colors } = useTheme();
+  const { label, spokenLabel, tone } = useMatchStatus(match);
+  if (match.status === 'scheduled') return <Tag label={formatDate(match.kickoff, 'shortWithWeekday')} />;
+  if (tone !== 'primary') return <Tag label={match.group === 'live' ? label : spokenLabel} tone={tone} />;
+  return (
+    <View style={[styles.livePill, { backgroundColor: colors.primary }]}>
+      <Pulse periodMs={durationsMs.pulse}>
+        <Dot color="onPrimary" size={6} />
+      </Pulse>
+      <AppText
+        variant="caption"
+        weight="bold"
+        color="onPrimary"
+        tabular
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
+  const { t } = useTranslation();
+  const shownGoals = goals.length > MAX_SCORER_LINE_COUNT ? goals.slice(0, MAX_SCORER_LINE_COUNT - 1) : goals;
+  const textProps = {
+    variant: 'caption',
+    color: 'textSecondary',
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+  } as const;
+  return (
+    <View accessible style={styles.team}>
+      <TeamBadge team={team} size={54} />
+      <AppText
+        variant="subheading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.teamName}
+      >
+        {team.name}
+      </AppText>
+      {shownGoals.map(({ kind, subject, minute, addedMinute }, index) => (
+        <View key={index} style={styles.scorer}>
+          <Icon name="soccer" size={12} />
+          <AppText {...textProps} numberOfLines={1} style={styles.scorerName}>
+            {subject}
+          </AppText>
+          <AppText {...textProps}>
+            {formatMinute(minute, addedMinute)}
+            {(kind === 'penaltyGoal' || kind === 'ownGoal') && t(`matchDetail.scorerMarks.${kind}`)}
+          </AppText>
+        </View>
+      ))}
+      {shownGoals.length < goals.length && (
+        <AppText {...textProps}>
+          {t('matchDetail.moreScorers', { count: goals.length - shownGoals.length })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function CompactScoreboard({ match }: { match: Match }) {
+  const { label, tone } = useMatchStatus(match);
+  return (
+    <View style={styles.compact}>
+      <TeamBadge team={match.homeTeam} size={32} />
+      <View style={styles.compactCenter}>
+        <AppText variant="figure" tabular allowFontScaling={false}>
+          {formatHeadline(match)}
+        </AppText>
+        <AppText variant="micro" weight="bold" color={toneColors[tone].foreground} allowFontScaling={false}>
+          {label || formatDate(match.kickoff)}
+        </AppText>
+      </View>
+      <TeamBadge team={match.awayTeam} size={32} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreboard: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxs,
+  },
+  center: {
+    minWidth: 96,
+    minHeight: 104,
+    alignItems: 'center',
+    justifyContent: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+  },
+  cancelled: { textDecorationLine: 'line-through' },
+  livePill: {
+    minHeight: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+  },
+  team: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  teamName: { marginTop: spacing.sm },
+  scorer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  scorerName: { flexShrink: 1 },
+  compact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  compactCenter: { alignItems: 'center' },
+});

@@ -1,0 +1,127 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
+import type { Match } from '@data/api/generated/types.gen';
+import type { MatchListItem } from '@domain/matchList';
+import { TITLE_BAR_HEIGHT } from '@ui/shared/components/TitleBar';
+import { usePullToRefresh } from '@ui/shared/hooks/usePullToRefresh';
+import { BackToTopButton } from './BackToTopButton';
+import { FastScrollHandle } from './FastScrollHandle';
+import { MatchListRow } from './MatchListRow';
+
+type Item = MatchListItem<Match>;
+
+const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Item>);
+
+const BACK_TO_TOP_CLEARANCE = 64;
+const getItemKey = (item: Item) => item.key;
+const getItemType = (item: Item) => item.type;
+
+interface MatchListProps {
+  items: Item[];
+  freshnessLabel: string;
+  alwaysShowsValue: boolean;
+  /** Written by the list, and read by the header that overlaps its first TITLE_BAR_HEIGHT points. */
+  scrollOffset: SharedValue<number>;
+  onOpenMatch: (matchId: string) => void;
+  onRefresh: () => unknown;
+}
+
+/** Holds back new items while a finger is on the list, so that a tap opens the match it was aimed at. */
+function useItemsHeldDuringTouch(latestItems: Item[]) {
+  const [heldItems, setHeldItems] = useState<Item[] | null>(null);
+  const hold = () => setHeldItems(latestItems);
+  const release = () => setHeldItems(null);
+  return {
+    items: heldItems ?? latestItems,
+    touchHandlers: { onTouchStart: hold, onTouchEnd: release, onTouchCancel: release },
+    dragHandlers: { onScrollBeginDrag: hold, onScrollEndDrag: release },
+  };
+}
+
+export function MatchList(props: MatchListProps) {
+  const { freshnessLabel, alwaysShowsValue, scrollOffset, onOpenMatch, onRefresh } = props;
+  const { t } = useTranslation();
+  const { items, touchHandlers, dragHandlers } = useItemsHeldDuringTouch(props.items);
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+  useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
+
+  const groupIndices = useMemo(
+    () => items.flatMap((item, index) => (item.type === 'group' ? [index] : [])),
+    [items],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <MatchListRow
+        item={item}
+        freshnessLabel={freshnessLabel}
+        alwaysShowsValue={alwaysShowsValue}
+        onOpenMatch={onOpenMatch}
+      />
+    ),
+    [freshnessLabel, alwaysShowsValue, onOpenMatch],
+  );
+  const scrollTo = useCallback(
+    (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    [],
+  );
+  const getGroupLabel = (fraction: number) => {
+    const item = items[Math.round(fraction * (items.length - 1))];
+    return item ? t(`matches.groups.${item.group}`) : '';
+  };
+
+  return (
+    <View style={styles.fill} onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
+      <View style={styles.fill} {...touchHandlers}>
+        <AnimatedFlashList
+          ref={listRef}
+          testID="match-list"
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          stickyHeaderIndices={groupIndices}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          showsVerticalScrollIndicator={false}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<RefreshControl {...refreshProps} progressViewOffset={TITLE_BAR_HEIGHT} />}
+          contentContainerStyle={styles.content}
+          {...dragHandlers}
+        />
+      </View>
+      {contentHeight > 1.5 * viewportHeight && viewportHeight > 0 && (
+        <>
+          <FastScrollHandle
+            scrollOffset={scrollOffset}
+            viewportHeight={viewportHeight}
+            contentHeight={contentHeight}
+            getLabel={getGroupLabel}
+            onScrollTo={scrollTo}
+          />
+          <BackToTopButton
+            scrollOffset={scrollOffset}
+            threshold={viewportHeight}
+            onPress={() => scrollTo(0)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingTop: TITLE_BAR_HEIGHT, paddingBottom: BACK_TO_TOP_CLEARANCE },
+});

@@ -1,0 +1,3 @@
+export { MatchRow } from './components/MatchRow';
+export { hasKickedOff, useMatchStatus } from './hooks/useMatchStatus';
+export { MatchesScreen } from './screens/MatchesScreen';
