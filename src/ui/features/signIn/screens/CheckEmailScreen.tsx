@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { RootStackScreenProps } from '@ui/app/navigation/routes';
 import { AppText } from '@ui/shared/components/AppText';
 import { Button } from '@ui/shared/components/Button';
-import { IconTile } from '@ui/shared/components/IconTile';
 import { Screen } from '@ui/shared/components/Screen';
 import { StackHeader } from '@ui/shared/components/StackHeader';
 import { TextLink } from '@ui/shared/components/TextLink';
@@ -12,6 +11,7 @@ import { spacing } from '@ui/shared/theme';
 import { CodeField } from '../components/CodeField';
 import { FloodlightGlow } from '../components/FloodlightGlow';
 import { Hero } from '../components/Hero';
+import { IconEmblem } from '../components/IconEmblem';
 import { useCodeSignIn } from '../hooks/useCodeSignIn';
 import { useResendEmail } from '../hooks/useResendEmail';
 import { useScrollToFormOnKeyboard } from '../hooks/useScrollToFormOnKeyboard';
@@ -43,12 +43,14 @@ export function CheckEmailScreen({ route }: RootStackScreenProps<'CheckEmail'>) 
       }
     >
       <Hero
-        renderEmblem={size => <IconTile icon="email-outline" tone="primary" size={size} round />}
+        renderEmblem={size => <IconEmblem icon="email-outline" size={size} />}
         title={t('signIn.checkEmail.title')}
         message={
           <>
-            {t('signIn.checkEmail.sentTo')} <AppText variant="subheading">{email}</AppText>
-            {'. '}
+            {t('signIn.checkEmail.sentTo')}
+            {'\n'}
+            <AppText variant="subheading">{email}</AppText>
+            {'\n'}
             {t('signIn.checkEmail.instructions')}
           </>
         }

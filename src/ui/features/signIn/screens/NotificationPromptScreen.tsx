@@ -8,6 +8,7 @@ import { TextLink } from '@ui/shared/components/TextLink';
 import { spacing } from '@ui/shared/theme';
 import { FloodlightGlow } from '../components/FloodlightGlow';
 import { Hero } from '../components/Hero';
+import { IconEmblem } from '../components/IconEmblem';
 import { useNotificationPrompt } from '../hooks/useNotificationPrompt';
 
 const ASSURANCES = [
@@ -23,7 +24,7 @@ export function NotificationPromptScreen() {
   return (
     <Screen header={<FloodlightGlow />}>
       <Hero
-        renderEmblem={size => <IconTile icon="bell-ring-outline" tone="primary" size={size} round />}
+        renderEmblem={size => <IconEmblem icon="bell-ring-outline" size={size} />}
         title={t('signIn.notificationPrompt.title')}
         message={t('signIn.notificationPrompt.message')}
         showsExample
