@@ -4,6 +4,7 @@ export const queryKeys = {
   plans: ['plans'],
   storePrices: ['storePrices'],
   unfinishedTransactions: ['unfinishedTransactions'],
+  deviceRegistration: ['deviceRegistration'],
   signInProviders: ['signInProviders'],
 
   allMatches: ['matches'],

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useDeviceRegistration } from '@ui/app/push/useDeviceRegistration';
 import { useNotificationTaps } from '@ui/app/push/useNotificationTaps';
 import { AccountScreen, useTransactionSync } from '@ui/features/account';
 import { MatchesScreen } from '@ui/features/matches';
@@ -11,6 +12,7 @@ const UnregisteredScreen = () => null;
 
 /** Stays mounted for as long as the user is signed in. */
 export function TabNavigator() {
+  useDeviceRegistration();
   useNotificationTaps();
   useTransactionSync();
 
