@@ -1,8 +1,9 @@
 import type { Handler } from './fakeApi';
 import { createAccountHandlers } from './handlers/account';
+import { leagueHandlers } from './handlers/leagues';
 import { signInHandlers } from './handlers/signIn';
 
 /** What the fake answers in every screen test, unless the test adds its own handler for the route. */
 export function createDefaultHandlers(): Handler[] {
-  return [...signInHandlers, ...createAccountHandlers()];
+  return [...signInHandlers, ...createAccountHandlers(), ...leagueHandlers];
 }

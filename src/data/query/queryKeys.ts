@@ -17,4 +17,6 @@ export const queryKeys = {
   alerts: ['alerts'],
 
   leagues: ['leagues'],
+  standings: (leagueId: string | undefined) => ['standings', leagueId],
+  headToHead: (matchId: string, venue: string) => ['headToHead', matchId, venue],
 } as const;

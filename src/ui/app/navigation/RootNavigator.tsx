@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Session } from '@data/session/sessionStore';
 import { useServices } from '@ui/app/ServicesContext';
 import { useSession } from '@ui/app/session/useSession';
+import { FollowLeaguesScreen } from '@ui/features/leagues';
 import { MatchScreen } from '@ui/features/matchDetail';
 import { PlansScreen } from '@ui/features/plans';
 import {
@@ -34,6 +35,7 @@ const mainScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Match" component={MatchScreen} />
+    <Stack.Screen name="FollowLeagues" component={FollowLeaguesScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} options={{ animation: 'slide_from_bottom' }} />
   </>
 );

@@ -6,3 +6,5 @@ export { matchDetail } from './en/matchDetail';
 export { matches } from './en/matches';
 export { plans } from './en/plans';
 export { signIn } from './en/signIn';
+export { headToHead } from './en/headToHead';
+export { leagues } from './en/leagues';

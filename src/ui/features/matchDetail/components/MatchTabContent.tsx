@@ -1,4 +1,5 @@
 import type { Match } from '@data/api/generated/types.gen';
+import { HeadToHeadTab } from '@ui/features/headToHead';
 import type { MatchScreenState } from '../hooks/useMatchScreen';
 import { StatsTab } from './StatsTab';
 
@@ -14,5 +15,7 @@ export function MatchTabContent({ match, screen }: { match: Match; screen: Match
           onSelectTab={screen.selectTab}
         />
       );
+    case 'headToHead':
+      return <HeadToHeadTab match={match} />;
   }
 }

@@ -53,7 +53,7 @@ export const leagues = {
     followLeague: 'Follow {{name}}, {{country}}',
     noResultsTitle: 'No league found',
     noResultsMessage: 'Nothing matches “{{text}}”. Try the country’s name.',
-    clear: 'Clear search',
+    showAll: 'Show all leagues',
     noLeaguesTitle: 'No leagues yet',
     noLeaguesMessage: 'Leagues appear here with their first fixtures.',
     offline: 'You’re offline. Reconnect to change the leagues you follow.',

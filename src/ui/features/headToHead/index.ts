@@ -1,0 +1,1 @@
+export { HeadToHeadTab } from './components/HeadToHeadTab';

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LeagueTable } from '@data/api/generated/types.gen';
+import { EmptyState } from '@ui/shared/components/EmptyState';
+import { StandingsCard } from './StandingsCard';
+import { TeamMetricsCard } from './TeamMetricsCard';
+import { TeamSheet } from './TeamSheet';
+
+interface LeagueTableContentProps {
+  table: LeagueTable;
+  onOpenMatch: (matchId: string) => void;
+}
+
+export function LeagueTableContent({ table, onOpenMatch }: LeagueTableContentProps) {
+  const { t } = useTranslation();
+  // The team stays selected while its sheet slides out.
+  const [sheet, setSheet] = useState({ teamId: '', isVisible: false });
+  const selectedStanding = table.standings.find(({ teamId }) => teamId === sheet.teamId);
+  const closeSheet = () => setSheet({ ...sheet, isVisible: false });
+
+  if (table.standings.length === 0) {
+    return (
+      <EmptyState
+        icon="trophy-outline"
+        title={t('leagues.table.emptyTitle')}
+        message={t('leagues.table.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <StandingsCard table={table} onSelectTeam={teamId => setSheet({ teamId, isVisible: true })} />
+      <TeamMetricsCard standings={table.standings} />
+      {selectedStanding && (
+        <TeamSheet
+          standing={selectedStanding}
+          visible={sheet.isVisible}
+          onClose={closeSheet}
+          onOpenMatch={matchId => {
+            closeSheet();
+            onOpenMatch(matchId);
+          }}
+        />
+      )}
+    </>
+  );
+}
