@@ -4,7 +4,9 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./jest.setup.js'],
-  transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list))'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|country-flag-icons))',
+  ],
   // The first render of a test file includes Babel's transform of its imports when the cache is cold.
   testTimeout: 120_000,
 };

@@ -6,8 +6,12 @@ import { TOKEN_KEY } from '../../dev/standIns/storage';
 import { NOTIFICATION_PROMPT_KEY } from '../../src/data/session/sessionStore';
 import { callApi } from './api';
 
-/** Chromium's own log line for every error status or failed request, which tests provoke on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+const IGNORED_LOG_PATTERNS = [
+  // Chromium logs every error status and failed request, which tests provoke on purpose.
+  /^Failed to load resource/,
+  // FlashList's sticky header asks for the native animation driver, which only a phone has.
+  /^Animated: `useNativeDriver` is not supported/,
+];
 
 interface SignInOptions {
   tier?: 'free' | 'striker' | 'guru';
@@ -67,7 +71,8 @@ export const appTest = base.extend<AppFixtures>({
     page.on('pageerror', error => problems.push(error.stack ?? error.message));
     page.on('console', message => {
       const isProblem =
-        ['warning', 'error'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text());
+        ['warning', 'error'].includes(message.type()) &&
+        !IGNORED_LOG_PATTERNS.some(pattern => pattern.test(message.text()));
       if (isProblem) problems.push(message.text());
     });
     await use(page);
