@@ -50,5 +50,5 @@ export async function startSmtpServer(onMail?: (mail: ReceivedMail) => void) {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
-  return { url: `smtp://127.0.0.1:${String(port)}`, mails, close: promisify(server.close.bind(server)) };
+  return { url: `smtp://127.0.0.1:${port}`, mails, close: promisify(server.close.bind(server)) };
 }

@@ -4,30 +4,43 @@ import {
   VerificationError,
   type StoreClient,
   type StoreClients,
+  type StoreSubscription,
 } from '../../src/billing/storeClient.js';
 
-/** Accepts the receipts of the app's fake Billing, `fake:<tier>:<user id>[:<offer id>]`, as a month's subscription. */
-const fakeStoreClient: StoreClient = {
-  verifyReceipt: receipt => Promise.resolve(receipt),
-  verifyNotification: () => Promise.reject(new VerificationError('The fake store sends no notifications')),
-  getSubscription(id) {
-    const [prefix, tierName, accountId, offerId] = id.split(':');
-    const tier = PAID_TIERS.find(candidate => candidate === tierName);
-    if (prefix !== 'fake' || !tier || !accountId) {
-      return Promise.reject(new VerificationError('receipt is not of the form fake:<tier>:<user id>'));
-    }
-    return Promise.resolve({
-      id,
-      tier,
-      status: 'entitled',
-      expiresAt: DateTime.now().plus({ months: 1 }).toJSDate(),
-      willRenew: true,
-      needsAcknowledgement: false,
-      accountId,
-      offerId,
-      replacedId: `fake:${tier === 'guru' ? 'striker' : 'guru'}:${accountId}`,
-    });
-  },
-};
+/** Accepts the receipts of the app's fake Billing, `fake:<tier>:<user id>[:<offer id>]`: one subscription per user. */
+function createFakeStoreClient(): StoreClient {
+  const subscriptions = new Map<string, StoreSubscription>();
+  const refuse = (message: string) => Promise.reject(new VerificationError(message));
 
-export const fakeStoreClients: StoreClients = { apple: fakeStoreClient, google: fakeStoreClient };
+  return {
+    verifyReceipt(receipt) {
+      const [prefix, tierName, accountId, offerId] = receipt.split(':');
+      const tier = PAID_TIERS.find(candidate => candidate === tierName);
+      if (prefix !== 'fake' || !tier || !accountId)
+        return refuse('receipt is not of the form fake:<tier>:<user id>');
+      subscriptions.set(accountId, {
+        id: accountId,
+        tier,
+        status: 'entitled',
+        expiresAt: DateTime.now().plus({ months: 1 }).toJSDate(),
+        willRenew: true,
+        needsAcknowledgement: false,
+        accountId,
+        offerId,
+      });
+      return Promise.resolve(accountId);
+    },
+    verifyNotification: () => refuse('The fake store sends no notifications'),
+    getSubscription(id) {
+      const subscription = subscriptions.get(id);
+      return subscription
+        ? Promise.resolve(subscription)
+        : refuse(`The fake store has no subscription with id=${id}`);
+    },
+  };
+}
+
+export const fakeStoreClients: StoreClients = {
+  apple: createFakeStoreClient(),
+  google: createFakeStoreClient(),
+};

@@ -45,7 +45,7 @@ export function createAppleTokenClient(options: AppleTokenClientOptions): AppleT
 
     const reason =
       response.status === 400 ? errorResponseSchema.parse(await response.json()).error : 'unknown';
-    const message = `Apple answered ${path} with status=${String(response.status)}, error=${reason}`;
+    const message = `Apple answered ${path} with status=${response.status}, error=${reason}`;
     throw reason === 'invalid_grant' ? new InvalidTokenError(message) : new Error(message);
   }
 

@@ -12,7 +12,7 @@ interface SignInMail {
 export function buildSignInMail({ email, link, code, lifetimeMinutes }: SignInMail): MailMessage {
   const subject = 'Sign in to Pitchwire';
   const codePrompt = 'Reading this on another device? Enter this code in the app:';
-  const footnote = `The link and the code work once, for ${String(lifetimeMinutes)} minutes. If you didn’t ask to sign in, ignore this e-mail.`;
+  const footnote = `The link and the code work once, for ${lifetimeMinutes} minutes. If you didn’t ask to sign in, ignore this e-mail.`;
   return {
     to: email,
     subject,

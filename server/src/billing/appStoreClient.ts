@@ -139,6 +139,7 @@ export function createAppStoreClient(options: AppStoreOptions): StoreClient {
 
     // A signed transaction stays valid after a refund, so the state always comes from the API.
     async getSubscription(id) {
+      let failedStatus: number | undefined;
       for (const { api, verifier } of environments) {
         try {
           const { data: groups = [] } = await api.getAllSubscriptionStatuses(id);
@@ -147,12 +148,11 @@ export function createAppStoreClient(options: AppStoreOptions): StoreClient {
           if (item) return await toSubscription(verifier, id, item);
         } catch (error) {
           if (!(error instanceof APIException)) throw error;
-          if (error.httpStatusCode === 404) continue;
-          throw new Error(`The App Store answered with status=${String(error.httpStatusCode)}`, {
-            cause: error,
-          });
+          // Production can answer 401 until the app's first release, while App Review already buys in Sandbox.
+          if (error.httpStatusCode !== 404) failedStatus = error.httpStatusCode;
         }
       }
+      if (failedStatus) throw new Error(`The App Store answered with status=${failedStatus}`);
       throw new VerificationError('The App Store has no subscription with this originalTransactionId');
     },
   };

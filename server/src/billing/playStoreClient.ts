@@ -124,7 +124,7 @@ export function createPlayStoreClient(options: PlayStoreOptions): StoreClient {
       },
     );
     if (response.ok) return response;
-    const message = `Google Play answered with status=${String(response.status)}`;
+    const message = `Google Play answered with status=${response.status}`;
     throw UNKNOWN_TOKEN_STATUSES.includes(response.status)
       ? new VerificationError(message)
       : new Error(message);

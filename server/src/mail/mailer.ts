@@ -47,7 +47,7 @@ export function createSmtpMailer({ url, from, timeoutMs = DEFAULT_TIMEOUT_MS }: 
       await pTimeout(transport.sendMail({ from, ...message }), { milliseconds: timeoutMs }).catch(
         (error: unknown) => {
           throw error instanceof TimeoutError
-            ? new MailDeliveryError(`SMTP delivery timed out after timeoutMs=${String(timeoutMs)}`)
+            ? new MailDeliveryError(`SMTP delivery timed out after timeoutMs=${timeoutMs}`)
             : toDeliveryError(error);
         },
       );
