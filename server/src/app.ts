@@ -15,6 +15,7 @@ import { registerAlertRoutes } from './alerts/routes.js';
 import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
 import { authenticateRequest } from './auth/sessions.js';
 import { registerBillingRoutes, registerStoreNotificationRoutes } from './billing/routes.js';
+import { registerDraftRoutes } from './drafts/routes.js';
 import { registerFeedRoutes } from './feed/routes.js';
 import { registerHeadToHeadRoutes } from './headToHead/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
@@ -50,6 +51,7 @@ const sessionRoutes: RegisterRoutes[] = [
   registerHeadToHeadRoutes,
   registerAlertRoutes,
   registerTriggerRoutes,
+  registerDraftRoutes,
 ];
 
 /** Builds the API without starting it, so that the caller can add routes and hooks. */
