@@ -1,9 +1,10 @@
 import type { Handler } from './fakeApi';
 import { createAccountHandlers } from './handlers/account';
 import { leagueHandlers } from './handlers/leagues';
+import { createMatchHandlers } from './handlers/matches';
 import { signInHandlers } from './handlers/signIn';
 
 /** What the fake answers in every screen test, unless the test adds its own handler for the route. */
 export function createDefaultHandlers(): Handler[] {
-  return [...signInHandlers, ...createAccountHandlers(), ...leagueHandlers];
+  return [...createMatchHandlers(), ...signInHandlers, ...createAccountHandlers(), ...leagueHandlers];
 }

@@ -17,6 +17,8 @@ type Item = MatchListItem<Match>;
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Item>);
 
 const BACK_TO_TOP_CLEARANCE = 64;
+// FlashList chooses the sticky header in JavaScript, so its offset is driven there too and the two stay in step.
+const STICKY_HEADER_CONFIG = { useNativeDriver: false };
 const getItemKey = (item: Item) => item.key;
 const getItemType = (item: Item) => item.type;
 
@@ -90,6 +92,7 @@ export function MatchList(props: MatchListProps) {
           keyExtractor={getItemKey}
           getItemType={getItemType}
           stickyHeaderIndices={groupIndices}
+          stickyHeaderConfig={STICKY_HEADER_CONFIG}
           onScroll={onScroll}
           scrollEventThrottle={16}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
