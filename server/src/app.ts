@@ -10,6 +10,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { registerBacktestRoutes } from './backtests/routes.js';
 import { registerAccountRoutes } from './account/routes.js';
 import { registerAlertRoutes } from './alerts/routes.js';
 import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
@@ -52,6 +53,7 @@ const sessionRoutes: RegisterRoutes[] = [
   registerAlertRoutes,
   registerTriggerRoutes,
   registerDraftRoutes,
+  registerBacktestRoutes,
 ];
 
 /** Builds the API without starting it, so that the caller can add routes and hooks. */

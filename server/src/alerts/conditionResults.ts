@@ -15,10 +15,25 @@ export const conditionResultSchema = z
 export type ConditionResult = z.output<typeof conditionResultSchema>;
 
 /** The team that meets more of `conditions`; home when both meet as many. */
-export function chooseEitherTeam(conditions: CompiledCondition[], reader: SnapshotReader): TeamSide {
-  const countMet = (team: TeamSide) =>
-    conditions.filter(condition => isConditionMet(condition, reader, team)).length;
-  return countMet('away') > countMet('home') ? 'away' : 'home';
+function chooseEitherTeam(conditions: CompiledCondition[], reader: SnapshotReader): TeamSide {
+  let awayAdvantage = 0;
+  for (const condition of conditions) {
+    if (isConditionMet(condition, reader, 'away')) awayAdvantage++;
+    if (isConditionMet(condition, reader, 'home')) awayAdvantage--;
+  }
+  return awayAdvantage > 0 ? 'away' : 'home';
+}
+
+/** Calls `transform` with each condition and the team that its `either` stands for: with logic `all`, one team. */
+export function mapConditions<Result>(
+  { conditions, logic }: CompiledRule,
+  reader: SnapshotReader,
+  transform: (condition: CompiledCondition, reader: SnapshotReader, eitherTeam: TeamSide) => Result,
+): Result[] {
+  const sharedTeam = logic === 'all' ? chooseEitherTeam(conditions, reader) : undefined;
+  return conditions.map(condition =>
+    transform(condition, reader, sharedTeam ?? chooseEitherTeam([condition], reader)),
+  );
 }
 
 function getConditionResult(
@@ -38,12 +53,15 @@ function getConditionResult(
 }
 
 /** Each condition's value and status at the reader's snapshot. */
-export function getConditionResults(
-  { conditions, logic }: CompiledRule,
-  reader: SnapshotReader,
-): ConditionResult[] {
-  const sharedTeam = logic === 'all' ? chooseEitherTeam(conditions, reader) : undefined;
-  return conditions.map(condition =>
-    getConditionResult(condition, reader, sharedTeam ?? chooseEitherTeam([condition], reader)),
+export function getConditionResults(rule: CompiledRule, reader: SnapshotReader): ConditionResult[] {
+  return mapConditions(rule, reader, getConditionResult);
+}
+
+/** The team that met an `either` condition, else the first team that met any condition. */
+export function findMatchedTeam(rule: CompiledRule, reader: SnapshotReader): TeamSide | null {
+  const metTeams = getConditionResults(rule, reader).map(({ status, side }) =>
+    status === 'met' ? side : null,
   );
+  const eitherIndex = rule.conditions.findIndex(({ home, away }, index) => home !== away && metTeams[index]);
+  return metTeams[eitherIndex] ?? metTeams.find(team => team !== null) ?? null;
 }

@@ -19,7 +19,7 @@ const SUBJECTS: Record<Condition['side'], string> = {
   trailing: 'the trailing team',
 };
 
-export const SCORE_STATE_LABELS: Record<AlertRule['scoreState'], string> = {
+const SCORE_STATE_LABELS: Record<AlertRule['scoreState'], string> = {
   any: 'any score',
   level: 'scores level',
   homeLead: 'home team leading',
@@ -62,6 +62,18 @@ export function describeCondition(condition: Condition): string {
   return `${relativeToOpponent ? `a lead in ${quantity}` : quantity} of ${describeBound(condition)}${window}`;
 }
 
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function getConditionLabel(condition: Condition): string {
+  return capitalize(`${SUBJECTS[condition.side]} has ${describeCondition(condition)}`);
+}
+
+export function getScoreStateLabel(scoreState: AlertRule['scoreState']): string {
+  return capitalize(SCORE_STATE_LABELS[scoreState]);
+}
+
 export function describeMinuteRange({ minuteFrom, minuteTo, halfTimeOnly }: AlertRule): string | undefined {
   if (halfTimeOnly) return 'at half-time';
   if (minuteTo === LAST_MINUTE) return minuteFrom === 0 ? undefined : `from ${minuteFrom}′`;
@@ -87,9 +99,7 @@ export function getSummaryParts(rule: AlertRule): SummaryPart[] {
 
   for (const side of new Set(rule.conditions.map(condition => condition.side))) {
     const subject = `${SUBJECTS[side]} has `;
-    addPart(
-      parts.length === 0 ? subject.charAt(0).toUpperCase() + subject.slice(1) : `, ${conjunction} ${subject}`,
-    );
+    addPart(parts.length === 0 ? capitalize(subject) : `, ${conjunction} ${subject}`);
     const conditions = rule.conditions.filter(condition => condition.side === side);
     conditions.forEach((condition, index) => {
       if (index > 0) addPart(index === conditions.length - 1 ? ` ${conjunction} ` : ', ');

@@ -1,4 +1,5 @@
 import { deleteExpiredCredentialsTask, revokeAppleTokenTask } from '../auth/tasks.js';
+import { backtestTasks } from '../backtests/tasks.js';
 import { checkSubscriptionsTask, sendDowngradeMailsTask } from '../billing/tasks.js';
 import { pushTasks } from '../push/tasks.js';
 import type { TaskDefinition } from './taskDefinition.js';
@@ -9,4 +10,5 @@ export const taskDefinitions: TaskDefinition[] = [
   checkSubscriptionsTask,
   sendDowngradeMailsTask,
   ...pushTasks,
+  ...backtestTasks,
 ];

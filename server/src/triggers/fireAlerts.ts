@@ -1,4 +1,4 @@
-import { getConditionResults } from '../alerts/conditionResults.js';
+import { findMatchedTeam, getConditionResults } from '../alerts/conditionResults.js';
 import { loadEvaluatedMatch } from '../alerts/evaluatedMatches.js';
 import { compileRule, getCooldownEnd, isRuleMet } from '../alerts/evaluator.js';
 import type { EvaluatedMatch } from '../alerts/measures.js';
@@ -66,11 +66,7 @@ async function dropCoolingAlerts(
 function createTrigger({ alert, reader }: MetAlert, match: StoredMatch): NewTrigger {
   const { rule } = alert;
   const { timeline } = reader.match;
-  const results = getConditionResults(compileRule(rule), reader);
-  const teamResults = results.filter(result => result.status === 'met' && result.side);
-  const eitherResult = teamResults.find(
-    result => rule.conditions[results.indexOf(result)]?.side === 'either',
-  );
+  const compiledRule = compileRule(rule);
   return {
     alertId: alert.id,
     userId: alert.userId,
@@ -79,9 +75,9 @@ function createTrigger({ alert, reader }: MetAlert, match: StoredMatch): NewTrig
     snapshot: {
       homeScore: findStat(timeline, 'goals', 'home', reader.index) ?? match.homeScore,
       awayScore: findStat(timeline, 'goals', 'away', reader.index) ?? match.awayScore,
-      side: (eitherResult ?? teamResults[0])?.side ?? null,
+      side: findMatchedTeam(compiledRule, reader),
       rule,
-      results,
+      results: getConditionResults(compiledRule, reader),
     },
   };
 }

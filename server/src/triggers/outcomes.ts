@@ -2,19 +2,20 @@ import { METRICS, type Metric } from '../alerts/metrics.js';
 import { getLastIndex, readValue, type StatName, type Timeline } from '../timeline/timeline.js';
 import type { TriggerOutcomes } from './schemas.js';
 
-export const OUTCOME_HORIZON_MINUTES = 15;
+const OUTCOME_HORIZON_MINUTES = 15;
+export const OUTCOME_UNKNOWN = -1;
 
 export const OUTCOME_NAMES = ['goal', 'corner', 'card'] as const;
 export type OutcomeName = (typeof OUTCOME_NAMES)[number];
 
-export const OUTCOME_METRICS: Record<OutcomeName, Metric> = {
+const OUTCOME_METRICS: Record<OutcomeName, Metric> = {
   goal: 'goals',
   corner: 'corners',
   card: 'cards',
 };
 export const OUTCOME_STATS: StatName[] = OUTCOME_NAMES.flatMap(name => METRICS[OUTCOME_METRICS[name]].stats);
 
-/** For each snapshot: 1 when the outcome followed within the horizon, 0 when it did not, NaN when unknown. */
+/** For each snapshot: 1 when the outcome followed within the horizon, 0 when it did not, else OUTCOME_UNKNOWN. */
 export function computeOutcomeFlags({ playingMinutes, stats }: Timeline, outcome: OutcomeName): number[] {
   const totals = new Array<number>(playingMinutes.length).fill(0);
   for (const name of METRICS[OUTCOME_METRICS[outcome]].stats) {
@@ -27,7 +28,9 @@ export function computeOutcomeFlags({ playingMinutes, stats }: Timeline, outcome
   return totals.map((total, index) => {
     const endMinute = (playingMinutes[index] ?? 0) + OUTCOME_HORIZON_MINUTES;
     while ((playingMinutes[endIndex + 1] ?? Infinity) <= endMinute) endIndex++;
-    return Math.min(Math.max((totals[endIndex] ?? NaN) - total, 0), 1);
+    const increase = (totals[endIndex] ?? NaN) - total;
+    if (Number.isNaN(increase)) return OUTCOME_UNKNOWN;
+    return increase > 0 ? 1 : 0;
   });
 }
 
@@ -40,8 +43,8 @@ export function getTriggerOutcomes(
     (timeline.playingMinutes[getLastIndex(timeline)] ?? 0) - (timeline.playingMinutes[index] ?? 0);
   const isHorizonOpen = isMatchInPlay && minutesSince < OUTCOME_HORIZON_MINUTES;
   function getStatus(outcome: OutcomeName): TriggerOutcomes[OutcomeName] {
-    const flag = computeOutcomeFlags(timeline, outcome)[index] ?? NaN;
-    if (Number.isNaN(flag)) return 'noData';
+    const flag = computeOutcomeFlags(timeline, outcome)[index] ?? OUTCOME_UNKNOWN;
+    if (flag === OUTCOME_UNKNOWN) return 'noData';
     if (flag === 1) return 'happened';
     return isHorizonOpen ? 'pending' : 'didNotHappen';
   }
