@@ -8,6 +8,7 @@ import type {
   Standing,
 } from '@data/api/generated/types.gen';
 import { type Handler, respondWith } from '../fakeApi';
+import { buildTeam } from './matches';
 
 const PREMIER_LEAGUE: League = { id: 'eng-1', name: 'Premier League', country: 'England' };
 
@@ -18,18 +19,12 @@ const LEAGUES: League[] = [
 ];
 
 export function buildStanding(rank: number, name: string, fields: Partial<Standing> = {}): Standing {
-  const teamId = name.toLowerCase();
+  const team = buildTeam(name);
   return {
     leagueId: PREMIER_LEAGUE.id,
     season: '2026/27',
-    teamId,
-    team: {
-      id: teamId,
-      name,
-      code: name.slice(0, 3).toUpperCase(),
-      primaryColor: '#C8102E',
-      secondaryColor: '#FFFFFF',
-    },
+    teamId: team.id,
+    team,
     rank,
     played: 10,
     won: 6,

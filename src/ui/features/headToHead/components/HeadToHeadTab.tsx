@@ -13,6 +13,8 @@ import { MeetingsCard } from './MeetingsCard';
 import { RatesCard } from './RatesCard';
 
 const VENUES = ['all', 'home', 'away'] as const;
+/** A longer team name does not fit a segment, which then shows the team's code. */
+const MAX_SEGMENT_NAME_LENGTH = 12;
 
 function NoMeetings({ match, venue, onShowAll }: { match: Match; venue: Venue; onShowAll: () => void }) {
   const { t } = useTranslation();
@@ -45,9 +47,10 @@ export function HeadToHeadTab({ match }: { match: Match }) {
   const { t } = useTranslation();
   const { venue, setVenue, headToHeadQuery } = useHeadToHead(match.id);
   const colors = useSeriesColors(match.homeTeam.primaryColor, match.awayTeam.primaryColor);
+  const team = match.home.length > MAX_SEGMENT_NAME_LENGTH ? match.homeTeam.code : match.home;
   const venueOptions = VENUES.map(value => ({
     value,
-    label: t(`headToHead.venue.${value}`, { team: match.home }),
+    label: t(`headToHead.venue.${value}`, { team }),
   }));
 
   return (
