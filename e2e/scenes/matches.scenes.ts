@@ -28,6 +28,7 @@ scene('matches', async ({ page, capture }) => {
   await capture('matches');
 
   await page.getByRole('button', { name: 'Filters' }).click();
+  await expect(page.getByRole('radio', { name: 'Upcoming' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: 'Value' }).click();
   await capture('matches-filters', { fullHeight: 1150 });
   await page.getByRole('button', { name: /^(Show \d|No matches)/ }).click();

@@ -61,8 +61,8 @@ const createStyles = ({ colors }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.xs + 1,
-      paddingHorizontal: spacing.lg - 1,
+      gap: spacing.xs,
+      paddingHorizontal: 10,
       borderRadius: radii.pill,
       borderWidth: 1,
       borderColor: colors.border,
@@ -70,5 +70,5 @@ const createStyles = ({ colors }: Theme) =>
     },
     raised: { borderColor: colors.surfaceRaised, backgroundColor: colors.surfaceRaised },
     selected: { borderColor: colors.primaryText, backgroundColor: colors.primaryTint },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, letterSpacing: -0.15 },
   });

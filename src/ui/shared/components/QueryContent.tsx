@@ -13,7 +13,7 @@ import { SkeletonCard } from './Skeleton';
 
 type QueryState<Data = unknown> = Pick<
   UseQueryResult<Data>,
-  'data' | 'error' | 'dataUpdatedAt' | 'isFetching' | 'isPaused'
+  'data' | 'error' | 'dataUpdatedAt' | 'isFetching'
 > & { refetch: () => unknown };
 
 function formatUpdateTime(updatedAt: number): string {
@@ -46,7 +46,7 @@ function LoadFailure({ query, title }: { query: QueryState; title?: string }) {
   const getCause = () => {
     if (errorKind === 'timeout')
       return { icon: 'timer-sand', message: t('components.loadFailure.timeout') } as const;
-    if (errorKind === 'network' || query.isPaused) {
+    if (errorKind === 'network') {
       return { icon: 'cloud-off-outline', message: t('components.loadFailure.offline') } as const;
     }
     return { icon: 'alert-outline', message: getErrorMessage(query.error) } as const;
@@ -86,8 +86,7 @@ export function QueryContent<Data>(props: QueryContentProps<Data>) {
       </>
     );
   }
-  if (query.isPaused || (query.error && !query.isFetching))
-    return <LoadFailure query={query} title={errorTitle} />;
+  if (query.error && !query.isFetching) return <LoadFailure query={query} title={errorTitle} />;
   return (
     <View accessible role="progressbar" aria-label={t('components.loading')} style={styles.skeleton}>
       {skeleton}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { fonts, hasTextContrast, useTheme } from '../theme';
 
@@ -15,7 +16,7 @@ export function TeamBadge({ team, size = 24 }: TeamBadgeProps) {
   const { colors } = useTheme();
   const codeColor = hasTextContrast(colors.white, team.primaryColor) ? colors.white : colors.ink;
   return (
-    <Svg width={size} height={(size * 36) / 32} viewBox="0 0 32 36" aria-hidden>
+    <Svg width={size} height={(size * 36) / 32} viewBox="0 0 32 36" aria-hidden style={styles.badge}>
       <Path d={SHIELD_PATH} fill={team.primaryColor} />
       <Path d={CHEVRON_PATH} fill={team.secondaryColor} />
       <Path d={SHIELD_PATH} fill="none" stroke={colors.text} strokeOpacity={0.26} strokeLinejoin="round" />
@@ -25,3 +26,5 @@ export function TeamBadge({ team, size = 24 }: TeamBadgeProps) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ badge: { flexShrink: 0 } });

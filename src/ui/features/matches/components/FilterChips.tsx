@@ -6,12 +6,13 @@ import { Chip } from '@ui/shared/components/Chip';
 import { Dot } from '@ui/shared/components/Dot';
 import { Icon } from '@ui/shared/components/Icon';
 import { spacing } from '@ui/shared/theme';
+import type { FilterScope } from './FilterSheet';
 
 interface FilterChipsProps {
   filters: MatchFilters;
   liveCount: number;
   onChange: (filters: MatchFilters) => void;
-  onOpenSheet: () => void;
+  onOpenSheet: (scope: FilterScope) => void;
 }
 
 export function FilterChips({ filters, liveCount, onChange, onOpenSheet }: FilterChipsProps) {
@@ -40,10 +41,15 @@ export function FilterChips({ filters, liveCount, onChange, onOpenSheet }: Filte
           leading={activeCountBadge}
           iconOnly
           selected
-          onPress={onOpenSheet}
+          onPress={() => onOpenSheet('all')}
         />
       ) : (
-        <Chip label={t('matches.filters.title')} icon="tune-variant" iconOnly onPress={onOpenSheet} />
+        <Chip
+          label={t('matches.filters.title')}
+          icon="tune-variant"
+          iconOnly
+          onPress={() => onOpenSheet('all')}
+        />
       )}
       <Chip
         label={liveCount > 0 ? t('matches.liveCount', { count: liveCount }) : t('matches.groups.live')}
@@ -66,7 +72,7 @@ export function FilterChips({ filters, liveCount, onChange, onOpenSheet }: Filte
         trailingIcon="chevron-down"
         selected={market !== 'any'}
         style={styles.chip}
-        onPress={onOpenSheet}
+        onPress={() => onOpenSheet('predictions')}
       />
     </ScrollView>
   );

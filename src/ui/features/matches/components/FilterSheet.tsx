@@ -28,7 +28,10 @@ import { LeagueChips } from './LeagueChips';
 const PERCENT_STEP = 5;
 const PERCENT_TICKS = [0, 25, 50, 75, 100];
 
+export type FilterScope = 'all' | 'predictions';
+
 interface FilterSheetProps {
+  scope: FilterScope;
   matches: readonly Match[];
   followedLeagueIds: readonly string[];
   initialFilters: MatchFilters;
@@ -38,6 +41,7 @@ interface FilterSheetProps {
 
 /** Edits a draft, which takes effect only when it is applied. */
 export function FilterSheet({
+  scope,
   matches,
   followedLeagueIds,
   initialFilters,
@@ -47,39 +51,37 @@ export function FilterSheet({
   const { t } = useTranslation();
   const [draft, setDraft] = useState(initialFilters);
   const updateDraft = (changes: Partial<MatchFilters>) => setDraft({ ...draft, ...changes });
-  const countMatches = (filters: MatchFilters) => filterMatches(matches, filters, followedLeagueIds).length;
+  const matchCount = filterMatches(matches, draft, followedLeagueIds).length;
   const applyDraft = () => {
     onApply(draft);
     onClose();
   };
-  const [fromPercent, toPercent] = draft.marketPercentRange;
+  const sectionProps = { matches, followedLeagueIds, draft, updateDraft };
 
   return (
     <BottomSheet
       visible
       title={t('matches.filters.title')}
       trailing={<TextLink label={t('matches.filters.reset')} onPress={() => setDraft(DEFAULT_FILTERS)} />}
-      footer={
-        <Button label={t('matches.filters.apply', { count: countMatches(draft) })} onPress={applyDraft} />
-      }
+      footer={<Button label={t('matches.filters.apply', { count: matchCount })} onPress={applyDraft} />}
       onClose={onClose}
     >
-      <FilterSection title={t('matches.filters.market')} note={t('matches.filters.marketNote')}>
-        <Card tone="inset" padded={false}>
-          {MARKET_FILTERS.map((market, index) => (
-            <View key={market}>
-              {index > 0 && <Divider />}
-              <RadioRow
-                label={t(`matches.filters.marketOptions.${market}.label`)}
-                description={t(`matches.filters.marketOptions.${market}.description`)}
-                count={countMatches({ ...draft, market })}
-                selected={draft.market === market}
-                onPress={() => updateDraft({ market })}
-              />
-            </View>
-          ))}
-        </Card>
-      </FilterSection>
+      {scope === 'all' && <GeneralFilters {...sectionProps} />}
+      <PredictionFilters {...sectionProps} />
+    </BottomSheet>
+  );
+}
+
+interface SectionProps extends Pick<FilterSheetProps, 'matches' | 'followedLeagueIds'> {
+  draft: MatchFilters;
+  updateDraft: (changes: Partial<MatchFilters>) => void;
+}
+
+function GeneralFilters({ matches, followedLeagueIds, draft, updateDraft }: SectionProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {' '}
       <FilterSection title={t('matches.filters.league')}>
         <LeagueChips
           matches={matches}
@@ -111,6 +113,32 @@ export function FilterSheet({
           />
         }
       />
+    </>
+  );
+}
+
+function PredictionFilters({ matches, followedLeagueIds, draft, updateDraft }: SectionProps) {
+  const { t } = useTranslation();
+  const [fromPercent, toPercent] = draft.marketPercentRange;
+  return (
+    <>
+      {' '}
+      <FilterSection title={t('matches.filters.market')} note={t('matches.filters.marketNote')}>
+        <Card tone="inset" padded={false}>
+          {MARKET_FILTERS.map((market, index) => (
+            <View key={market}>
+              {index > 0 && <Divider />}
+              <RadioRow
+                label={t(`matches.filters.marketOptions.${market}.label`)}
+                description={t(`matches.filters.marketOptions.${market}.description`)}
+                count={filterMatches(matches, { ...draft, market }, followedLeagueIds).length}
+                selected={draft.market === market}
+                onPress={() => updateDraft({ market })}
+              />
+            </View>
+          ))}
+        </Card>
+      </FilterSection>
       <FilterSection title={t('matches.filters.predictedOutcome')}>
         <SegmentedControl
           label={t('matches.filters.predictedOutcome')}
@@ -138,7 +166,7 @@ export function FilterSheet({
           onChange={marketPercentRange => updateDraft({ marketPercentRange })}
         />
       </FilterSection>
-    </BottomSheet>
+    </>
   );
 }
 

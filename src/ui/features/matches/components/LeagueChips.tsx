@@ -7,7 +7,7 @@ import { Chip } from '@ui/shared/components/Chip';
 import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
 import { spacing } from '@ui/shared/theme';
 
-const COLLAPSED_LEAGUE_COUNT = 8;
+const COLLAPSED_LEAGUE_COUNT = 4;
 
 interface LeagueChipsProps {
   matches: readonly Match[];

@@ -13,7 +13,7 @@ import { spacing, useStyles, type Theme } from '@ui/shared/theme';
 import type { MatchesScreenState } from '../hooks/useMatchesScreen';
 import { DateChips } from './DateChips';
 import { FilterChips } from './FilterChips';
-import { FilterSheet } from './FilterSheet';
+import { FilterSheet, type FilterScope } from './FilterSheet';
 
 interface MatchesHeaderProps {
   screen: MatchesScreenState;
@@ -24,7 +24,7 @@ interface MatchesHeaderProps {
 export function MatchesHeader({ screen, scrollOffset }: MatchesHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [openSheet, setOpenSheet] = useState<'calendar' | 'filters' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'calendar' | FilterScope | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -clamp(scrollOffset.get(), 0, TITLE_BAR_HEIGHT) }],
@@ -69,7 +69,7 @@ export function MatchesHeader({ screen, scrollOffset }: MatchesHeaderProps) {
           filters={screen.filters}
           liveCount={screen.liveCount}
           onChange={screen.saveFilters}
-          onOpenSheet={() => setOpenSheet('filters')}
+          onOpenSheet={setOpenSheet}
         />
       </View>
       <CalendarSheet
@@ -79,8 +79,9 @@ export function MatchesHeader({ screen, scrollOffset }: MatchesHeaderProps) {
         onChange={screen.selectDay}
         onClose={closeSheet}
       />
-      {openSheet === 'filters' && (
+      {(openSheet === 'all' || openSheet === 'predictions') && (
         <FilterSheet
+          scope={openSheet}
           matches={screen.searchResults}
           followedLeagueIds={screen.followedLeagueIds}
           initialFilters={screen.filters}
