@@ -1,5 +1,7 @@
 const { testTimeout, ...appConfig } = require('./jest.config');
 
+const DEVICE_PACKAGES = '@bugsnag|@invertase|@notifee|@op-engineering';
+
 /** Runs the production entry point and the device services once per platform. */
 module.exports = {
   testTimeout,
@@ -9,8 +11,9 @@ module.exports = {
     roots: ['<rootDir>/test/phone'],
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     setupFilesAfterEnv: [...appConfig.setupFilesAfterEnv, './test/phone/nativeModules.js'],
-    transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@(react-navigation|shopify|bugsnag|invertase|notifee|op-engineering)/))',
-    ],
+    // Extends the app's list of packages that Babel transforms.
+    transformIgnorePatterns: appConfig.transformIgnorePatterns.map(
+      pattern => `${pattern}(?!${DEVICE_PACKAGES})`,
+    ),
   })),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { AccountConfig } from '../account/config.js';
 import type { Clock } from '../clock.js';
 import { createAccessTokenProvider, serviceAccountSettingSchema } from '../google/accessToken.js';
 import { APNS_PRODUCTION_ORIGIN, APNS_SANDBOX_ORIGIN, createApnsChannel } from './apnsChannel.js';
@@ -10,8 +11,6 @@ import type { PushSender } from './pushSender.js';
 const pemKeySchema = z.string().includes('-----BEGIN PRIVATE KEY-----', 'must be the text of a .p8 key file');
 
 export const pushConfigSchema = z.object({
-  APPLE_TEAM_ID: z.string().optional(),
-  APNS_TOPIC: z.string().default('com.pitchwire.app'),
   APNS_KEY_ID: z.string().optional(),
   APNS_PRIVATE_KEY: pemKeySchema.optional(),
   APNS_SANDBOX_KEY_ID: z.string().optional(),
@@ -19,7 +18,7 @@ export const pushConfigSchema = z.object({
   FCM_SERVICE_ACCOUNT: serviceAccountSettingSchema.optional(),
 });
 
-type PushConfig = z.output<typeof pushConfigSchema>;
+type PushConfig = z.output<typeof pushConfigSchema> & Pick<AccountConfig, 'APPLE_TEAM_ID' | 'APPLICATION_ID'>;
 
 /** Apple restricts a key to one environment, so each has its own settings. */
 const APNS_ENVIRONMENTS = [
@@ -41,7 +40,7 @@ export function createPushSender(config: PushConfig, clock: Clock): PushSender {
         `Invalid configuration: set APPLE_TEAM_ID, ${settingPrefix}_KEY_ID and ${settingPrefix}_PRIVATE_KEY together`,
       );
     }
-    const bundleId = config.APNS_TOPIC;
+    const bundleId = config.APPLICATION_ID;
     channels.set(channelName, createApnsChannel({ origin, teamId, bundleId, keyId, privateKey, clock }));
   }
 

@@ -28,6 +28,7 @@ export function startCrashReporter(): CrashReporter {
   const client = Bugsnag.start({
     metadata: { release: { version: getVersion(), buildNumber: getBuildNumber() } },
     onError: removeUserContent,
+    logger: null,
   });
   return { reportError: error => client.notify(error) };
 }

@@ -8,18 +8,24 @@ export function createTapQueue() {
   const queuedTaps: PushTap[] = [];
   const listeners = new Set<TapListener>();
 
+  function deliverQueuedTaps() {
+    if (listeners.size === 0) return;
+    for (const tap of queuedTaps.splice(0)) listeners.forEach(listener => listener(tap));
+  }
+
   return {
     add(tap: PushTap) {
       // notifee reports a cold-start tap both as an event and as the initial notification.
       if (seenTriggerIds.has(tap.triggerId)) return;
       seenTriggerIds.add(tap.triggerId);
-      if (listeners.size === 0) queuedTaps.push(tap);
-      listeners.forEach(listener => listener(tap));
+      queuedTaps.push(tap);
+      deliverQueuedTaps();
     },
 
     subscribe(listener: TapListener): Unsubscribe {
       listeners.add(listener);
-      queuedTaps.splice(0).forEach(tap => listener(tap));
+      // Deferred: a screen subscribes in an effect that runs before its navigator's own effects.
+      setTimeout(deliverQueuedTaps, 0);
       return () => void listeners.delete(listener);
     },
   };

@@ -1,0 +1,37 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createDeviceServices } from '@data/device/deviceServices';
+import { launchApp, storeSession } from './launchApp';
+import { phone } from './nativeModules';
+
+test('shows sign-in on the first launch', async () => {
+  launchApp();
+
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+});
+
+test('requests the matches from API_URL with the token in the keychain', async () => {
+  await storeSession();
+
+  launchApp();
+
+  await waitFor(() =>
+    expect(fetch).toHaveBeenCalledWith(
+      expect.stringContaining('https://api.pitchwire.example/matches?'),
+      expect.objectContaining({
+        headers: expect.objectContaining({ authorization: 'Bearer session-token' }),
+      }),
+    ),
+  );
+});
+
+test('stores a session in the keychain when a sign-in link launches the app', async () => {
+  launchApp({ initialUrl: 'https://pitchwire.example/auth/link?token=link-token' });
+
+  await waitFor(() => expect(phone.keychainPassword).not.toBeNull());
+});
+
+test('names the missing setting when API_URL is empty', () => {
+  phone.config.API_URL = '';
+
+  expect(createDeviceServices).toThrow('API_URL is not set');
+});
