@@ -27,6 +27,7 @@ import { MAX_ID_LENGTH } from './http/schemas.js';
 import { registerLeagueRoutes } from './leagues/routes.js';
 import { registerMatchRoutes } from './matches/routes.js';
 import { registerPageRoutes } from './pages/routes.js';
+import { registerPredictionRoutes } from './predictions/routes.js';
 import type { Services } from './services.js';
 import { registerTriggerRoutes } from './triggers/routes.js';
 
@@ -48,6 +49,7 @@ const sessionRoutes: RegisterRoutes[] = [
   registerAccountRoutes,
   registerBillingRoutes,
   registerMatchRoutes,
+  registerPredictionRoutes,
   registerLeagueRoutes,
   registerHeadToHeadRoutes,
   registerAlertRoutes,

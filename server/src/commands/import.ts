@@ -2,7 +2,7 @@ import { databaseConfigSchema, parseConfig } from '../config.js';
 import { createDatabase, type Database } from '../database/database.js';
 import { importMatches, type ImportProgress } from '../feed/importMatches.js';
 import type { MatchUpdate } from '../feed/matchUpdate.js';
-import { readTimelineFile, type FileRow } from '../feed/readTimelineFile.js';
+import { readUpdates } from '../feed/readUpdates.js';
 import { createLogger } from '../logger.js';
 import { resolveArgumentPath, runCommand } from './runCommand.js';
 
@@ -11,16 +11,6 @@ const PROGRESS_INTERVAL = 2000;
 
 interface FileResult extends ImportProgress {
   skippedCount: number;
-}
-
-async function* readUpdates(path: string): AsyncGenerator<FileRow<MatchUpdate>> {
-  if (/\.ndjson(\.gz)?$/i.test(path)) {
-    for await (const row of readTimelineFile(path)) {
-      yield 'record' in row ? { ...row, record: { source: 'feed', record: row.record } } : row;
-    }
-  } else {
-    throw new Error('Unsupported file type: expected .ndjson, .ndjson.gz or .csv');
-  }
 }
 
 function describeResult({ changedCount, unchangedCount, skippedCount }: FileResult): string {

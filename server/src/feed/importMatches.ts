@@ -1,4 +1,5 @@
 import { runInTransaction, type Database } from '../database/database.js';
+import { refreshAfterImport } from '../predictions/matchUpdates.js';
 import type { MatchUpdate } from './matchUpdate.js';
 import { computeMatchChanges, saveChangedMatches, saveChangedTimelines } from './storeMatches.js';
 
@@ -14,6 +15,7 @@ async function importBatch(database: Database, updates: MatchUpdate[], now: Date
     const changes = await computeMatchChanges(transaction, updates, now);
     await saveChangedMatches(transaction, changes);
     await saveChangedTimelines(transaction, changes);
+    await refreshAfterImport(transaction, changes);
     return changes.length;
   });
 }

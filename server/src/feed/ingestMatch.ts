@@ -1,4 +1,5 @@
 import { runInTransaction } from '../database/database.js';
+import { refreshAfterUpdate, updateMatchPredictions } from '../predictions/matchUpdates.js';
 import type { Services } from '../services.js';
 import { fireAlerts } from '../triggers/fireAlerts.js';
 import { retractTriggers } from '../triggers/retractTriggers.js';
@@ -12,8 +13,10 @@ export async function ingestMatch({ database, clock }: Services, record: FeedMat
     const [change] = await computeMatchChanges(transaction, [{ source: 'feed', record }], now);
     if (!change) return;
     await saveChangedMatches(transaction, [change]);
+    await updateMatchPredictions(transaction, change, now);
     await saveChangedTimelines(transaction, [change]);
     await retractTriggers(transaction, change, now);
     await fireAlerts(transaction, change, now);
+    await refreshAfterUpdate(transaction, change);
   });
 }

@@ -1,6 +1,7 @@
 import { deleteExpiredCredentialsTask, revokeAppleTokenTask } from '../auth/tasks.js';
 import { backtestTasks } from '../backtests/tasks.js';
 import { checkSubscriptionsTask, sendDowngradeMailsTask } from '../billing/tasks.js';
+import { refreshPredictionsTask } from '../predictions/tasks.js';
 import { pushTasks } from '../push/tasks.js';
 import type { TaskDefinition } from './taskDefinition.js';
 
@@ -10,5 +11,6 @@ export const taskDefinitions: TaskDefinition[] = [
   checkSubscriptionsTask,
   sendDowngradeMailsTask,
   ...pushTasks,
+  refreshPredictionsTask,
   ...backtestTasks,
 ];

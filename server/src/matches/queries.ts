@@ -1,19 +1,24 @@
 import type { Queryable } from '../database/database.js';
 import { NotFoundError } from '../http/errors.js';
+import {
+  getPredictionFields,
+  PREDICTION_SELECT_LIST,
+  type PredictionColumns,
+} from '../predictions/matchListFields.js';
 import { getDayRange, getLocalDay } from './days.js';
 import { getLiveCutoff, getMatchGroup, isDataDelayed } from './freshness.js';
 import type { League, Match } from './schemas.js';
 import { STORED_MATCH_SELECT_LIST, type StoredMatch } from './storedMatch.js';
 import { getTeamJsonSql, toTeam, type TeamRow } from './teamIdentity.js';
 
-interface MatchRow extends StoredMatch {
+interface MatchRow extends StoredMatch, PredictionColumns {
   league: League;
   homeTeam: TeamRow;
   awayTeam: TeamRow;
 }
 
 const SELECT_MATCHES_SQL = `
-  select ${STORED_MATCH_SELECT_LIST},
+  select ${STORED_MATCH_SELECT_LIST}, ${PREDICTION_SELECT_LIST},
          json_build_object('id', leagues.id, 'name', leagues.name, 'country', leagues.country) as league,
          ${getTeamJsonSql('home')} as "homeTeam", ${getTeamJsonSql('away')} as "awayTeam"
     from matches
@@ -49,6 +54,7 @@ function toMatch(row: MatchRow, now: Date): Match {
     marketHome: row.market?.home ?? null,
     marketDraw: row.market?.draw ?? null,
     marketAway: row.market?.away ?? null,
+    ...getPredictionFields(row),
     updatedAt: row.updatedAt.toISOString(),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../http/schemas.js';
+import { marketComparisonSchema, predictionSummarySchema } from '../predictions/schemas.js';
 import { TEAM_SIDES } from '../timeline/timeline.js';
 
 export const matchStatusSchema = z
@@ -66,6 +67,10 @@ export const matchSchema = z
     marketHome: z.number().nullable(),
     marketDraw: z.number().nullable(),
     marketAway: z.number().nullable(),
+    prediction: predictionSummarySchema
+      .nullable()
+      .describe('The shared live one while in play, otherwise pre-match.'),
+    marketComparison: marketComparisonSchema.nullable(),
     updatedAt: timestampSchema,
   })
   .meta({ id: 'Match' });

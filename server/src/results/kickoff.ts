@@ -4,11 +4,6 @@ import type { TableRow } from './table.js';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface Kickoff {
-  dateTime: DateTime<true>;
-  hasTime: boolean;
-}
-
 const PARSE_OPTIONS = { zone: 'Europe/London', locale: 'en-US' };
 /** Files before 2019/20 have no Time column. */
 const DEFAULT_TIME = { hour: 15, minute: 0 };
@@ -72,9 +67,7 @@ function parseTime(text: string): { hour: number; minute: number } {
   return { hour: meridiem ? (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : hour, minute };
 }
 
-export function parseKickoff(row: TableRow, dateOrder: DateOrder): Kickoff {
-  const date = parseDate(getDateText(row), dateOrder);
+export function parseKickoff(row: TableRow, dateOrder: DateOrder): DateTime<true> {
   const timeText = row.getCell('Time');
-  const hasTime = timeText !== '';
-  return { dateTime: date.set(hasTime ? parseTime(timeText) : DEFAULT_TIME), hasTime };
+  return parseDate(getDateText(row), dateOrder).set(timeText === '' ? DEFAULT_TIME : parseTime(timeText));
 }

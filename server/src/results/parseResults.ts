@@ -1,3 +1,6 @@
+import type { ResultRecord } from '../feed/matchUpdate.js';
+import type { FileRow } from '../feed/readTimelineFile.js';
+import type { SideStats } from '../timeline/timeline.js';
 import { ResultsRowError } from './errors.js';
 import { detectDateOrder, parseKickoff, type DateOrder } from './kickoff.js';
 import { findLeagueByDivision, getLeagueByCountry, type ResultsLeague } from './leagues.js';
@@ -10,28 +13,6 @@ const MAX_GOALS = 99;
 const MAX_STAT_COUNT = 200;
 const MAX_NAME_LENGTH = 60;
 
-export type FinalStats = Partial<
-  Record<'shotsOn' | 'shotsOff' | 'corners' | 'fouls' | 'yellow' | 'red', number>
->;
-
-export interface ResultsMatch {
-  id: string;
-  league: ResultsLeague;
-  season: string;
-  home: { id: string; name: string };
-  away: { id: string; name: string };
-  kickoff: string;
-  hasKickoffTime: boolean;
-  status: 'finished' | 'scheduled';
-  homeScore?: number;
-  awayScore?: number;
-  halfTimeScore?: { home: number; away: number };
-  finalStats?: { home: FinalStats; away: FinalStats };
-  market?: { home: number; draw: number; away: number };
-}
-
-export type ResultsRow = { line: number; match: ResultsMatch } | { line: number; reason: string };
-
 function parseLeague(row: TableRow): ResultsLeague {
   const [country, leagueName] = [row.getCell('Country'), row.getCell('League')];
   if (country && leagueName) return getLeagueByCountry(country, leagueName);
@@ -41,7 +22,7 @@ function parseLeague(row: TableRow): ResultsLeague {
   return league;
 }
 
-function parseTeam(row: TableRow, columnName: string): ResultsMatch['home'] {
+function parseTeam(row: TableRow, columnName: string): ResultRecord['home'] {
   const name = row.getCell(columnName);
   const id = toSlug(name);
   if (id === '' || name.length > MAX_NAME_LENGTH) {
@@ -65,7 +46,7 @@ function parseGoals(row: TableRow, columnName: string): number {
   return goals;
 }
 
-function parseFinalStats(row: TableRow, prefix: 'H' | 'A'): FinalStats {
+function parseFinalStats(row: TableRow, prefix: 'H' | 'A'): SideStats {
   const shots = parseCount(row, `${prefix}S`);
   const shotsOn = parseCount(row, `${prefix}ST`);
   return {
@@ -78,21 +59,25 @@ function parseFinalStats(row: TableRow, prefix: 'H' | 'A'): FinalStats {
   };
 }
 
-function parseResult(row: TableRow) {
-  if (row.getCell('FTHG') === '' && row.getCell('FTAG') === '') return { status: 'scheduled' as const };
-  const [home, away] = [parseCount(row, 'HTHG', MAX_GOALS), parseCount(row, 'HTAG', MAX_GOALS)];
+function parseResult(row: TableRow): Pick<ResultRecord, 'score' | 'halfTimeScore' | 'totals'> {
+  if (row.getCell('FTHG') === '' && row.getCell('FTAG') === '') {
+    return { score: null, halfTimeScore: null, totals: { home: {}, away: {} } };
+  }
+  const score = { home: parseGoals(row, 'FTHG'), away: parseGoals(row, 'FTAG') };
+  const [home, away] = [parseCount(row, 'HTHG', score.home), parseCount(row, 'HTAG', score.away)];
   return {
-    status: 'finished' as const,
-    homeScore: parseGoals(row, 'FTHG'),
-    awayScore: parseGoals(row, 'FTAG'),
-    halfTimeScore: home !== undefined && away !== undefined ? { home, away } : undefined,
-    finalStats: { home: parseFinalStats(row, 'H'), away: parseFinalStats(row, 'A') },
+    score,
+    halfTimeScore: home !== undefined && away !== undefined ? { home, away } : null,
+    totals: {
+      home: { goals: score.home, ...parseFinalStats(row, 'H') },
+      away: { goals: score.away, ...parseFinalStats(row, 'A') },
+    },
   };
 }
 
-function parseMatch(row: TableRow, dateOrder: DateOrder): ResultsMatch {
+function parseMatch(row: TableRow, dateOrder: DateOrder): ResultRecord {
   const league = parseLeague(row);
-  const { dateTime, hasTime } = parseKickoff(row, dateOrder);
+  const dateTime = parseKickoff(row, dateOrder);
   const home = parseTeam(row, 'HomeTeam');
   const away = parseTeam(row, 'AwayTeam');
   if (home.id === away.id) throw new ResultsRowError(`HomeTeam and AwayTeam are both "${home.name}".`);
@@ -103,7 +88,6 @@ function parseMatch(row: TableRow, dateOrder: DateOrder): ResultsMatch {
     home,
     away,
     kickoff: dateTime.toJSDate().toISOString(),
-    hasKickoffTime: hasTime,
     market: parseMarket(row),
     ...parseResult(row),
   };
@@ -111,18 +95,18 @@ function parseMatch(row: TableRow, dateOrder: DateOrder): ResultsMatch {
 
 /**
  * Parses a football-data.co.uk CSV file in either layout. An unreadable stat or price is unknown; any other
- * unreadable cell gives its row a `reason`.
+ * unreadable cell gives its row a `skipReason`.
  *
  * @throws ResultsFileError when the file has no header or its dates are ambiguous.
  */
-export function parseResults(text: string): ResultsRow[] {
+export function parseResults(text: string): FileRow<ResultRecord>[] {
   const rows = parseTable(text);
   const dateOrder = detectDateOrder(rows);
   return rows.map(row => {
     try {
-      return { line: row.line, match: parseMatch(row, dateOrder) };
+      return { lineNumber: row.line, record: parseMatch(row, dateOrder) };
     } catch (error) {
-      if (error instanceof ResultsRowError) return { line: row.line, reason: error.message };
+      if (error instanceof ResultsRowError) return { lineNumber: row.line, skipReason: error.message };
       throw error;
     }
   });

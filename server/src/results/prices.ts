@@ -1,3 +1,4 @@
+import { toMarket, type Market } from '../matches/market.js';
 import type { TableRow } from './table.js';
 
 /** Column prefixes, best first: closing prices, then the earlier ones; Pinnacle, then the average, then the rest. */
@@ -7,16 +8,16 @@ const RESULT_PREFIXES = [
   ...['SO', 'SY', 'BF', 'BFD', '1XB', 'BMGM', 'CL', 'PP', 'SKB', 'Max', 'BbMx'],
 ];
 
-/** Accepts a decimal comma. Prices and counts are below 1,000, so a comma is never a thousands separator. */
+/** Accepts a decimal comma. Prices and counts are rarely above 100, so a comma is never a thousands separator. */
 export function parseNumber(text: string): number {
-  return /^\+?\d+([.,]\d*)?(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return /^\+?\d{1,4}([.,]\d*)?(e[+-]?\d{1,2})?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-export function parseMarket(row: TableRow): { home: number; draw: number; away: number } | undefined {
+export function parseMarket(row: TableRow): Market | null {
   for (const prefix of RESULT_PREFIXES) {
     const getPrice = (suffix: string) => parseNumber(row.getCell(prefix + suffix));
-    const market = { home: getPrice('H'), draw: getPrice('D'), away: getPrice('A') };
-    if (Object.values(market).every(price => price > 1 && price <= 1000)) return market;
+    const market = toMarket({ home: getPrice('H'), draw: getPrice('D'), away: getPrice('A') });
+    if (market) return market;
   }
-  return undefined;
+  return null;
 }

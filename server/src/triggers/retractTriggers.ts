@@ -4,6 +4,8 @@ import type { AlertRule } from '../alerts/schemas.js';
 import { SnapshotReader } from '../alerts/snapshotReader.js';
 import type { Transaction } from '../database/database.js';
 import type { MatchChange } from '../feed/matchUpdate.js';
+import { computeWinProbability } from '../predictions/model/winProbability.js';
+import { findPreMatchPrediction } from '../predictions/preMatchQueries.js';
 import type { MatchTime } from '../timeline/matchClock.js';
 import {
   findSnapshotIndex,
@@ -42,6 +44,9 @@ export async function retractTriggers(
   if (!previous?.timeline || !current.timeline) return;
   const correctedTimeline = removeCancelledEvents(previous.timeline, current.timeline);
   if (!correctedTimeline) return;
+  const preMatch = await findPreMatchPrediction(transaction, current.match.id);
+  if (preMatch)
+    correctedTimeline.stats.winProbability = computeWinProbability(preMatch.forecast, correctedTimeline);
 
   const { rows: triggers } = await transaction.query<MatchTime & { id: string; rule: AlertRule }>(
     `select id, minute, added_minute as "addedMinute", snapshot -> 'rule' as rule
