@@ -1,10 +1,19 @@
 import type { Handler } from './fakeApi';
 import { createAccountHandlers } from './handlers/account';
+import { createAlertHandlers, createPreviewHandler, createTriggerListHandler } from './handlers/alerts';
 import { leagueHandlers } from './handlers/leagues';
 import { createMatchHandlers } from './handlers/matches';
 import { signInHandlers } from './handlers/signIn';
 
 /** What the fake answers in every screen test, unless the test adds its own handler for the route. */
 export function createDefaultHandlers(): Handler[] {
-  return [...createMatchHandlers(), ...signInHandlers, ...createAccountHandlers(), ...leagueHandlers];
+  return [
+    ...createMatchHandlers(),
+    ...signInHandlers,
+    ...createAccountHandlers(),
+    ...createAlertHandlers(),
+    createPreviewHandler(),
+    createTriggerListHandler(),
+    ...leagueHandlers,
+  ];
 }

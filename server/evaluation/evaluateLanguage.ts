@@ -29,7 +29,8 @@ await runCommand(async () => {
   for (const filePath of filePaths) {
     const keys = await readExampleKeys(filePath);
     if (keys.includes('prompt')) await printDraftScores(filePath, { listsErrors: values['list-errors'] });
-    else if (keys.includes('question')) await printQuestionScores(filePath);
+    else if (keys.includes('question'))
+      await printQuestionScores(filePath, { showsMisses: values['list-errors'] });
     else throw new Error(`${filePath}: expected lines of {prompt, expected} or {question, topics}`);
   }
 });

@@ -15,6 +15,11 @@ export const queryKeys = {
   matchFilters: ['matchFilters'],
 
   alerts: ['alerts'],
+  alertPreview: (rule: object | undefined) => ['alertPreview', rule],
+  allTriggers: ['triggers'],
+  recentTriggers: ['triggers', 'recent'],
+  triggers: (alertId: string | undefined) => ['triggers', 'pages', alertId],
+  pushPermission: ['pushPermission'],
 
   leagues: ['leagues'],
   standings: (leagueId: string | undefined) => ['standings', leagueId],

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Session } from '@data/session/sessionStore';
 import { useServices } from '@ui/app/ServicesContext';
 import { useSession } from '@ui/app/session/useSession';
+import { AlertBuilderScreen } from '@ui/features/alertBuilder';
+import { TriggersScreen } from '@ui/features/alerts';
 import { FollowLeaguesScreen } from '@ui/features/leagues';
 import { MatchScreen } from '@ui/features/matchDetail';
 import { PlansScreen } from '@ui/features/plans';
@@ -35,6 +37,12 @@ const mainScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Match" component={MatchScreen} />
+    <Stack.Screen
+      name="AlertBuilder"
+      component={AlertBuilderScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <Stack.Screen name="Triggers" component={TriggersScreen} />
     <Stack.Screen name="FollowLeagues" component={FollowLeaguesScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} options={{ animation: 'slide_from_bottom' }} />
   </>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useDeviceRegistration } from '@ui/app/push/useDeviceRegistration';
 import { useNotificationTaps } from '@ui/app/push/useNotificationTaps';
 import { AccountScreen, useTransactionSync } from '@ui/features/account';
+import { AlertsScreen } from '@ui/features/alerts';
 import { LeaguesScreen } from '@ui/features/leagues';
 import { MatchesScreen } from '@ui/features/matches';
 import type { TabParamList } from './routes';
@@ -21,7 +22,7 @@ export function TabNavigator() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Matches" component={MatchesScreen} />
       <Tab.Screen name="Summary" component={UnregisteredScreen} />
-      <Tab.Screen name="Alerts" component={UnregisteredScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
       <Tab.Screen name="Leagues" component={LeaguesScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>

@@ -1,4 +1,6 @@
 export { account } from './en/account';
+export { alertBuilder } from './en/alertBuilder';
+export { alerts } from './en/alerts';
 export { app } from './en/app';
 export { components } from './en/components';
 export { errors } from './en/errors';

@@ -1,0 +1,121 @@
+import type * as Api from '@data/api/generated/types.gen';
+import { type Handler, respondWith } from '../fakeApi';
+import { buildMatch } from './matches';
+
+const RULE: Api.AlertRule = {
+  conditions: [{ metric: 'pressure', side: 'either', op: 'gte', value: 70 }],
+  logic: 'all',
+  minuteFrom: 60,
+  minuteTo: 120,
+  scoreState: 'any',
+  leagueIds: [],
+  cooldownMin: 90,
+  halfTimeOnly: false,
+};
+
+const SUMMARY = 'A team has pressure of 70 or more · from 60′';
+
+/** A valid UUID that ends in `serialNumber`. */
+export function buildId(serialNumber: number): string {
+  return `00000000-0000-4000-8000-${String(serialNumber).padStart(12, '0')}`;
+}
+
+export function buildAlertDraft(fields: Partial<Api.AlertDraft> = {}): Api.AlertDraft {
+  return { name: 'Late pressure', ...RULE, ...fields };
+}
+
+export function buildAlert(fields: Partial<Api.Alert> = {}): Api.Alert {
+  return {
+    ...buildAlertDraft(),
+    id: buildId(1),
+    userId: buildId(0),
+    active: true,
+    summary: SUMMARY,
+    lastTrigger: null,
+    recentTriggerCount: 0,
+    createdAt: '2027-01-10T12:00:00.000Z',
+    updatedAt: '2027-01-10T12:00:00.000Z',
+    ...fields,
+  };
+}
+
+/** "Late pressure" in the 66th minute of Arsenal 1–1 Man City. */
+export function buildTrigger(fields: Partial<Api.Trigger> = {}): Api.Trigger {
+  const { id: matchId, homeTeam, awayTeam } = buildMatch();
+  return {
+    id: buildId(100),
+    alertId: buildId(1),
+    alertName: 'Late pressure',
+    matchId,
+    homeTeam,
+    awayTeam,
+    minute: 66,
+    addedMinute: 0,
+    snapshot: { homeScore: 1, awayScore: 1, side: 'home', rule: RULE, results: [] },
+    outcomes: { goal: 'pending', corner: 'pending', card: 'pending' },
+    deliveryState: 'sent',
+    isRetracted: false,
+    createdAt: '2027-01-16T16:23:00.000Z',
+    sentAt: '2027-01-16T16:23:01.000Z',
+    ...fields,
+  };
+}
+
+/** Keeps `initialAlerts` in memory, so that a write shows in the next list. */
+export function createAlertHandlers(
+  initialAlerts: Api.Alert[] = [],
+  plan: Partial<Api.AlertList> = {},
+): Handler[] {
+  let alerts = initialAlerts;
+  let nextSerialNumber = 1000;
+  const findAlert = (alertId: string) => alerts.find(alert => alert.id === alertId);
+  const addAlert = (fields: Partial<Api.Alert>) => {
+    const alert = buildAlert({ ...fields, id: buildId(nextSerialNumber++) });
+    alerts = [alert, ...alerts];
+    return alert;
+  };
+
+  return [
+    respondWith<Api.ListAlertsData, Api.AlertList>('GET', '/alerts', () => ({
+      tier: 'free',
+      activeLimit: 2,
+      ...plan,
+      alerts,
+    })),
+    respondWith<Api.CreateAlertData, Api.Alert>('POST', '/alerts', ({ body }) => addAlert(body)),
+    respondWith<Api.CopyAlertData, Api.Alert>('POST', '/alerts/{id}/copy', ({ path }) => {
+      const original = findAlert(path.id);
+      return addAlert({ ...original, name: `${original?.name} (copy)`, active: false });
+    }),
+    respondWith<Api.UpdateAlertData, Api.Alert>('PATCH', '/alerts/{id}', ({ path, body }) => {
+      const updated = buildAlert({ ...findAlert(path.id), ...body });
+      alerts = alerts.map(alert => (alert.id === path.id ? updated : alert));
+      return updated;
+    }),
+    respondWith<Api.DeleteAlertData, void>('DELETE', '/alerts/{id}', ({ path }) => {
+      alerts = alerts.filter(alert => alert.id !== path.id);
+    }),
+  ];
+}
+
+export function createPreviewHandler(matches: Api.Match[] = []): Handler {
+  return respondWith<Api.PreviewAlertData, Api.AlertPreview>('POST', '/alerts/preview', () => ({
+    summary: SUMMARY,
+    summaryParts: [{ text: SUMMARY, isEmphasized: false }],
+    liveMatchCount: matches.length,
+    matches,
+  }));
+}
+
+export function createDraftHandler(response: Api.DraftAlertResponse): Handler {
+  return respondWith<Api.DraftAlertData, Api.DraftAlertResponse>('POST', '/ai/alert-draft', () => response);
+}
+
+/** Pages `triggers` by the request's limit; the cursor is the index of the next one. */
+export function createTriggerListHandler(triggers: Api.Trigger[] = []): Handler {
+  return respondWith<Api.ListTriggersData, Api.TriggerPage>('GET', '/triggers', ({ query }) => {
+    const start = Number(query.cursor ?? 0);
+    const end = start + Number(query.limit ?? triggers.length);
+    return { triggers: triggers.slice(start, end), nextCursor: end < triggers.length ? String(end) : null };
+  });
+}

@@ -1,0 +1,2 @@
+export { AlertsScreen } from './screens/AlertsScreen';
+export { TriggersScreen } from './screens/TriggersScreen';
