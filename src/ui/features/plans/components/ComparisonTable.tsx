@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Plan, Tier } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
@@ -9,6 +9,8 @@ import { COMPACT_FONT_SCALE, radii, spacing, type Theme, useStyles } from '@ui/s
 
 const FEATURES = ['activeAlerts', 'backtests', 'questions', 'regenerations', 'scores'] as const;
 const COLUMN_PERCENT = 20;
+/** Below this window width, "Unlimited" fits its column only in the smallest type. */
+const NARROW_WIDTH = 375;
 
 type Feature = (typeof FEATURES)[number];
 type FeatureValue = number | 'unlimited' | 'included' | 'notIncluded';
@@ -88,12 +90,13 @@ function Cell({ children }: { children: ReactNode }) {
 
 function CellValue({ value, isSelected }: { value: FeatureValue; isSelected: boolean }) {
   const { t } = useTranslation();
+  const wordVariant = useWindowDimensions().width < NARROW_WIDTH ? 'micro' : 'label';
   if (value === 'included')
     return <Icon name="check" size={18} color={isSelected ? 'primaryText' : 'textSecondary'} />;
   if (value === 'notIncluded') return <Icon name="minus" size={18} color="textMuted" />;
   return (
     <AppText
-      variant={value === 'unlimited' ? 'micro' : 'body'}
+      variant={value === 'unlimited' ? wordVariant : 'body'}
       weight={isSelected ? 'bold' : 'medium'}
       color={isSelected ? 'text' : 'textSecondary'}
       numberOfLines={1}

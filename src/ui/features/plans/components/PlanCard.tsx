@@ -89,5 +89,5 @@ const createStyles = ({ colors }: Theme) =>
     },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
     price: { minHeight: 28, justifyContent: 'center', marginTop: spacing.md },
-    tag: { position: 'absolute', top: -13, alignSelf: 'center' },
+    tag: { position: 'absolute', top: -13, alignSelf: 'center', borderWidth: 1, borderColor: colors.outline },
   });

@@ -65,7 +65,7 @@ function PlansSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  headline: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.xs },
   skeletonCards: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.lg },
   skeletonCard: { flex: 1 },
 });

@@ -4,7 +4,7 @@ export const account = {
   needsConnection: 'Needs a connection',
   plan: {
     name: '{{tier}} plan',
-    free: 'Free for as long as you like',
+    free: 'Always free',
     active: 'Active',
     renews: 'Renews {{date}}',
     ends: 'Ends {{date}}',
@@ -26,7 +26,7 @@ export const account = {
   },
   code: {
     title: 'Have a code?',
-    description: 'Your store shows the discounted price before you pay.',
+    description: 'You’ll see the discounted price before you pay.',
     label: 'Code',
     placeholder: 'Enter your code',
     redeem: 'Redeem',
