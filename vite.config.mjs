@@ -4,6 +4,8 @@ import { defineConfig } from 'vite';
 
 const resolvePath = relativePath => fileURLToPath(new URL(relativePath, import.meta.url));
 
+const apiUrl = process.env.VITE_API_URL ?? `http://127.0.0.1:${process.env.PORT ?? 3000}`;
+
 // Libraries publish their react-native-web variants as .web files, and some publish JSX in .js files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' };
@@ -26,7 +28,11 @@ const workletsPlugin = {
 export default defineConfig(({ mode }) => ({
   root: resolvePath('dev/preview'),
   plugins: [workletsPlugin],
-  define: { global: 'globalThis', __DEV__: mode !== 'production' },
+  define: {
+    global: 'globalThis',
+    __DEV__: mode !== 'production',
+    'import.meta.env.API_URL': JSON.stringify(apiUrl),
+  },
   resolve: {
     extensions,
     alias: {
@@ -37,7 +43,7 @@ export default defineConfig(({ mode }) => ({
     },
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
-  server: { host: '127.0.0.1' },
+  server: { host: '127.0.0.1', port: Number(process.env.PREVIEW_PORT ?? 5173) },
   preview: { host: '127.0.0.1' },
   build: {
     outDir: resolvePath('build/preview'),

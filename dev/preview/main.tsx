@@ -4,7 +4,7 @@ import { DevApp, type DevServices } from '../DevApp';
 import { createPlainTokenStore } from '../standIns/storage';
 import { browserConnectivity, browserStorage } from './browserServices';
 
-const apiUrl = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:3000';
+const apiUrl: string = import.meta.env.API_URL;
 
 const services: DevServices = {
   apiUrl,

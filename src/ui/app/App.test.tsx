@@ -21,6 +21,8 @@ test('signing out empties the offline cache', async () => {
   await waitFor(async () => expect(await readCache()).toContain('"account"'));
 
   await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+  await user.press(confirmButton);
 
   await screen.findByLabelText('Email address');
   await waitFor(async () => expect(await readCache()).not.toContain('"account"'));

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Session } from '@data/session/sessionStore';
+import { NotificationTapListener } from '@ui/app/push/NotificationTapListener';
 import { useServices } from '@ui/app/ServicesContext';
 import { useSession } from '@ui/app/session/useSession';
 import { AlertBuilderScreen } from '@ui/features/alertBuilder';
@@ -65,6 +66,7 @@ export function RootNavigator() {
       linking={{ prefixes: [APP_LINK_PREFIX, linkOrigin], config: linkTable }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>{screens}</Stack.Navigator>
+      {screens === mainScreens && <NotificationTapListener />}
     </NavigationContainer>
   );
 }

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useDeviceRegistration } from '@ui/app/push/useDeviceRegistration';
-import { useNotificationTaps } from '@ui/app/push/useNotificationTaps';
 import { AccountScreen, useTransactionSync } from '@ui/features/account';
 import { AlertsScreen } from '@ui/features/alerts';
 import { LeaguesScreen } from '@ui/features/leagues';
@@ -15,7 +14,6 @@ const UnregisteredScreen = () => null;
 /** Stays mounted for as long as the user is signed in. */
 export function TabNavigator() {
   useDeviceRegistration();
-  useNotificationTaps();
   useTransactionSync();
 
   return (
