@@ -7,7 +7,7 @@ export type Transaction = pg.PoolClient;
 export type Queryable = Pick<Database | Transaction, 'query'>;
 
 const POOL_SIZE = 12;
-const CONNECTION_TIMEOUT_MS = 5_000;
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
