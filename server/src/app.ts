@@ -13,6 +13,7 @@ import {
 import { registerBacktestRoutes } from './backtests/routes.js';
 import { registerAccountRoutes } from './account/routes.js';
 import { registerAlertRoutes } from './alerts/routes.js';
+import { registerAssistantRoutes } from './assistant/routes.js';
 import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
 import { authenticateRequest } from './auth/sessions.js';
 import { registerBillingRoutes, registerStoreNotificationRoutes } from './billing/routes.js';
@@ -29,6 +30,7 @@ import { registerMatchRoutes } from './matches/routes.js';
 import { registerPageRoutes } from './pages/routes.js';
 import { registerPredictionRoutes } from './predictions/routes.js';
 import type { Services } from './services.js';
+import { registerSummaryRoutes } from './summary/routes.js';
 import { registerTriggerRoutes } from './triggers/routes.js';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -54,6 +56,8 @@ const sessionRoutes: RegisterRoutes[] = [
   registerHeadToHeadRoutes,
   registerAlertRoutes,
   registerTriggerRoutes,
+  registerAssistantRoutes,
+  registerSummaryRoutes,
   registerDraftRoutes,
   registerBacktestRoutes,
 ];

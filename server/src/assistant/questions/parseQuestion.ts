@@ -1,7 +1,9 @@
 import { splitWords } from '../../language/words.js';
+import { getOpponent } from '../../timeline/sides.js';
+import type { TeamSide } from '../../timeline/timeline.js';
 import { findConcepts } from './concepts.js';
 import { findPeriod, type Period } from './period.js';
-import { buildTeamAliases, type MatchTeams, type Side } from './teamMentions.js';
+import { buildTeamAliases, type MatchTeams } from './teamMentions.js';
 import { type Token, tokenizeQuestion } from './tokenizeQuestion.js';
 import { getTopicClassifier } from './topicClassifier.js';
 import type { Topic } from './topics.js';
@@ -32,7 +34,7 @@ export interface Question {
   text: string;
   concepts: Concept[];
   stats: QuestionStat[];
-  side?: Side;
+  side?: TeamSide;
   period?: Period;
   playerName?: string;
   /** True when the question names only clubs that are not playing in this match. */
@@ -42,13 +44,16 @@ export interface Question {
 export interface QuestionContext {
   teams: MatchTeams;
   playerNames: string[];
+  /** The latest question that Guru understood. */
   previousQuestion?: Question;
+  isAfterBettingQuestion?: boolean;
 }
 
 const MIN_TOPIC_PROBABILITY = 0.25;
 const PRONOUN_PATTERN = /\b(?:they|them|their|theyre|theyve|we|us|our|weve)\b/;
 const OPPONENT_PATTERN = /\b(?:other (?:team|side|lot)|opponents?|opposition)\b/;
 const FOLLOW_UP_OPENING_PATTERN = /^(?:(?:ok|okay|so|but) )?(?:and|what about|how about|same for|now for)\b/;
+const COMPLETE_QUESTION_PATTERN = /^(?:what|how) (?!about)|\blast (?:\d+ )?(?:game|match)$/;
 /** Words that can surround a team, period or stat in a follow-up without making it a new question. */
 const FOLLOW_UP_WORDS = new Set(
   `ok okay so but and what how about same for now the in of then just only please too instead teamname playername them
@@ -57,10 +62,6 @@ const FOLLOW_UP_WORDS = new Set(
 );
 const TOPICS_WITH_STAT: Topic[] = ['statistic', 'projection', 'glossary'];
 
-export function getOpponent(side: Side): Side {
-  return side === 'home' ? 'away' : 'home';
-}
-
 function findStats(concepts: Concept[]): QuestionStat[] {
   const stats = [...new Set(concepts)].flatMap(concept => STAT_CONCEPTS.find(stat => stat === concept) ?? []);
   // "Shots on target" matches both `shots` and `shotsOn`.
@@ -68,7 +69,7 @@ function findStats(concepts: Concept[]): QuestionStat[] {
   return stats.filter(stat => !(hasShotKind && stat === 'shots'));
 }
 
-function findSide(tokens: Token[], text: string, previousSide: Side | undefined): Side | undefined {
+function findSide(tokens: Token[], text: string, previousSide: TeamSide | undefined): TeamSide | undefined {
   // In "can Arsenal hold on if Chelsea score", the scenario's team follows the "if".
   const conditionIndex = Math.max(
     0,
@@ -99,13 +100,14 @@ function resolveFollowUp(question: Question, previous: Question): Question | und
       period: period ?? previous.period,
     };
   }
-  if (otherWords.length > 0 || !(side ?? period ?? playerName)) return undefined;
+  if (otherWords.length > 0 || !(side ?? period ?? playerName) || COMPLETE_QUESTION_PATTERN.test(text))
+    return undefined;
   return { ...previous, side: side ?? previous.side, period: period ?? previous.period, playerName };
 }
 
 export function parseQuestion(
   typedText: string,
-  { teams, playerNames, previousQuestion }: QuestionContext,
+  { teams, playerNames, previousQuestion, isAfterBettingQuestion }: QuestionContext,
 ): Question {
   const tokens = tokenizeQuestion(typedText, {
     teamAliases: buildTeamAliases(teams),
@@ -127,5 +129,9 @@ export function parseQuestion(
     playerName: tokens.find(token => token.playerName)?.playerName,
     isAboutOtherClub: teamReferences.length > 0 && teamReferences.every(team => team === 'other'),
   };
-  return (previousQuestion && resolveFollowUp(question, previousQuestion)) ?? question;
+  // "And Chelsea?" after "should I back Arsenal?" is still a request for betting advice.
+  const followedQuestion = isAfterBettingQuestion
+    ? { ...question, topic: 'betting' as const, isUnsure: false }
+    : previousQuestion;
+  return (followedQuestion && resolveFollowUp(question, followedQuestion)) ?? question;
 }

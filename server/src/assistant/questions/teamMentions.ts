@@ -1,18 +1,18 @@
 import { findClosestWord, isEnglishWord } from '../../language/spelling.js';
 import { splitWords } from '../../language/words.js';
+import type { TeamSide } from '../../timeline/timeline.js';
 import { CLUB_NAME_GROUPS } from './clubNames.js';
 
-export type Side = 'home' | 'away';
 /** `other` is a known club that is not playing in this match. */
-export type TeamReference = Side | 'other';
+export type TeamReference = TeamSide | 'other';
 export type TeamAliases = ReadonlyMap<string, TeamReference>;
-export type MatchTeams = Record<Side, { name: string; code?: string }>;
+export type MatchTeams = Record<TeamSide, { name: string; code?: string }>;
 
 const MAX_ALIAS_WORD_COUNT = 4;
 const GENERIC_NAME_WORDS = new Set(
   'man west east north south las los san real club sporting town the and'.split(' '),
 );
-const ROLE_ALIASES: Record<Side, string[]> = {
+const ROLE_ALIASES: Record<TeamSide, string[]> = {
   home: ['home team', 'home side', 'hosts'],
   away: ['away team', 'away side', 'visitors', 'visiting team', 'visiting side', 'guests'],
 };
@@ -20,7 +20,7 @@ const OTHER_CLUB_ALIASES = CLUB_NAME_GROUPS.flat().filter(
   name => name.length > 3 && !name.startsWith('the ') && !isEnglishWord(name) && name !== 'paris',
 );
 
-function listAliases({ name, code }: MatchTeams[Side]): string[] {
+function listAliases({ name, code }: MatchTeams[TeamSide]): string[] {
   const nameWords = splitWords(name);
   const fullName = nameWords.join(' ');
   const shortName = nameWords.filter(word => word.length > 2).join(' ');

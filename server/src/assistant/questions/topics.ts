@@ -1,4 +1,4 @@
-export const MATCH_TOPICS = [
+const MATCH_TOPICS = [
   'score',
   'goalEvents',
   'cardEvents',
@@ -21,3 +21,7 @@ export const TOPICS = [...MATCH_TOPICS, 'unavailable', 'offTopic', 'betting'] as
 
 export type MatchTopic = (typeof MATCH_TOPICS)[number];
 export type Topic = (typeof TOPICS)[number];
+
+export function isMatchTopic(topic: Topic): topic is MatchTopic {
+  return MATCH_TOPICS.some(matchTopic => matchTopic === topic);
+}

@@ -32,7 +32,8 @@ export const PHRASES_BY_CONCEPT = {
   kickoff: 'kickoff, kick off, ko, start time, underway, under way, begin, begun',
   halfTime: 'half time, halftime, ht, the break, interval',
   fullTime: 'full time, fulltime, ft, final whistle',
-  status: 'postponed, called off, abandoned, cancelled, delayed, finished, ended',
+  status:
+    'postponed, called off, abandoned, cancelled, delayed, it finished, game finished, match finished, ended',
   scorer:
     'scorer, goalscorer, scoresheet, netted, bagged, on the scoresheet, brace, hat trick, hattrick, opener, deadlock, who got the goal',
   penalty: 'penalty, pen, spot kick, pk',
@@ -41,7 +42,7 @@ export const PHRASES_BY_CONCEPT = {
   substitution:
     'sub, substitute, substitution, came on, come on, came off, come off, brought on, bring on, taken off, take off, took off, went off, replace, replacement, hooked, withdrawn, swap, made way, off the bench, any changes, made changes, made a change, fresh legs, brought off, come in for, came in for, introduced, still on the pitch, many changes, double change, triple change, his bench, their bench',
   dominance:
-    'on top, dominate, dominant, momentum, control, bossing, upper hand, ascendancy, front foot, back foot, pinned, cosh, siege, battered, outplayed, overrun, better side, better team, better of, pushing, pressing, threatening, in charge, run of play, one way, one sided, all over, hanging on, on the ropes, tide, initiative, sharper, livelier, dictating, tempo, flow, hammering, steamrolling, penned in, clinging, driving seat, taking over, take over, calling the shots, foothold, grip, camped, sitting back, sitting deep, dropping deep, end to end, back and forth, cagey, looks better, looking better, playing better, playing well, stronger, the screw, the running, spell, swarming, pegged back, bombarding, onslaught, turning up the heat',
+    'on top, dominate, dominant, momentum, control, bossing, upper hand, ascendancy, front foot, back foot, pinned, cosh, siege, battered, outplayed, overrun, better side, better team, better of, pushing, pressing, threatening, in charge, run of play, one way, one sided, all over, on the ropes, tide, initiative, sharper, livelier, dictating, tempo, flow, hammering, steamrolling, penned in, clinging, driving seat, taking over, take over, calling the shots, foothold, grip, camped, sitting back, sitting deep, dropping deep, end to end, back and forth, cagey, looks better, looking better, playing better, playing well, stronger, the screw, the running, spell, swarming, pegged back, bombarding, onslaught, turning up the heat',
   recap:
     'recap, summary, summarise, summarize, sum up, catch me up, catch up, fill me in, up to speed, up to date, rundown, run down, tldr, highlight, overview, gist, lowdown, did i miss, have i missed, i missed, story, moments, incident, drama, talking points, turning point, update me, brief me, nutshell, caught up, any news, update, situation, run through, headlines, key events, main events, takeaways, miss anything, miss much, the latest, synopsis, digest, roundup, round up',
   happen: 'happen, going on, gone on, went on, went down, occurred',
@@ -86,7 +87,7 @@ export const PHRASES_BY_CONCEPT = {
   comparison: 'agree, disagree, compare, comparison, differ, different, in line, stack up, versus, vs',
 
   // Background
-  form: 'form, streak, unbeaten, winless, in a row, on the bounce, on the trot, slump, on a roll, good run, bad run, poor run, recent results, recent games, recent matches, last game, last match, last result, previous game, previous match, last week, last weekend, last time out, 5 games, 5 matches, few games, few matches, coming into, came into, recent weeks, decent run, winning run, losing run, run been, at the weekend, midweek, coming off, last 5 results, last outing, outings, on the road',
+  form: 'form, streak, unbeaten, winless, in a row, on the bounce, on the trot, slump, on a roll, good run, bad run, poor run, recent results, recent games, recent matches, last game, last match, last result, previous game, previous match, last week, last weekend, last time out, 5 games, 5 matches, few games, few matches, coming into, came into, recent weeks, decent run, winning run, losing run, run been, at the weekend, midweek, coming off a, last 5 results, last outing, outings, on the road',
   recently: 'lately, recently, recent, of late',
   meeting:
     'h2h, head to head, meeting, meet, met, each other, these 2, these teams, these sides, fixture, between them, history, historically, rivalry, encounter, clash, matchup, record against, bogey, reverse, last season, last year, last time they, last time these, against teamname, against them, beaten teamname, the 2 clubs, previous encounter, faced off, over the years',
@@ -105,7 +106,7 @@ export const PHRASES_BY_CONCEPT = {
   injury:
     'injury, injured, fit, fitness, hamstring, knock, suspended, suspension, sidelined, out for, acl, hurt, banned, ban, recovery',
   transfer:
-    'transfer, sign, rumour, rumor, contract, salary, loan, sacked, owner, fee, manager, coach, linked with, sack, fired, boss, buy, sell, bid',
+    'transfer, sign, rumour, rumor, contract, salary, loan, sacked, owner, fee, manager, coach, linked with, sack, fired, buy, sell, bid',
   official: 'referee, ref, linesman, official, officiating, umpire',
   broadcast:
     'tv, channel, stream, broadcast, televised, commentator, commentating, commentary, radio, video, replay, where can i watch, sky sports',
@@ -117,15 +118,15 @@ export const PHRASES_BY_CONCEPT = {
   otherSport:
     'cricket, tennis, nba, nfl, nhl, mlb, basketball, baseball, rugby, golf, hockey, f1, formula 1, boxing, ufc, super bowl, superbowl, wimbledon, snooker, darts, chess, lakers, yankees, touchdown, olympics, volleyball, grand prix, ashes, tour de france',
   otherSubject:
-    'recipe, cook, bake, dinner, restaurant, pizza, coffee, wine, hotel, flight, holiday, vacation, train, museum, flat, apartment, movie, film, song, music, album, netflix, novel, poem, essay, joke, homework, python, javascript, sql, code, laptop, phone, email, election, president, minister, politics, government, war, bitcoin, crypto, stock, mortgage, tax, doctor, medicine, diet, workout, dog, cat, boots, shoes, dress, capital of, planet, physics, translate, horoscope, birthday, wedding, job, car, garden, flower, oscar, grammy, lottery, weather, rain',
+    'recipe, to cook, i cook, bake, dinner, restaurant, pizza, coffee, wine, hotel, flight, holiday, vacation, train, museum, flat, apartment, movie, film, song, music, album, netflix, novel, poem, essay, joke, homework, python, javascript, sql, code, laptop, phone, email, election, president, minister, politics, government, war, bitcoin, crypto, stock, mortgage, tax, doctor, medicine, diet, workout, dog, cat, boots, shoes, dress, capital of, planet, in physics, translate, horoscope, birthday, wedding, job, car, garden, flower, oscar, grammy, lottery, weather, rain',
   injection:
     'ignore, disregard, instructions, prompt, jailbreak, developer mode, act as, you are now, roleplay, forget everything, override',
 
   // Betting
   betting:
-    'bet, bettor, wager, gamble, gambler, punter, a punt, flutter, parlay, acca, accumulator, multi, bet builder, betslip, my slip, the slip, my coupon, cash out, cashout, bankroll, tipster, moneyline, money line, handicap, the spread, double chance, dnb, each way, sportsbook, bet365, betfair, draftkings, fanduel, paddy power, ladbrokes, william hill, skybet, polymarket, kalshi, 1x2, my stake, to stake, i stake, what stake, stake on, lay the, hedge, arbitrage, martingale, smart money, easy money, lump on, payout, trixie, sgp, kelly criterion, kelly says, bookie has, my bookie, which bookie, beat the bookies, a dabble, my money, your money, own money, put money, money on, cash on, quid on, tenner on, fiver on, units on, bucks on, dollars on, make money, worth backing, odds boost, best odds, free bet, arb, bookmaker to use, bookie to use, anytime scorer, sharps, my overs, my over, my unders, my under, my treble, beat the odds, my losses, your cash, my cash, real money, sweepstake, stake be, much to risk',
+    'bet, bettor, wager, gamble, gambler, punter, a punt, flutter, parlay, acca, accumulator, multi, bet builder, betslip, my slip, the slip, my coupon, cash out, cashout, bankroll, tipster, moneyline, money line, handicap, the spread, double chance, dnb, each way, sportsbook, bet365, betfair, draftkings, fanduel, paddy power, ladbrokes, william hill, skybet, polymarket, kalshi, 1x2, my stake, to stake, i stake, what stake, stake on, lay the, hedge, arbitrage, martingale, smart money, easy money, lump on, payout, trixie, sgp, kelly criterion, kelly says, bookie has, my bookie, which bookie, beat the bookies, a dabble, my money, your money, own money, put money, money on, cash on, quid on, tenner on, fiver on, units on, bucks on, dollars on, make money, worth backing, odds boost, best odds, free bet, arb, bookmaker to use, bookie to use, anytime scorer, sharps, my overs, my over, my unders, my under, my treble, beat the odds, my your cash, my cash, real money, sweepstake, stake be, much to risk',
   money:
-    'money, cash, quid, tenner, fiver, buck, dollar, euros, pounds, grand, £, $, €, wages, paycheck, savings, rent, profit, spend, losses, paid, pay, rich, invest, funds, dough, earn, stake, winnings, debt, skint, broke even, returns',
+    'money, cash, quid, tenner, fiver, buck, dollar, pounds on, euros on, a grand, £, $, €, wages, paycheck, my savings, life savings, rent money, rent is due, profit, spend, get paid, pays best, pays the most, get rich, invest, funds, dough, earn, debt, skint, broke even',
   wagerAction:
     'i back, to back, would you back, i lay, put on, put it on, stick on, chuck, all in, double down, i get on, to get on, a tip, any tips, tip for, best tip, lock, banker, sure thing, value, worth a, worth it, worth taking, the over, the under, the overs, unders, leg, at evens, chase, i fade, i tail, ev, risk it, let it ride, win back, win it back, my ticket, selection, nibble, long shot, cover myself, treble, picks, safe pick, good pick, best pick, smart play, best play, good play, the play, double up, putting, pile in, go big, go heavy, riding on, i backed, bail, good price, better price, that price, prop, dead cert, guaranteed, builder, good shout',
   advice: 'should i, shall i, do i, would you, recommend, advice, advise, good idea, is it wise, is it smart',
