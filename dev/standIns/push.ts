@@ -1,3 +1,4 @@
+import { createTapQueue } from '@data/device/tapQueue';
 import type { KeyValueStorage, Push, PushPermission, PushTap } from '@data/services';
 
 export const PUSH_PERMISSION_KEY = 'dev.pushPermission';
@@ -9,8 +10,7 @@ export interface FakePush extends Push {
 
 /** Grants permission when asked, unless `storage` already holds an answer. */
 export function createFakePush(storage: KeyValueStorage): FakePush {
-  const tapListeners = new Set<(tap: PushTap) => void>();
-  const queuedTaps: PushTap[] = [];
+  const tapQueue = createTapQueue();
   const deviceId = loadDeviceId(storage);
 
   async function getPermission() {
@@ -28,15 +28,8 @@ export function createFakePush(storage: KeyValueStorage): FakePush {
     openSettings: grantPermission,
     getDeviceId: () => deviceId,
     onDeviceIdChange: () => () => {},
-    onOpen(listener) {
-      tapListeners.add(listener);
-      queuedTaps.splice(0).forEach(tap => listener(tap));
-      return () => tapListeners.delete(listener);
-    },
-    emitTap(tap) {
-      if (tapListeners.size === 0) queuedTaps.push(tap);
-      tapListeners.forEach(listener => listener(tap));
-    },
+    onOpen: tapQueue.subscribe,
+    emitTap: tapQueue.add,
   };
 }
 

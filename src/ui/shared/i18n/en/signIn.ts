@@ -45,7 +45,7 @@ export const signIn = {
     message: 'Pitchwire watches every live match and tells you as soon as one meets your alert.',
     ownAlertsOnly: 'Only the alerts you build',
     noPromotions: 'No promotions, ever',
-    quietHours: 'Quiet hours when you want them',
+    quietHours: 'Quiet hours that you set',
     allow: 'Turn on notifications',
     skip: 'Not now',
   },
