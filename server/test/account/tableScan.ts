@@ -1,16 +1,21 @@
-/** Returns the tables, the job queue's included, in which any row holds one of `values` as text or as bytes. */
-export async function findTablesContaining(database, values: string[]): Promise<string[]> {
+/** Returns, by table and the job queue included, the rows that hold one of `values` as text or as bytes. */
+export async function findRowsContaining(database, values: string[]): Promise<Record<string, string[]>> {
   const patterns = values.flatMap(value => [`%${value}%`, `%${Buffer.from(value).toString('hex')}%`]);
   const { rows: tables } = await database.query(
     `select format('%I.%I', schemaname, tablename) as name
        from pg_tables where schemaname in ('public', 'graphile_worker') order by name`,
   );
-  const names = [];
+  const rowsByTable = {};
   for (const { name } of tables) {
-    const { rowCount } = await database.query(`select from ${name} record where record::text like any($1)`, [
-      patterns,
-    ]);
-    if (rowCount > 0) names.push(name.replace('public.', ''));
+    const { rows } = await database.query(
+      `select record::text as content from ${name} record where record::text like any($1) order by 1`,
+      [patterns],
+    );
+    if (rows.length > 0) rowsByTable[name.replace('public.', '')] = rows.map(row => row.content);
   }
-  return names;
+  return rowsByTable;
+}
+
+export async function findTablesContaining(database, values: string[]): Promise<string[]> {
+  return Object.keys(await findRowsContaining(database, values));
 }
