@@ -61,5 +61,8 @@ export default defineConfig(
     ignores: ['src/ui/shared/theme/**', ...TEST_FILES],
     rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL] },
   },
-  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: TEST_FILES,
+    rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
 );

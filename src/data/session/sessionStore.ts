@@ -13,8 +13,6 @@ export interface Session {
   completeNotificationPrompt(): Promise<void>;
 }
 
-export type SessionStore = ReturnType<typeof createSessionStore>;
-
 export function createSessionStore(
   { tokenStore, settings }: Pick<Services, 'tokenStore' | 'settings'>,
   clearUserData: () => Promise<void>,
