@@ -6,7 +6,6 @@ import { readUpdates } from '../feed/readUpdates.js';
 import { createLogger } from '../logger.js';
 import { resolveArgumentPath, runCommand } from './runCommand.js';
 
-const MAX_LISTED_SKIP_COUNT = 50;
 const PROGRESS_INTERVAL = 2000;
 
 interface FileResult extends ImportProgress {
@@ -18,22 +17,31 @@ function describeResult({ changedCount, unchangedCount, skippedCount }: FileResu
   return `${importedCount} imported (${unchangedCount} already up to date), ${skippedCount} skipped`;
 }
 
+/** A file that fails part-way keeps, and counts, the batches stored before the failure. */
 async function importFile(database: Database, fileName: string): Promise<FileResult> {
-  let skippedCount = 0;
+  const result: FileResult = { changedCount: 0, unchangedCount: 0, skippedCount: 0 };
   async function* readValidUpdates(): AsyncGenerator<MatchUpdate> {
     for await (const row of readUpdates(resolveArgumentPath(fileName))) {
-      if ('record' in row) yield row.record;
-      else if (++skippedCount <= MAX_LISTED_SKIP_COUNT) {
+      if ('record' in row) {
+        yield row.record;
+      } else {
+        result.skippedCount++;
         console.log(`${fileName}: line ${row.lineNumber} skipped: ${row.skipReason}`);
       }
     }
   }
-  function printProgress({ changedCount, unchangedCount }: ImportProgress): void {
-    const rowCount = changedCount + unchangedCount;
+  function reportProgress(progress: ImportProgress): void {
+    Object.assign(result, progress);
+    const rowCount = progress.changedCount + progress.unchangedCount;
     if (rowCount % PROGRESS_INTERVAL === 0) console.log(`${fileName}: ${rowCount} matches so far`);
   }
-  const progress = await importMatches(database, readValidUpdates(), new Date(), printProgress);
-  return { ...progress, skippedCount };
+  try {
+    await importMatches(database, readValidUpdates(), new Date(), reportProgress);
+  } catch (error) {
+    console.error(`${fileName}: failed: ${error instanceof Error ? error.message : String(error)}`);
+    process.exitCode = 1;
+  }
+  return result;
 }
 
 await runCommand(async () => {
@@ -45,16 +53,11 @@ await runCommand(async () => {
 
   const total: FileResult = { changedCount: 0, unchangedCount: 0, skippedCount: 0 };
   for (const fileName of fileNames) {
-    try {
-      const result = await importFile(database, fileName);
-      console.log(`${fileName}: ${describeResult(result)}`);
-      total.changedCount += result.changedCount;
-      total.unchangedCount += result.unchangedCount;
-      total.skippedCount += result.skippedCount;
-    } catch (error) {
-      console.error(`${fileName}: failed: ${error instanceof Error ? error.message : String(error)}`);
-      process.exitCode = 1;
-    }
+    const result = await importFile(database, fileName);
+    console.log(`${fileName}: ${describeResult(result)}`);
+    total.changedCount += result.changedCount;
+    total.unchangedCount += result.unchangedCount;
+    total.skippedCount += result.skippedCount;
   }
   console.log(`Total: ${describeResult(total)}`);
   await database.end();

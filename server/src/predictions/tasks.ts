@@ -24,7 +24,8 @@ async function refreshStaleLeagues({ database, clock, logger }: Services): Promi
 export const refreshPredictionsTask: TaskDefinition = {
   name: REFRESH_TASK_NAME,
   schedule: '* * * * *',
-  // One run at a time: it takes one worker slot, and an older run never overwrites a newer one.
+  isLongRunning: true,
+  // One run at a time across all workers, so that an older run never overwrites a newer one.
   run: services =>
     runInTransaction(services.database, async transaction => {
       const { isLocked } = getOnlyRow(

@@ -7,7 +7,8 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const PARSE_OPTIONS = { zone: 'Europe/London', locale: 'en-US' };
 /** Files before 2019/20 have no Time column. */
 const DEFAULT_TIME = { hour: 15, minute: 0 };
-const FIRST_SEASON_YEAR = 1870;
+const MIN_YEAR = 1850;
+const MAX_YEAR = 2199;
 
 const NUMERIC_DATE = /^(\d{1,2})([/-])(\d{1,2})[/-](?:\d{2}|\d{4})$/;
 const SOURCE_DATE = /^\d{2}\/\d{2}\//;
@@ -51,7 +52,7 @@ function parseDate(text: string, dateOrder: DateOrder): DateTime<true> {
   const tokens = text.replace(/[\s/.,-]+/g, ' ').trim();
   for (const format of FORMATS[dateOrder]) {
     const date = DateTime.fromFormat(tokens, format, PARSE_OPTIONS);
-    if (date.isValid && date.year >= FIRST_SEASON_YEAR) return date;
+    if (date.isValid && date.year >= MIN_YEAR && date.year <= MAX_YEAR) return date;
   }
   const expectedFormat = dateOrder === 'dayFirst' ? 'dd/mm/yyyy' : 'mm/dd/yyyy';
   throw new ResultsRowError(`Date "${text}" is not a valid ${expectedFormat} date.`);

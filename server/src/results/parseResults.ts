@@ -1,5 +1,6 @@
 import type { ResultRecord } from '../feed/matchUpdate.js';
 import type { FileRow } from '../feed/readTimelineFile.js';
+import { MAX_ID_LENGTH } from '../http/schemas.js';
 import type { SideStats } from '../timeline/timeline.js';
 import { ResultsRowError } from './errors.js';
 import { detectDateOrder, parseKickoff, type DateOrder } from './kickoff.js';
@@ -13,22 +14,28 @@ const MAX_GOALS = 99;
 const MAX_STAT_COUNT = 200;
 const MAX_NAME_LENGTH = 60;
 
+function parseName(row: TableRow, columnName: string): string {
+  const name = row.getCell(columnName);
+  if (toSlug(name) === '' || name.length > MAX_NAME_LENGTH) {
+    throw new ResultsRowError(`${columnName} "${name}" is not a name of 1 to ${MAX_NAME_LENGTH} characters.`);
+  }
+  return name;
+}
+
 function parseLeague(row: TableRow): ResultsLeague {
-  const [country, leagueName] = [row.getCell('Country'), row.getCell('League')];
-  if (country && leagueName) return getLeagueByCountry(country, leagueName);
-  const league = findLeagueByDivision(row.getCell('Div'));
-  if (!league)
-    throw new ResultsRowError(`Div "${row.getCell('Div')}" is not a football-data.co.uk division.`);
+  const division = row.getCell('Div');
+  if (division === '' && (row.getCell('Country') || row.getCell('League'))) {
+    return getLeagueByCountry(parseName(row, 'Country'), parseName(row, 'League'));
+  }
+  if (division === '') throw new ResultsRowError('The row names no league in Div, or in Country and League.');
+  const league = findLeagueByDivision(division);
+  if (!league) throw new ResultsRowError(`Div "${division}" is not a football-data.co.uk division.`);
   return league;
 }
 
 function parseTeam(row: TableRow, columnName: string): ResultRecord['home'] {
-  const name = row.getCell(columnName);
-  const id = toSlug(name);
-  if (id === '' || name.length > MAX_NAME_LENGTH) {
-    throw new ResultsRowError(`${columnName} "${name}" is not a name of 1 to ${MAX_NAME_LENGTH} characters.`);
-  }
-  return { id, name };
+  const name = parseName(row, columnName);
+  return { id: toSlug(name), name };
 }
 
 function parseCount(row: TableRow, columnName: string, maximum = MAX_STAT_COUNT): number | undefined {
@@ -60,7 +67,7 @@ function parseFinalStats(row: TableRow, prefix: 'H' | 'A'): SideStats {
 }
 
 function parseResult(row: TableRow): Pick<ResultRecord, 'score' | 'halfTimeScore' | 'totals'> {
-  if (row.getCell('FTHG') === '' && row.getCell('FTAG') === '') {
+  if (['FTHG', 'FTAG', 'FTR'].every(columnName => row.getCell(columnName) === '')) {
     return { score: null, halfTimeScore: null, totals: { home: {}, away: {} } };
   }
   const score = { home: parseGoals(row, 'FTHG'), away: parseGoals(row, 'FTAG') };
@@ -81,8 +88,11 @@ function parseMatch(row: TableRow, dateOrder: DateOrder): ResultRecord {
   const home = parseTeam(row, 'HomeTeam');
   const away = parseTeam(row, 'AwayTeam');
   if (home.id === away.id) throw new ResultsRowError(`HomeTeam and AwayTeam are both "${home.name}".`);
+  const id = `${league.id}-${dateTime.toISODate()}-${home.id}-${away.id}`;
+  if (id.length > MAX_ID_LENGTH)
+    throw new ResultsRowError(`The match id "${id}" is over ${MAX_ID_LENGTH} characters.`);
   return {
-    id: `${league.id}-${dateTime.toISODate()}-${home.id}-${away.id}`,
+    id,
     league,
     season: getSeason(row.getCell('Season'), dateTime, league.id),
     home,

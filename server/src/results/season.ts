@@ -12,11 +12,11 @@ function isSuspendedSeason(date: DateTime, leagueId: string): boolean {
   return date.month === 7 || (date.month === 8 && date.day <= 2);
 }
 
-/** "2012/2013" becomes "2012/13", as timeline files write it. Without a Season cell, the date decides. */
+/** "2012/2013" becomes "2012/13", as timeline files write it. Without a year in Season, the date decides. */
 export function getSeason(seasonText: string, date: DateTime, leagueId: string): string {
   const startYear = /^(\d{4})[/-]\d{2,4}$/.exec(seasonText)?.[1];
   if (startYear) return formatSeason(Number(startYear));
-  if (seasonText) return seasonText;
+  if (/^\d{4}$/.test(seasonText)) return seasonText;
   const hasSeasonStarted = date.month >= FIRST_SEASON_MONTH && !isSuspendedSeason(date, leagueId);
   return formatSeason(hasSeasonStarted ? date.year : date.year - 1);
 }

@@ -23,6 +23,7 @@ const COLUMN_ALIASES = new Map([
   ['at', 'awayteam'],
   ['hg', 'fthg'],
   ['ag', 'ftag'],
+  ['res', 'ftr'],
   ['division', 'div'],
 ]);
 

@@ -133,6 +133,12 @@ test.each([
   expect(() => parseResults(text)).toThrow(message);
 });
 
+test('a result without goals is skipped, not read as unplayed', () => {
+  expect(parseResults('Div,Date,HomeTeam,AwayTeam,FTR\nE0,14/08/93,Leeds,Hull,H')[0].skipReason).toContain(
+    'FTHG',
+  );
+});
+
 test('any text in a row gives a record, a skip reason or a file error', () => {
   const cellCount = ROW.split(',').length;
   const property = fc.property(fc.nat(cellCount - 1), fc.string({ unit: 'binary' }), (index, cell) => {
