@@ -166,7 +166,7 @@ export class MatchEngine {
   }
 
   private addEvent(type: MatchEvent['type'], { side }: TeamState, detail: string): void {
-    this.events.push({ ...this.clock, type, side, detail });
+    this.events.push({ type, side, detail, ...this.clock });
   }
 
   private addSnapshot(dominance: number): void {

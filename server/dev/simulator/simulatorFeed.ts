@@ -3,6 +3,7 @@ import { importMatches } from '../../src/feed/importMatches.js';
 import type { MatchUpdate } from '../../src/feed/matchUpdate.js';
 import type { FeedMatch } from '../../src/feed/schemas.js';
 import { toMarket } from '../../src/matches/market.js';
+import { refreshPredictionsTask } from '../../src/predictions/tasks.js';
 import type { Services } from '../../src/services.js';
 import { ingestUpdates, type Feed } from '../feed.js';
 import { getMatchAt, listLiveUpdates } from '../liveUpdates.js';
@@ -14,7 +15,7 @@ import { loadSimulatorState, saveSyncedUntil } from './state.js';
 /** The current season's 19 weeks and three whole seasons before it. */
 const HISTORY_LENGTH = { weeks: 19 + 3 * 52 };
 const TIMELINE_HISTORY_LENGTH = { days: 366 };
-const MAX_MATCH_DURATION = { hours: 3 };
+const MAX_MATCH_DURATION = { minutes: 130 };
 /** After a longer pause, such as a suspended laptop, missed updates are imported and fire no alerts. */
 const MAX_LIVE_GAP_MS = Duration.fromObject({ minutes: 2 }).toMillis();
 
@@ -58,44 +59,59 @@ function* generateImportUpdates(fixtures: Fixture[], now: Date): Generator<Match
   }
 }
 
-/** Imports every simulated match up to the present, then returns the feed that continues from there. */
+/** Stores every match that changed after `from` as it stands at `to`. Fires no alerts. */
+async function importPeriod({ database }: Services, epoch: Date, from: Date, to: Date): Promise<void> {
+  const fixtures = listFixtures(
+    epoch,
+    subtractDuration(from, MAX_MATCH_DURATION),
+    addDuration(to, ANNOUNCEMENT_LEAD_TIME),
+  );
+  // Leagues share no rows, so one league's matches are simulated while PostgreSQL stores another's.
+  await Promise.all(
+    SIMULATED_LEAGUES.map(({ league }) => {
+      const leagueFixtures = fixtures.filter(fixture => fixture.league.id === league.id);
+      return importMatches(database, generateImportUpdates(leagueFixtures, to), to);
+    }),
+  );
+}
+
+/** Sends each update between `from` and `to` through live ingest. */
+async function ingestPeriod(services: Services, epoch: Date, from: Date, to: Date): Promise<void> {
+  const announcements = listFixtures(
+    epoch,
+    addDuration(from, ANNOUNCEMENT_LEAD_TIME),
+    addDuration(to, ANNOUNCEMENT_LEAD_TIME),
+  ).map(announceMatch);
+  const liveUpdates = listFixtures(epoch, subtractDuration(from, MAX_MATCH_DURATION), to)
+    .filter(fixture => !fixture.isPostponed)
+    .flatMap(fixture => listLiveUpdates(simulateMatch(fixture)));
+  await ingestUpdates(services, [...announcements, ...liveUpdates], from, to);
+}
+
+/** Fills an empty database up to `epoch`. The last matches are played live, so they have a prediction history. */
+async function createHistory(services: Services, epoch: Date): Promise<Date> {
+  console.log('Simulating the match history (first start only)...');
+  const liveStart = subtractDuration(epoch, MAX_MATCH_DURATION);
+  await importPeriod(services, epoch, subtractDuration(epoch, HISTORY_LENGTH), liveStart);
+  await services.database.query('analyze');
+  await refreshPredictionsTask.run(services, {});
+  await ingestPeriod(services, epoch, liveStart, epoch);
+  return epoch;
+}
+
+/** Stores every simulated match up to the present, then returns the feed that continues from there. */
 export async function createSimulatorFeed(services: Services): Promise<Feed> {
   const { database, clock } = services;
   const state = await loadSimulatorState(database, clock.now());
-  const { epoch } = state;
-  let syncedUntil =
-    state.syncedUntil ?? addDuration(subtractDuration(epoch, HISTORY_LENGTH), MAX_MATCH_DURATION);
-
-  async function importUntil(now: Date): Promise<void> {
-    const fixtures = listFixtures(
-      epoch,
-      subtractDuration(syncedUntil, MAX_MATCH_DURATION),
-      addDuration(now, ANNOUNCEMENT_LEAD_TIME),
-    );
-    await importMatches(database, generateImportUpdates(fixtures, now), now);
-  }
-
-  async function ingestUntil(now: Date): Promise<void> {
-    const announcements = listFixtures(
-      epoch,
-      addDuration(syncedUntil, ANNOUNCEMENT_LEAD_TIME),
-      addDuration(now, ANNOUNCEMENT_LEAD_TIME),
-    ).map(announceMatch);
-    const liveUpdates = listFixtures(epoch, subtractDuration(syncedUntil, MAX_MATCH_DURATION), now)
-      .filter(fixture => !fixture.isPostponed)
-      .flatMap(fixture => listLiveUpdates(simulateMatch(fixture)));
-    await ingestUpdates(services, [...announcements, ...liveUpdates], syncedUntil, now);
-  }
+  let syncedUntil = state.syncedUntil ?? (await createHistory(services, state.epoch));
 
   async function advanceTo(now: Date): Promise<void> {
-    const gapMs = now.getTime() - syncedUntil.getTime();
-    await (gapMs > MAX_LIVE_GAP_MS ? importUntil(now) : ingestUntil(now));
+    const sendPeriod = now.getTime() - syncedUntil.getTime() > MAX_LIVE_GAP_MS ? importPeriod : ingestPeriod;
+    await sendPeriod(services, state.epoch, syncedUntil, now);
     await saveSyncedUntil(database, now);
     syncedUntil = now;
   }
 
-  if (!state.syncedUntil) console.log('Simulating the match history (first start only)...');
   await advanceTo(clock.now());
-  if (!state.syncedUntil) await database.query('analyze');
   return { description: `simulated, ${SIMULATED_LEAGUES.length} leagues`, advanceTo };
 }

@@ -12,6 +12,9 @@ import { COMPACT_FONT_SCALE, spacing, useStyles, useTheme, type Theme } from '@u
 /** Below this window width, at the default text size, the form column would truncate the team names. */
 const MIN_WIDTH_WITH_FORM = 360;
 
+/** A single word is truncated, since a second line would split it. */
+const countNameLines = (name: string) => (name.includes(' ') ? 2 : 1);
+
 function useColumns() {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(fontScale, COMPACT_FONT_SCALE);
@@ -94,7 +97,7 @@ export function StandingRow({ standing, zone, onPress }: StandingRowProps) {
         <AppText
           variant="label"
           weight="medium"
-          numberOfLines={2}
+          numberOfLines={countNameLines(team.name)}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.name}
         >
