@@ -1,6 +1,5 @@
 import type * as Api from '@data/api/generated/types.gen';
 import { type Handler, respondWith } from '../fakeApi';
-import { buildMatch } from './matches';
 
 const RULE: Api.AlertRule = {
   conditions: [{ metric: 'pressure', side: 'either', op: 'gte', value: 70 }],
@@ -35,28 +34,6 @@ export function buildAlert(fields: Partial<Api.Alert> = {}): Api.Alert {
     recentTriggerCount: 0,
     createdAt: '2027-01-10T12:00:00.000Z',
     updatedAt: '2027-01-10T12:00:00.000Z',
-    ...fields,
-  };
-}
-
-/** "Late pressure" in the 66th minute of Arsenal 1–1 Man City. */
-export function buildTrigger(fields: Partial<Api.Trigger> = {}): Api.Trigger {
-  const { id: matchId, homeTeam, awayTeam } = buildMatch();
-  return {
-    id: buildId(100),
-    alertId: buildId(1),
-    alertName: 'Late pressure',
-    matchId,
-    homeTeam,
-    awayTeam,
-    minute: 66,
-    addedMinute: 0,
-    snapshot: { homeScore: 1, awayScore: 1, side: 'home', rule: RULE, results: [] },
-    outcomes: { goal: 'pending', corner: 'pending', card: 'pending' },
-    deliveryState: 'sent',
-    isRetracted: false,
-    createdAt: '2027-01-16T16:23:00.000Z',
-    sentAt: '2027-01-16T16:23:01.000Z',
     ...fields,
   };
 }
@@ -109,13 +86,4 @@ export function createPreviewHandler(matches: Api.Match[] = []): Handler {
 
 export function createDraftHandler(response: Api.DraftAlertResponse): Handler {
   return respondWith<Api.DraftAlertData, Api.DraftAlertResponse>('POST', '/ai/alert-draft', () => response);
-}
-
-/** Pages `triggers` by the request's limit; the cursor is the index of the next one. */
-export function createTriggerListHandler(triggers: Api.Trigger[] = []): Handler {
-  return respondWith<Api.ListTriggersData, Api.TriggerPage>('GET', '/triggers', ({ query }) => {
-    const start = Number(query.cursor ?? 0);
-    const end = start + Number(query.limit ?? triggers.length);
-    return { triggers: triggers.slice(start, end), nextCursor: end < triggers.length ? String(end) : null };
-  });
 }

@@ -53,13 +53,14 @@ export function buildTrigger(fields: Partial<Trigger> = {}): Trigger {
   };
 }
 
-/** All of `triggers` share one push. */
+/** All of `triggers` share one push. A page's cursor is the index of its first trigger. */
 export function createTriggerHandlers(triggers: Trigger[] = []): Handler[] {
   return [
-    respondWith<ListTriggersData, ListTriggersResponse>('GET', '/triggers', () => ({
-      triggers,
-      nextCursor: null,
-    })),
+    respondWith<ListTriggersData, ListTriggersResponse>('GET', '/triggers', ({ query }) => {
+      const start = Number(query.cursor ?? 0);
+      const end = start + Number(query.limit ?? triggers.length);
+      return { triggers: triggers.slice(start, end), nextCursor: end < triggers.length ? String(end) : null };
+    }),
     respondWith<GetTriggerGroupData, GetTriggerGroupResponse>('GET', '/triggers/{id}/group', () => ({
       triggers,
     })),

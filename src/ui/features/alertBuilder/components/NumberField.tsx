@@ -80,7 +80,7 @@ const createStyles = ({ colors }: Theme) =>
     focused: { borderColor: colors.primaryText },
     invalid: { borderColor: colors.danger },
     // The input extends under the label, so that the whole tile takes the tap.
-    label: { marginTop: spacing.sm, marginBottom: -20, marginLeft: spacing.md, pointerEvents: 'none' },
+    label: { marginTop: 7, marginBottom: -21, marginLeft: spacing.md, pointerEvents: 'none' },
     input: {
       minHeight: MIN_TOUCH_SIZE,
       paddingVertical: 0,

@@ -96,7 +96,7 @@ const createStyles = ({ colors }: Theme) =>
     fill: { flex: 1 },
     input: {
       ...typography.body,
-      minHeight: 64,
+      minHeight: 84,
       padding: spacing.lg,
       borderRadius: radii.input,
       textAlignVertical: 'top',
