@@ -1,3 +1,4 @@
+export { MatchListRow } from './components/MatchListRow';
 export { MatchRow } from './components/MatchRow';
 export { hasKickedOff, useMatchStatus } from './hooks/useMatchStatus';
 export { MatchesScreen } from './screens/MatchesScreen';

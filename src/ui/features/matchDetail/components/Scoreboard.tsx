@@ -14,6 +14,7 @@ import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { COMPACT_FONT_SCALE, durationsMs, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
 
 const MAX_SCORER_LINE_COUNT = 3;
+const LEADING_INITIAL_PATTERN = /^\S\. /;
 
 function formatHeadline(match: Match): string {
   return hasKickedOff(match) ? `${match.homeScore} – ${match.awayScore}` : formatTime(match.kickoff);
@@ -97,9 +98,9 @@ function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
         <View key={index} style={styles.scorer}>
           <Icon name="soccer" size={12} />
           <AppText {...textProps} numberOfLines={1} style={styles.scorerName}>
-            {subject}
+            {subject.replace(LEADING_INITIAL_PATTERN, '')}
           </AppText>
-          <AppText {...textProps}>
+          <AppText {...textProps} style={styles.scorerMinute}>
             {formatMinute(minute, addedMinute)}
             {(kind === 'penaltyGoal' || kind === 'ownGoal') && t(`matchDetail.scorerMarks.${kind}`)}
           </AppText>
@@ -159,6 +160,7 @@ const styles = StyleSheet.create({
   team: { flex: 1, alignItems: 'center', gap: spacing.xxs },
   teamName: { marginTop: spacing.sm },
   scorer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  scorerMinute: { flexShrink: 0 },
   scorerName: { flexShrink: 1 },
   compact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   compactCenter: { alignItems: 'center' },
