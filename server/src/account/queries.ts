@@ -1,5 +1,6 @@
 import { findBestSubscription } from '../billing/queries.js';
 import type { Queryable, Transaction } from '../database/database.js';
+import { lockKey } from '../database/lockKey.js';
 import { UnauthorizedError, ValidationError } from '../http/errors.js';
 import { getDailyUsage, getQuotaResetTime } from '../usage/dailyQuotas.js';
 import { lockUserTier, TIER_LIMITS } from '../usage/tiers.js';
@@ -61,7 +62,7 @@ async function setPushDevice(
   sessionId: string,
   pushDeviceId: string | null,
 ): Promise<void> {
-  await transaction.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [pushDeviceId]);
+  if (pushDeviceId) await lockKey(transaction, 'pushDevice', pushDeviceId);
   await transaction.query('update sessions set push_device_id = null where push_device_id = $1', [
     pushDeviceId,
   ]);

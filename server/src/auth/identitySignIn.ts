@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { runInTransaction, type Queryable } from '../database/database.js';
+import { lockKey } from '../database/lockKey.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
 import { InvalidSignInError, ProviderUnavailableError } from './errors.js';
@@ -67,6 +68,8 @@ function signInWithIdentity(
 ) {
   const now = clock.now();
   return runInTransaction(database, async transaction => {
+    // Two concurrent first sign-ins must not create two users.
+    await lockKey(transaction, `${identity.provider}Identity`, identity.subject);
     const userId = await resolveUser(transaction, identity, now);
     await transaction.query(
       `insert into identities (provider, subject, user_id, encrypted_refresh_token) values ($1, $2, $3, $4)

@@ -11,7 +11,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
-  .check(z.email({ pattern: z.regexes.html5Email, error: 'Enter a valid e-mail address' }));
+  .check(z.email('Enter a valid e-mail address'));
 
 export const magicLinkRequestSchema = z.object({ email: emailSchema }).meta({ id: 'MagicLinkRequest' });
 

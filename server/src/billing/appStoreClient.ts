@@ -10,6 +10,7 @@ import {
   type LastTransactionsItem,
 } from '@apple/app-store-server-library';
 import fetch from 'node-fetch';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import {
   getTierOfProduct,
@@ -106,7 +107,8 @@ export function createAppStoreClient(options: AppStoreOptions): StoreClient {
   async function verifyInAnyEnvironment<T>(verify: (verifier: SignedDataVerifier) => Promise<T>): Promise<T> {
     for (const { verifier } of environments) {
       try {
-        return await verify(verifier);
+        // The library waits up to 30 s for a certificate revocation check.
+        return await pTimeout(verify(verifier), { milliseconds: STORE_TIMEOUT_MS });
       } catch (error) {
         if (!(error instanceof VerificationException)) throw error;
         if (error.status === VerificationStatus.RETRYABLE_VERIFICATION_FAILURE) throw error;

@@ -1,5 +1,6 @@
 import { deactivateExcessAlerts } from '../alerts/activeLimit.js';
 import { runInTransaction, type Transaction } from '../database/database.js';
+import { lockKey } from '../database/lockKey.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
 import { lockUserTier } from '../usage/tiers.js';
@@ -56,9 +57,7 @@ function getNextCheckTime(reading: Reading): Date | null {
 /** Returns the owner's id: the account named in the purchase, else the one that already has it, else the uploader. */
 async function recordReading(transaction: Transaction, reading: Reading, uploaderId?: string) {
   const { store, subscription, checkedAt } = reading;
-  await transaction.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `${store}:${subscription.id}`,
-  ]);
+  await lockKey(transaction, `${store}Subscription`, subscription.id);
   const previousOwnerId = await findOwnerId(transaction, store, subscription.id);
   const userId =
     (await findUserId(transaction, subscription.accountId)) ??

@@ -7,7 +7,7 @@ import { createUser } from '../support/users.js';
 const REQUEST_COUNT = 20;
 const ALERT = { name: 'Goal', conditions: [ANY_GOAL] };
 
-function sendConcurrently(sendRequest: (index: number) => Promise<any>) {
+function sendConcurrently(sendRequest) {
   return Promise.all(Array.from({ length: REQUEST_COUNT }, (_, index) => sendRequest(index)));
 }
 

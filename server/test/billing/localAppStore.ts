@@ -62,7 +62,7 @@ export async function startLocalAppStore({ timeoutMs = 5000 } = {}) {
   const signer = await createSigner();
   const lastTransactions = new Map<string, object>();
   const { origin, fault } = await startLocalServer(server => {
-    server.get('/:environment/inApps/v1/subscriptions/:id', (request: any, reply) => {
+    server.get('/:environment/inApps/v1/subscriptions/:id', (request, reply) => {
       const item = lastTransactions.get(`${request.params.environment}/${request.params.id}`);
       return item ? { data: [{ lastTransactions: [item] }] } : reply.code(404).send({ errorCode: 4040010 });
     });
@@ -81,7 +81,7 @@ export async function startLocalAppStore({ timeoutMs = 5000 } = {}) {
   });
 
   /** Sets a subscription's state in the store and returns its signed transaction. */
-  async function setSubscription({ status = 1, renewal = {}, ...fields }: Record<string, any> = {}) {
+  async function setSubscription({ status = 1, renewal = {}, ...fields } = {}) {
     const transaction = buildTransaction(fields);
     const { environment, originalTransactionId } = transaction;
     const signedTransactionInfo = await signer.sign(transaction);

@@ -21,15 +21,15 @@ export function buildLineItem(tier: PaidTier, fields = {}) {
 
 /** The real Play client, pointed at a local Play Developer API. */
 export async function startLocalPlayStore({ timeoutMs = 5000 } = {}) {
-  const purchases = new Map<string, Record<string, any>>();
+  const purchases = new Map();
   const acknowledgement = { status: 200, requestCount: 0 };
   const { origin, fault } = await startLocalServer(server => {
     const prefix = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
-    server.get(`${prefix}/subscriptionsv2/tokens/:token`, (request: any, reply) => {
+    server.get(`${prefix}/subscriptionsv2/tokens/:token`, (request, reply) => {
       if (request.headers.authorization !== 'Bearer access-token') return reply.code(401).send({});
       return purchases.get(request.params.token) ?? reply.code(400).send({});
     });
-    server.post(`${prefix}/subscriptions/:productId/tokens/:tokenAndAction`, (request: any, reply) => {
+    server.post(`${prefix}/subscriptions/:productId/tokens/:tokenAndAction`, (request, reply) => {
       acknowledgement.requestCount += 1;
       const purchase = purchases.get(request.params.tokenAndAction.replace(/:acknowledge$/, ''))!;
       if (acknowledgement.status === 200)
@@ -47,10 +47,7 @@ export async function startLocalPlayStore({ timeoutMs = 5000 } = {}) {
     timeoutMs,
   });
 
-  function setPurchase(
-    token: string,
-    { state = 'ACTIVE', tier = 'striker', userId, ...fields }: Record<string, any> = {},
-  ) {
+  function setPurchase(token: string, { state = 'ACTIVE', tier = 'striker', userId, ...fields } = {}) {
     purchases.set(token, {
       subscriptionState: `SUBSCRIPTION_STATE_${state}`,
       acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
