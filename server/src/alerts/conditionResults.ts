@@ -18,6 +18,7 @@ export type ConditionResult = z.output<typeof conditionResultSchema>;
 function chooseEitherTeam(conditions: CompiledCondition[], reader: SnapshotReader): TeamSide {
   let awayAdvantage = 0;
   for (const condition of conditions) {
+    if (condition.home === condition.away) continue;
     if (isConditionMet(condition, reader, 'away')) awayAdvantage++;
     if (isConditionMet(condition, reader, 'home')) awayAdvantage--;
   }

@@ -1,4 +1,4 @@
-import { readValue, type TeamSide, type Timeline } from '../timeline/timeline.js';
+import { readValue, type StatSeries, type TeamSide, type Timeline } from '../timeline/timeline.js';
 import { AT_KICKOFF, findWindowStart, IN_FEED_GAP } from '../timeline/windows.js';
 import { METRICS, type Metric } from './metrics.js';
 import type { Condition } from './schemas.js';
@@ -15,7 +15,6 @@ export type MeasureSide = Exclude<Condition['side'], 'either'>;
 
 /** The number that a condition compares with its value. Equal measures are one shared object. */
 export interface Measure {
-  id: number;
   metric: Metric;
   definition: (typeof METRICS)[Metric];
   side: MeasureSide;
@@ -23,10 +22,12 @@ export interface Measure {
   windowMin: number;
   aggregate: 'current' | 'change' | 'count' | 'fullWindowCount' | 'mean';
   relativeToOpponent: boolean;
+  /** SnapshotReader's memo of the last value computed. */
+  memo: { snapshotId: number; value: number };
 }
 
 /** The value of a measure whose side names no team, such as `leading` in a draw. Unknown values are NaN. */
-export const NO_TEAM = -Infinity;
+const NO_TEAM = -Infinity;
 
 const measuresByKey = new Map<string, Measure>();
 
@@ -45,7 +46,8 @@ export function getMeasure(condition: Condition, side: MeasureSide): Measure {
   let measure = measuresByKey.get(key);
   if (!measure) {
     const definition = METRICS[metric];
-    measure = { id: measuresByKey.size, metric, definition, side, windowMin, aggregate, relativeToOpponent };
+    const memo = { snapshotId: 0, value: NaN };
+    measure = { metric, definition, side, windowMin, aggregate, relativeToOpponent, memo };
     measuresByKey.set(key, measure);
   }
   return measure;
@@ -77,63 +79,63 @@ export function findTeam(
   return team && (side === 'underdog' || side === 'trailing') ? getOpponent(team) : team;
 }
 
-function readTeamValue(
-  match: EvaluatedMatch,
-  { definition }: Measure,
-  team: TeamSide,
-  index: number,
-): number {
-  if (definition.kind === 'form') return match.formPoints[team] ?? NaN;
-  let sum = 0;
-  for (const name of definition.stats) {
-    const series = match.timeline.stats[name];
-    sum += readValue(team === 'home' ? series.home : series.away, index);
-  }
-  return sum;
+type Subject = TeamSide | 'total';
+
+function readSeries({ home, away }: StatSeries, subject: Subject, index: number): number {
+  if (subject === 'total') return readValue(home, index) + readValue(away, index);
+  return readValue(subject === 'home' ? home : away, index);
 }
 
-function readSubjectValue(
-  match: EvaluatedMatch,
-  measure: Measure,
-  subject: TeamSide | 'total',
+/** `series` and `extraSeries` are the metric's one or two stats, which the caller looks up once. */
+function readMetric(
+  metric: Metric,
+  series: StatSeries,
+  extraSeries: StatSeries | undefined,
+  subject: Subject,
   index: number,
 ): number {
-  if (subject !== 'total') return readTeamValue(match, measure, subject, index);
-  const homeValue = readTeamValue(match, measure, 'home', index);
-  if (measure.metric === 'momentum') return Math.abs(homeValue);
-  const sum = homeValue + readTeamValue(match, measure, 'away', index);
-  return measure.metric === 'pressure' ? sum / 2 : sum;
+  if (subject === 'total' && metric === 'momentum') return Math.abs(readValue(series.home, index));
+  const value = readSeries(series, subject, index);
+  if (subject === 'total' && metric === 'pressure') return value / 2;
+  return extraSeries ? value + readSeries(extraSeries, subject, index) : value;
 }
 
-function aggregateValue(
-  match: EvaluatedMatch,
-  measure: Measure,
-  subject: TeamSide | 'total',
-  index: number,
-): number {
-  const { aggregate, windowMin, definition } = measure;
-  if (aggregate === 'current') return readSubjectValue(match, measure, subject, index);
+function readFormPoints({ formPoints }: EvaluatedMatch, subject: Subject): number {
+  return subject === 'total'
+    ? (formPoints.home ?? NaN) + (formPoints.away ?? NaN)
+    : (formPoints[subject] ?? NaN);
+}
 
-  const { playingMinutes } = match.timeline;
+function aggregateValue(match: EvaluatedMatch, measure: Measure, subject: Subject, index: number): number {
+  const { metric, aggregate, windowMin, definition } = measure;
+  const { playingMinutes, stats } = match.timeline;
+  const statName = definition.stats[0];
+  if (!statName) return readFormPoints(match, subject);
+  const extraStatName = definition.stats.at(1);
+  const series = stats[statName];
+  const extraSeries = extraStatName && stats[extraStatName];
+
+  const currentValue = readMetric(metric, series, extraSeries, subject, index);
+  if (aggregate === 'current') return currentValue;
+
   const startIndex = findWindowStart(playingMinutes, index, windowMin);
   const isWindowPartial = (playingMinutes[index] ?? 0) < windowMin;
   if (startIndex === IN_FEED_GAP) return NaN;
   if (isWindowPartial && (aggregate === 'mean' || aggregate === 'fullWindowCount')) return NaN;
 
   if (aggregate === 'mean') {
-    let sum = 0;
-    for (let sampleIndex = startIndex + 1; sampleIndex <= index; sampleIndex++) {
-      sum += readSubjectValue(match, measure, subject, sampleIndex);
+    let sum = currentValue;
+    for (let sampleIndex = startIndex + 1; sampleIndex < index; sampleIndex++) {
+      sum += readMetric(metric, series, extraSeries, subject, sampleIndex);
     }
     return sum / (index - startIndex);
   }
 
   const kickoffValue = definition.kind === 'count' ? 0 : NaN;
   const startValue =
-    startIndex === AT_KICKOFF ? kickoffValue : readSubjectValue(match, measure, subject, startIndex);
-  const change = readSubjectValue(match, measure, subject, index) - startValue;
+    startIndex === AT_KICKOFF ? kickoffValue : readMetric(metric, series, extraSeries, subject, startIndex);
   // A correction can lower a count, but a window never holds fewer than 0 events.
-  return aggregate === 'change' ? change : Math.max(change, 0);
+  return aggregate === 'change' ? currentValue - startValue : Math.max(currentValue - startValue, 0);
 }
 
 /** Reads no snapshot after `index`. */

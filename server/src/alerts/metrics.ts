@@ -23,7 +23,7 @@ interface MetricDefinition {
   /** A count accumulates from 0, an intensity and a percentage are levels, and form is fixed at kickoff. */
   kind: 'count' | 'intensity' | 'percentage' | 'form';
   /** The metric is the sum of these stats. */
-  stats: StatName[];
+  stats: [] | [StatName] | [StatName, StatName];
   label: string;
   singularLabel?: string;
 }

@@ -1,14 +1,14 @@
 import { computeMeasure, getHomeLead, type EvaluatedMatch, type Measure } from './measures.js';
 
+let lastSnapshotId = 0;
+
 /** One snapshot of one match. It computes each measure once, however many rules ask for it. */
 export class SnapshotReader {
   index = 0;
   minute = 0;
   homeLead = NaN;
-  /** `values[id]` belongs to the current snapshot while `versions[id]` equals `version`. */
-  private version = 0;
-  private readonly versions: number[] = [];
-  private readonly values: number[] = [];
+  /** Unique across readers, which share each measure's memo. */
+  private snapshotId = 0;
 
   constructor(
     public match: EvaluatedMatch,
@@ -22,19 +22,15 @@ export class SnapshotReader {
     this.index = index;
     this.minute = match.timeline.minutes[index] ?? 0;
     this.homeLead = getHomeLead(match.timeline, index);
-    this.version++;
+    this.snapshotId = ++lastSnapshotId;
   }
 
   readMeasure(measure: Measure): number {
-    const { id } = measure;
-    while (this.versions.length <= id) {
-      this.versions.push(0);
-      this.values.push(NaN);
+    const { memo } = measure;
+    if (memo.snapshotId !== this.snapshotId) {
+      memo.snapshotId = this.snapshotId;
+      memo.value = computeMeasure(this.match, measure, this.index);
     }
-    if (this.versions[id] !== this.version) {
-      this.versions[id] = this.version;
-      this.values[id] = computeMeasure(this.match, measure, this.index);
-    }
-    return this.values[id] ?? NaN;
+    return memo.value;
   }
 }

@@ -15,14 +15,14 @@ import {
   listFinishedMatchIds,
   streamMatches,
 } from './matchQueries.js';
-import { OutcomeSample, toOutcomeReport } from './outcomeStatistics.js';
+import { estimateLift, toOutcomeReport, TriggerLog } from './outcomeStatistics.js';
 import type { Backtest, BacktestExample, BacktestResult } from './schemas.js';
 import { buildTips } from './tips.js';
 import { rankGroups, TriggerTally } from './triggerTally.js';
 
 /** Tips and blockers use the latest matches only, which bounds a run's memory. */
-const TIP_MATCH_COUNT = 5000;
-const BLOCKER_MATCH_COUNT = 1500;
+const TIP_MATCH_COUNT = 4000;
+const BLOCKER_MATCH_COUNT = 500;
 const TOP_LEAGUE_COUNT = 50;
 const TOP_TEAM_COUNT = 10;
 const EXAMPLE_COUNT = 8;
@@ -67,7 +67,7 @@ async function scanMatches(
   const compiledRule = compileRule(rule);
   const tally = new TriggerTally();
   const baselines = createPerOutcome(outcome => new Baseline(outcome));
-  const samples = createPerOutcome(outcome => new OutcomeSample(outcome, baselines[outcome]));
+  const triggerLog = new TriggerLog();
   const latestMatches: ScannedMatch[] = [];
   const latestTriggers: ExampleTrigger[] = [];
 
@@ -75,10 +75,8 @@ async function scanMatches(
     for (const match of matches.filter(match => hasRuleData(rule, match)).map(toScannedMatch)) {
       const triggerIndexes = findTriggerIndexes(compiledRule, match);
       tally.addMatch(compiledRule, match, triggerIndexes);
-      for (const outcome of OUTCOME_NAMES) {
-        baselines[outcome].addMatch(match);
-        samples[outcome].addMatch(match, triggerIndexes);
-      }
+      triggerLog.addMatch(match, triggerIndexes);
+      for (const outcome of OUTCOME_NAMES) baselines[outcome].addMatch(match);
       latestMatches.push(match);
       if (triggerIndexes[0] !== undefined) latestTriggers.push({ match, index: triggerIndexes[0] });
     }
@@ -86,7 +84,9 @@ async function scanMatches(
     latestTriggers.splice(0, latestTriggers.length - EXAMPLE_COUNT);
     await reportProgress(processedCount, matchIds.length);
   }
-  const outcomes = createPerOutcome(outcome => toOutcomeReport(samples[outcome].estimateLift()));
+  const outcomes = createPerOutcome(outcome =>
+    toOutcomeReport(estimateLift(triggerLog, outcome, baselines[outcome])),
+  );
   return { tally, outcomes, latestMatches, latestTriggers };
 }
 

@@ -22,23 +22,37 @@ export function getEvaluatedRange(
   return { startIndex, endIndex };
 }
 
-/** The indexes of the snapshots at which the alert would have fired, had it been active for the whole match. */
-export function findTriggerIndexes(rule: CompiledRule, match: EvaluatedMatch): number[] {
-  const triggerIndexes: number[] = [];
-  if (!isLeagueInScope(rule, match.leagueId)) return triggerIndexes;
-
-  const { startIndex, endIndex } = getEvaluatedRange(rule, match.timeline);
-  const reader = new SnapshotReader(match, startIndex);
-  let cooldownEnd = 0;
-  for (let index = startIndex; index < endIndex && cooldownEnd < Infinity; index++) {
-    const playingMinute = match.timeline.playingMinutes[index] ?? 0;
-    if (playingMinute < cooldownEnd) continue;
+/**
+ * For each rule, the indexes of the snapshots at which it would have fired, had it been active for the whole match.
+ * The rules advance together, so that a measure they share is computed once per snapshot.
+ */
+export function findTriggerIndexesPerRule(rules: CompiledRule[], match: EvaluatedMatch): number[][] {
+  const { timeline } = match;
+  const scans = rules.map(rule => {
+    const { startIndex, endIndex } = getEvaluatedRange(rule, timeline);
+    const cooldownEnd = isLeagueInScope(rule, match.leagueId) ? 0 : Infinity;
+    return { rule, startIndex, endIndex, cooldownEnd, triggerIndexes: [] as number[] };
+  });
+  const reader = new SnapshotReader(match, 0);
+  let hasOpenScan = true;
+  for (let index = Math.min(...scans.map(scan => scan.startIndex)); hasOpenScan; index++) {
+    const playingMinute = timeline.playingMinutes[index] ?? 0;
     reader.moveTo(match, index);
-    if (!isRuleMet(rule, reader)) continue;
-    triggerIndexes.push(index);
-    cooldownEnd = getCooldownEnd(playingMinute, rule.cooldownMin);
+    hasOpenScan = false;
+    for (const scan of scans) {
+      if (index >= scan.endIndex || scan.cooldownEnd === Infinity) continue;
+      hasOpenScan = true;
+      if (index < scan.startIndex || playingMinute < scan.cooldownEnd || !isRuleMet(scan.rule, reader))
+        continue;
+      scan.triggerIndexes.push(index);
+      scan.cooldownEnd = getCooldownEnd(playingMinute, scan.rule.cooldownMin);
+    }
   }
-  return triggerIndexes;
+  return scans.map(scan => scan.triggerIndexes);
+}
+
+export function findTriggerIndexes(rule: CompiledRule, match: EvaluatedMatch): number[] {
+  return findTriggerIndexesPerRule([rule], match)[0] ?? [];
 }
 
 function hasStat({ stats }: Timeline, name: StatName): boolean {

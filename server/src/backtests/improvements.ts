@@ -55,8 +55,8 @@ async function chooseCandidates(
   const leagueEdits = OUTCOME_NAMES.flatMap(outcome => listLeagueEdits(earlier, originals[outcome], leagues));
 
   const scoredEdits: (Improvement & { score: number })[] = [];
-  for (const edit of [...listSmallEdits(rule), ...selectUsefulEdits(rule, leagueEdits)]) {
-    const trial = await earlier.runTrial(applyEdit(rule, edit));
+  const edits = [...listSmallEdits(rule), ...selectUsefulEdits(rule, leagueEdits)];
+  for (const { edit, trial } of await earlier.runEditTrials(rule, edits)) {
     for (const outcome of OUTCOME_NAMES) {
       const score = scoreEdit(originals[outcome], trial.estimateLift(outcome));
       if (score >= MIN_CHOOSING_Z_SCORE) scoredEdits.push({ edit, outcome, score });

@@ -1,56 +1,55 @@
-import { OUTCOME_UNKNOWN, type OutcomeName } from '../triggers/outcomes.js';
-import { getClockKey, type Baseline, type ScannedMatch } from './baseline.js';
+import { OUTCOME_NAMES, OUTCOME_UNKNOWN, type OutcomeName } from '../triggers/outcomes.js';
+import { createPerOutcome, getClockKey, type Baseline, type ScannedMatch } from './baseline.js';
 import type { OutcomeReport } from './schemas.js';
 
 export const MIN_TRIGGER_COUNT = 30;
 const Z_95 = 1.96;
 
-/** One outcome after one rule's triggers. Triggers are grouped by match, because those of one match are correlated. */
-export class OutcomeSample {
-  readonly triggerCounts: number[] = [];
-  readonly followedCounts: number[] = [];
-  private readonly clockKeys: number[] = [];
-
-  constructor(
-    private readonly outcome: OutcomeName,
-    private readonly baseline: Baseline,
-  ) {}
+/** One rule's triggers over a sequence of matches, as one compact column per field. */
+export class TriggerLog {
+  matchCount = 0;
+  triggeredMatchCount = 0;
+  readonly matchNumbers: number[] = [];
+  readonly clockKeys: number[] = [];
+  readonly outcomeFlags = createPerOutcome((): number[] => []);
 
   addMatch({ timeline, outcomeFlags }: ScannedMatch, triggerIndexes: number[]): void {
-    let triggerCount = 0;
-    let followedCount = 0;
     for (const index of triggerIndexes) {
-      const flag = outcomeFlags[this.outcome][index] ?? OUTCOME_UNKNOWN;
-      if (flag === OUTCOME_UNKNOWN) continue;
-      triggerCount++;
-      followedCount += flag;
+      this.matchNumbers.push(this.matchCount);
       this.clockKeys.push(getClockKey(timeline, index));
+      for (const outcome of OUTCOME_NAMES)
+        this.outcomeFlags[outcome].push(outcomeFlags[outcome][index] ?? OUTCOME_UNKNOWN);
     }
-    this.triggerCounts.push(triggerCount);
-    this.followedCounts.push(followedCount);
+    if (triggerIndexes.length > 0) this.triggeredMatchCount++;
+    this.matchCount++;
   }
+}
 
-  /** Call once the baseline holds every match. */
-  estimateLift(): LiftEstimate {
-    let keyIndex = 0;
-    const expectedCounts = this.triggerCounts.map(count => {
-      let expectedCount = 0;
-      for (const end = keyIndex + count; keyIndex < end; keyIndex++) {
-        expectedCount += this.baseline.getRate(this.clockKeys[keyIndex] ?? 0);
-      }
-      return expectedCount;
-    });
-    const triggerCount = this.clockKeys.length;
-    const followedCount = sum(this.followedCounts);
-    const rate = followedCount / triggerCount;
-    const baselineRate = sum(expectedCounts) / triggerCount;
-    const lift = rate - baselineRate;
-    const matchErrors = this.triggerCounts.map((count, index) => {
-      const excessCount = (this.followedCounts[index] ?? 0) - (expectedCounts[index] ?? 0);
-      return (excessCount - count * lift) / triggerCount;
-    });
-    return { triggerCount, followedCount, rate, baselineRate, lift, matchErrors };
-  }
+/** `baseline` must hold the same matches as `log`. Errors are summed by match, because a match's triggers are correlated. */
+export function estimateLift(log: TriggerLog, outcome: OutcomeName, baseline: Baseline): LiftEstimate {
+  const flags = log.outcomeFlags[outcome];
+  const getBaselineRate = (index: number) => baseline.getRate(log.clockKeys[index] ?? 0);
+  let triggerCount = 0;
+  let followedCount = 0;
+  let expectedCount = 0;
+  flags.forEach((flag, index) => {
+    if (flag === OUTCOME_UNKNOWN) return;
+    triggerCount++;
+    followedCount += flag;
+    expectedCount += getBaselineRate(index);
+  });
+  const rate = followedCount / triggerCount;
+  const baselineRate = expectedCount / triggerCount;
+  const lift = rate - baselineRate;
+
+  const matchErrors = new Float64Array(log.matchCount);
+  flags.forEach((flag, index) => {
+    if (flag === OUTCOME_UNKNOWN) return;
+    const matchNumber = log.matchNumbers[index] ?? 0;
+    matchErrors[matchNumber] =
+      (matchErrors[matchNumber] ?? 0) + (flag - getBaselineRate(index) - lift) / triggerCount;
+  });
+  return { triggerCount, followedCount, rate, baselineRate, lift, matchErrors };
 }
 
 /** The rates are NaN without triggers. */
@@ -62,10 +61,10 @@ export interface LiftEstimate {
   /** `rate - baselineRate` */
   lift: number;
   /** Each match's contribution to the error of `lift`; their squares sum to its cluster-robust variance. */
-  matchErrors: number[];
+  matchErrors: Float64Array;
 }
 
-function sum(values: number[]): number {
+function sum(values: Float64Array): number {
   return values.reduce((total, value) => total + value, 0);
 }
 

@@ -3,7 +3,7 @@ import type { AlertDraft, AlertRule } from '../alerts/schemas.js';
 import type { League } from '../matches/schemas.js';
 import type { OutcomeName } from '../triggers/outcomes.js';
 import type { ScannedMatch } from './baseline.js';
-import { applyEdit, createRemovalEdit, type Edit } from './edits.js';
+import { applyEdit, createRemovalEdit, selectUsefulEdits, type Edit } from './edits.js';
 import { findFrequencyFix } from './frequencyFix.js';
 import { findImprovements } from './improvements.js';
 import { MatchSet, type Trial } from './matchSet.js';
@@ -15,7 +15,7 @@ const RARE_SHARE = 0.01;
 const NEARLY_ALWAYS_SHARE = 0.9;
 const MIN_MATCH_COUNT = 10;
 /** Finding a useful frequency takes many trials but no large sample. */
-const FREQUENCY_MATCH_COUNT = 600;
+const FREQUENCY_MATCH_COUNT = 300;
 
 export interface TipInput {
   draft: AlertDraft;
@@ -47,30 +47,40 @@ async function suggestFrequencyFix(
   return edits.length > 0 ? [{ kind, title, outcome: 'goal', edits }] : [];
 }
 
-/** A condition is redundant when the triggers are the same without it, on both sets. */
+/** The removals that leave the rule's triggers on `matchSet` exactly as they are. */
+async function filterRedundantRemovals(
+  rule: AlertRule,
+  removals: Edit[],
+  matchSet: MatchSet,
+): Promise<Edit[]> {
+  if (removals.length === 0) return [];
+  const originalTrial = await matchSet.runTrial(rule);
+  if (originalTrial.triggerCount < MIN_TRIGGER_COUNT) return [];
+  const editTrials = await matchSet.runEditTrials(rule, removals);
+  return editTrials.filter(({ trial }) => haveSameTriggers(originalTrial, trial)).map(({ edit }) => edit);
+}
+
 async function suggestSimplification(
   rule: AlertRule,
   earlier: MatchSet,
   later: MatchSet,
 ): Promise<Suggestion[]> {
-  if (rule.conditions.length === 1) return [];
-  const earlierTrial = await earlier.runTrial(rule);
-  if (earlierTrial.triggerCount < MIN_TRIGGER_COUNT) return [];
-  for (const condition of rule.conditions) {
-    const edit = createRemovalEdit(rule, condition);
-    const editedRule = applyEdit(rule, edit);
-    if (!haveSameTriggers(earlierTrial, await earlier.runTrial(editedRule))) continue;
-    if (!haveSameTriggers(await later.runTrial(rule), await later.runTrial(editedRule))) continue;
-    return [{ kind: 'simplify', title: `${edit.title}: it changes nothing`, outcome: 'goal', edits: [edit] }];
-  }
-  return [];
+  const removals = selectUsefulEdits(
+    rule,
+    rule.conditions.map(condition => createRemovalEdit(rule, condition)),
+  );
+  const [edit] = await filterRedundantRemovals(
+    rule,
+    await filterRedundantRemovals(rule, removals, earlier),
+    later,
+  );
+  return edit
+    ? [{ kind: 'simplify', title: `${edit.title}: it changes nothing`, outcome: 'goal', edits: [edit] }]
+    : [];
 }
 
 function haveSameTriggers(first: Trial, second: Trial): boolean {
-  return (
-    first.triggerCount === second.triggerCount &&
-    isDeepStrictEqual(first.triggerIndexes, second.triggerIndexes)
-  );
+  return first.triggerCount === second.triggerCount && isDeepStrictEqual(first.triggers, second.triggers);
 }
 
 function getTipFigures(trial: Trial, outcome: OutcomeName): TipFigures {

@@ -1,5 +1,6 @@
 import { METRICS, type Metric } from '../alerts/metrics.js';
-import { getLastIndex, readValue, type StatName, type Timeline } from '../timeline/timeline.js';
+import { getLastIndex, type StatName, type Timeline } from '../timeline/timeline.js';
+import { countSince } from '../timeline/windows.js';
 import type { TriggerOutcomes } from './schemas.js';
 
 const OUTCOME_HORIZON_MINUTES = 15;
@@ -16,22 +17,19 @@ const OUTCOME_METRICS: Record<OutcomeName, Metric> = {
 export const OUTCOME_STATS: StatName[] = OUTCOME_NAMES.flatMap(name => METRICS[OUTCOME_METRICS[name]].stats);
 
 /** For each snapshot: 1 when the outcome followed within the horizon, 0 when it did not, else OUTCOME_UNKNOWN. */
-export function computeOutcomeFlags({ playingMinutes, stats }: Timeline, outcome: OutcomeName): number[] {
-  const totals = new Array<number>(playingMinutes.length).fill(0);
-  for (const name of METRICS[OUTCOME_METRICS[outcome]].stats) {
-    const { home, away } = stats[name];
-    for (let index = 0; index < totals.length; index++) {
-      totals[index] = (totals[index] ?? 0) + readValue(home, index) + readValue(away, index);
-    }
-  }
+export function computeOutcomeFlags({ playingMinutes, stats }: Timeline, outcome: OutcomeName): Int8Array {
+  const flags = new Int8Array(playingMinutes.length);
+  const series = METRICS[OUTCOME_METRICS[outcome]].stats.map(name => stats[name]);
   let endIndex = 0;
-  return totals.map((total, index) => {
+  for (let index = 0; index < flags.length; index++) {
     const endMinute = (playingMinutes[index] ?? 0) + OUTCOME_HORIZON_MINUTES;
-    while ((playingMinutes[endIndex + 1] ?? Infinity) <= endMinute) endIndex++;
-    const increase = (totals[endIndex] ?? NaN) - total;
-    if (Number.isNaN(increase)) return OUTCOME_UNKNOWN;
-    return increase > 0 ? 1 : 0;
-  });
+    while (endIndex < flags.length - 1 && (playingMinutes[endIndex + 1] ?? 0) <= endMinute) endIndex++;
+    let increase = 0;
+    for (const { home, away } of series)
+      increase += countSince(home, index, endIndex) + countSince(away, index, endIndex);
+    flags[index] = Number.isNaN(increase) ? OUTCOME_UNKNOWN : Number(increase > 0);
+  }
+  return flags;
 }
 
 export function getTriggerOutcomes(
