@@ -51,3 +51,7 @@ export function describeGoal(goal: MatchEvent): string {
   if (isOwnGoal(goal)) return `an own goal ${describeMinute(goal)}`;
   return `${scorer ? `${scorer}’s` : 'a'} goal ${describeMinute(goal)}`;
 }
+
+export function describeDeficit(goalCount: number): string {
+  return goalCount === 1 ? 'a goal' : `${goalCount} goals`;
+}

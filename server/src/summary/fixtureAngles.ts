@@ -35,7 +35,7 @@ const findPredictionAngle: AngleFinder = ({ match, preMatch, kickoffTime }) => {
     wordings: [
       [
         `${team} are favoured against ${opponent}`,
-        `Guru gives them ${chance} ${side === 'home' ? 'at home' : 'away from home'}, from ${kickoffTime}.`,
+        `Guru gives ${team} ${chance} ${side === 'home' ? 'at home' : 'away from home'}, from ${kickoffTime}.`,
       ],
       [
         `A test for ${opponent}`,
@@ -49,8 +49,8 @@ const findPredictionAngle: AngleFinder = ({ match, preMatch, kickoffTime }) => {
 const findMarketAngle: AngleFinder = ({ match, preMatch, kickoffTime }) => {
   const { valueOutcome: side, pHome = 0, pAway = 0 } = match.marketComparison ?? {};
   if (!preMatch || !side || side === 'draw') return undefined;
-  const text = `It gives them ${formatPercent(preMatch[side])} against ${match[getOpponent(side)]} at ${kickoffTime}, where the market says ${formatPercent(side === 'home' ? pHome : pAway)}.`;
-  return { kind: 'market', interest: 25, wordings: [[`Guru rates ${match[side]} above the market`, text]] };
+  const text = `Guru gives ${match[side]} ${formatPercent(preMatch[side])} against ${match[getOpponent(side)]} at ${kickoffTime}, where the market says ${formatPercent(side === 'home' ? pHome : pAway)}.`;
+  return { kind: 'market', interest: 25, wordings: [[`Guru and the market differ on ${match[side]}`, text]] };
 };
 
 const findKickoffAngle: AngleFinder = ({ match, kickoffTime }) => ({

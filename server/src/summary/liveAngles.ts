@@ -1,12 +1,25 @@
 import { getPlayerName, isRedCard } from '../language/eventDetails.js';
-import { capitalize, describeMinute, formatPercent, formatQuantity } from '../language/phrases.js';
+import {
+  capitalize,
+  describeMinute,
+  formatPercent,
+  formatPossessive,
+  formatQuantity,
+} from '../language/phrases.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
-import { type AngleFinder, describeGoal, findComeback, findLeadingOutsider, viewFrom } from './angle.js';
+import {
+  type AngleFinder,
+  describeDeficit,
+  describeGoal,
+  findComeback,
+  findLeadingOutsider,
+  viewFrom,
+} from './angle.js';
 import { type MatchFacts, RECENT_MINUTE_COUNT } from './matchFacts.js';
 
 const MIN_SWING_POINTS = 25;
 const MIN_PRESSURE_MARGIN = 30;
-const MIN_RECENT_SHOT_COUNT = 2;
+const MIN_RECENT_SHOT_COUNT = 3;
 const MIN_HIGH_GOAL_COUNT = 4;
 const MIN_ROUT_LEAD = 3;
 
@@ -41,8 +54,8 @@ const findRedCardAngle: AngleFinder = facts => {
     interest: 45,
     wordings: [
       [
-        `${playerCount}-man ${team} are ${lead >= 0 ? 'holding on' : 'up against it'}`,
-        `${dismissal}, and they ${standing} against ${opponent} ${describeMoment(facts)}.`,
+        `${playerCount === 10 ? 'Ten' : playerCount}-man ${team} are ${lead >= 0 ? 'holding on' : 'up against it'}`,
+        `${dismissal}, and ${team} ${standing} against ${opponent} ${describeMoment(facts)}.`,
       ],
       [
         `A red card for ${team}`,
@@ -90,7 +103,7 @@ const findComebackAngle: AngleFinder = facts => {
     wordings: [
       [
         lead > 0 ? `${team} have turned it around` : `${team} are back in it`,
-        `From ${formatQuantity(comeback.deficit, 'goal')} down to ${opponent}, they ${standing} after ${describeGoal(goal)}.`,
+        `From ${describeDeficit(comeback.deficit)} down to ${opponent}, ${team} ${standing} after ${describeGoal(goal)}.`,
       ],
       [`${opponent} have let a lead slip`, `${capitalize(describeGoal(goal))} means ${team} ${standing}.`],
     ],
@@ -110,7 +123,7 @@ const findSwingAngle: AngleFinder = facts => {
     wordings: [
       [
         `It has swung to ${team}`,
-        `Their chance of beating ${opponent} is up ${points} points in ${RECENT_MINUTE_COUNT} minutes${cause}.`,
+        `${formatPossessive(team)} chance of beating ${opponent} is up ${points} points in ${RECENT_MINUTE_COUNT} minutes${cause}.`,
       ],
       [
         `A big few minutes for ${team}`,
@@ -158,7 +171,10 @@ const findHighScoringAngle: AngleFinder = facts => {
       kind: 'rout',
       interest: 20 + lead,
       wordings: [
-        [`${team} are running away with it`, `It’s ${score} against ${opponent} ${describeMoment(facts)}.`],
+        [
+          `${team} are running away with it`,
+          `${team} are ${score} up on ${opponent} ${describeMoment(facts)}.`,
+        ],
         [`A long day for ${opponent}`, `${team} are ${lead} goals clear and there’s little way back.`],
       ],
     };
@@ -193,8 +209,8 @@ const findScoreAngle: AngleFinder = facts => {
         [
           `${team} are in front`,
           goal
-            ? `${capitalize(describeGoal(goal))} has them ${score} up on ${opponent}.`
-            : `They lead ${opponent} ${score} ${moment}.`,
+            ? `${capitalize(describeGoal(goal))} has ${team} ${score} up on ${opponent}.`
+            : `${team} lead ${opponent} ${score} ${moment}.`,
         ],
         [`${opponent} have work to do`, `It’s ${score} to ${team} ${moment}.`],
         [`Advantage ${team}`, `${opponent} trail ${score} and need a response.`],

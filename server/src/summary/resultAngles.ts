@@ -1,7 +1,14 @@
 import { isRedCard } from '../language/eventDetails.js';
-import { capitalize, describeMinute, formatPercent, formatQuantity } from '../language/phrases.js';
-import { findLeader } from '../timeline/sides.js';
-import { type AngleFinder, describeGoal, findComeback, findLeadingOutsider, viewFrom } from './angle.js';
+import { capitalize, describeMinute, formatPercent } from '../language/phrases.js';
+import { findLeader, getOpponent } from '../timeline/sides.js';
+import {
+  type AngleFinder,
+  describeDeficit,
+  describeGoal,
+  findComeback,
+  findLeadingOutsider,
+  viewFrom,
+} from './angle.js';
 
 const MIN_LATE_GOAL_MINUTE = 85;
 const MIN_ROUT_LEAD = 3;
@@ -15,7 +22,7 @@ const findUpsetAngle: AngleFinder = facts => {
     kind: 'upsetResult',
     interest: 70 - 100 * outsider.probability,
     wordings: [
-      [`${team} stun ${opponent}`, `Rated at just ${chance} before kick-off, they won ${score}.`],
+      [`${team} stun ${opponent}`, `Rated at just ${chance} before kick-off, ${team} won ${score}.`],
       [
         `A shock for ${opponent}`,
         `The favourites went down ${score} to ${team}, a result Guru put at ${chance}.`,
@@ -28,18 +35,18 @@ const findComebackAngle: AngleFinder = facts => {
   const comeback = findComeback(facts);
   if (!comeback) return undefined;
   const { team, opponent, score, lead } = viewFrom(facts, comeback.side);
-  const deficit = formatQuantity(comeback.deficit, 'goal');
+  const deficit = describeDeficit(comeback.deficit);
   return {
     kind: 'comebackResult',
     interest: 10 + 15 * comeback.deficit + (lead > 0 ? 20 : 0),
     wordings: [
       [
         `${team} fight back`,
-        `They came from ${deficit} down to ${lead > 0 ? 'beat' : 'draw with'} ${opponent} ${score}.`,
+        `${team} came from ${deficit} down to ${lead > 0 ? 'beat' : 'draw with'} ${opponent} ${score}.`,
       ],
       [
         `${opponent} let it slip`,
-        `A lead of ${deficit} wasn’t enough, as ${team} ${lead > 0 ? 'won' : 'drew'} ${score}.`,
+        `They were ${deficit} up, but ${team} ${lead > 0 ? 'won' : 'drew'} ${score}.`,
       ],
     ],
   };
@@ -55,7 +62,10 @@ const findLateGoalAngle: AngleFinder = facts => {
     kind: 'lateGoal',
     interest: 42 + 8 * lead,
     wordings: [
-      [`${team} leave it late`, `${capitalize(describeGoal(goal))} earned ${result} against ${opponent}.`],
+      [
+        `${team} leave it late`,
+        `${capitalize(describeGoal(goal))} earned ${team} ${result} against ${opponent}.`,
+      ],
       [`Late heartbreak for ${opponent}`, `${team} snatched ${result} through ${describeGoal(goal)}.`],
     ],
   };
@@ -66,14 +76,18 @@ const findRedCardAngle: AngleFinder = facts => {
   if (!card) return undefined;
   const { team, opponent, score, lead } = viewFrom(facts, card.side);
   const result =
-    lead === 0 ? `drew ${score} with` : lead > 0 ? `still won ${score} against` : `lost ${score} to`;
+    lead === 0
+      ? `drew ${score} with`
+      : lead > 0
+        ? `still won ${score} against`
+        : `lost ${viewFrom(facts, getOpponent(card.side)).score} to`;
   return {
     kind: 'redCardResult',
     interest: 30,
     wordings: [
       [
         `${team} finish a man short`,
-        `They had a player sent off ${describeMinute(card)} and ${result} ${opponent}.`,
+        `${team} had a player sent off ${describeMinute(card)} and ${result} ${opponent}.`,
       ],
     ],
   };
@@ -102,7 +116,7 @@ const findScoreAngle: AngleFinder = facts => {
         `${team} ${lead >= MIN_ROUT_LEAD ? 'thrash' : 'beat'} ${opponent}`,
         goal
           ? `${capitalize(describeGoal(goal))} ${facts.score[side] === 1 ? 'settled' : 'completed'} a ${score} win.`
-          : `They won ${score}.`,
+          : `${team} won ${score}.`,
       ],
       [`${side === 'home' ? 'A home' : 'An away'} win for ${team}`, `${opponent} were beaten ${score}.`],
       [`No joy for ${opponent}`, `It ended ${score} to ${team}.`],

@@ -24,4 +24,11 @@ export const queryKeys = {
   leagues: ['leagues'],
   standings: (leagueId: string | undefined) => ['standings', leagueId],
   headToHead: (matchId: string, venue: string) => ['headToHead', matchId, venue],
+
+  chat: (matchId: string) => ['chat', matchId],
+  summary: (timeZone: string, followedLeagueIds: string[] | undefined) => [
+    'summary',
+    timeZone,
+    followedLeagueIds,
+  ],
 } as const;

@@ -38,10 +38,22 @@ function getEventNote(event: MatchEvent): string | undefined {
   return isRedCard(event) ? 'sent off' : undefined;
 }
 
-/** "H. Kane (penalty, 53′)". */
-function formatListItem(event: MatchEvent): string {
-  const notes = [getEventNote(event), formatMatchTime(event)].filter(Boolean).join(', ');
-  return `${formatPlayer(event) || 'one'} (${notes})`;
+function formatEventNotes(event: MatchEvent): string {
+  return [formatMatchTime(event), getEventNote(event)].filter(Boolean).join(' ');
+}
+
+/** "H. Kane (12′, 53′ penalty) and Son (70′)". */
+function formatEventList(events: MatchEvent[]): string {
+  const players = [...new Set(events.map(formatPlayer))];
+  return formatList(
+    players.map(player => {
+      const notes = events
+        .filter(event => formatPlayer(event) === player)
+        .map(formatEventNotes)
+        .join(', ');
+      return player ? `${player} (${notes})` : notes;
+    }),
+  );
 }
 
 export function describeEvent({ names }: AnswerContext, event: MatchEvent): string {
@@ -81,8 +93,8 @@ export function describeEvents(context: AnswerContext, events: MatchEvent[]): st
   const [firstEvent] = events;
   if (firstEvent && events.length === 1) return [describeEvent(context, firstEvent)];
   return TEAM_SIDES.flatMap(side => {
-    const items = events.filter(event => event.side === side).map(formatListItem);
-    return items.length > 0 ? [`For ${context.names[side]}: ${formatList(items)}.`] : [];
+    const sideEvents = events.filter(event => event.side === side);
+    return sideEvents.length > 0 ? [`For ${context.names[side]}: ${formatEventList(sideEvents)}.`] : [];
   });
 }
 

@@ -74,13 +74,13 @@ function describeRecord(name: string, results: PastResult[], venue: string): str
   const lossCount = results.filter(isLoss).length;
   const counts = [
     [winCount, 'won'],
-    [results.length - winCount - lossCount, 'drawn'],
+    [results.length - winCount - lossCount, 'drew'],
     [lossCount, 'lost'],
   ] as const;
   const record = formatList(counts.filter(([count]) => count > 0).map(([count, verb]) => `${verb} ${count}`));
   const sum = (field: 'scored' | 'conceded') => results.reduce((total, result) => total + result[field], 0);
   const matches = formatQuantity(results.length, `${venue} match`, `${venue} matches`);
-  return `${name} had ${formatBold(record)} of their last ${matches} before this one, scoring ${sum('scored')} and conceding ${sum('conceded')}.`;
+  return `${name} ${formatBold(record)} of their previous ${matches}, scoring ${sum('scored')} and conceding ${sum('conceded')}.`;
 }
 
 function describeStreak(results: PastResult[]): string | undefined {
@@ -105,7 +105,7 @@ function describeTeamForm(
     if (!result)
       return [`I have no ${kind} for ${names[side]} in their last ${allResults.length} league matches.`];
     return [
-      `The last ${kind} for ${names[side]} was on ${formatDate(result.kickoff, timeZone)}: ${describeResult(result)}.`,
+      `The last time for ${names[side]} was ${describeResult(result)}, on ${formatDate(result.kickoff, timeZone)}.`,
     ];
   }
   const venue = /\b(?:away|road|travel)\b/.test(text) ? 'away' : /\bhome\b/.test(text) ? 'home' : 'league';

@@ -1,4 +1,4 @@
-import { stemmer } from 'stemmer';
+import { getStem } from '../questions/stems.js';
 import { type Answer, createAnswer, createFreeReply } from './answer.js';
 import type { AnswerContext } from './context.js';
 import { DEFINITION_BY_TERMS } from './definitions.js';
@@ -6,7 +6,7 @@ import { DEFINITION_BY_TERMS } from './definitions.js';
 const MAX_DEFINITION_COUNT = 2;
 
 function toStemmedPhrase(text: string): string {
-  return ` ${text.split(' ').map(stemmer).join(' ')} `;
+  return ` ${text.split(' ').map(getStem).join(' ')} `;
 }
 
 const ENTRIES = Object.entries(DEFINITION_BY_TERMS)

@@ -51,7 +51,7 @@ function findThreshold(text: string): { minCount: number; isUnder: boolean } | u
 function describeGoalRate({ state, names }: AnswerContext, { rates }: ScoreDistribution): string {
   const split = `${rates.home.toFixed(1)} for ${names.home} and ${rates.away.toFixed(1)} for ${names.away}`;
   if (!state) return `I expect about ${getSum(rates).toFixed(1)} goals: ${split}.`;
-  return `I expect about ${getSum(rates).toFixed(1)} more ${describeTimeLeft(state)}: ${split}.`;
+  return `I expect about ${getSum(rates).toFixed(1)} more goals ${describeTimeLeft(state)}: ${split}.`;
 }
 
 /** The goals expected between two minutes are the difference between those remaining at each. */
@@ -180,9 +180,8 @@ function describeTotal(context: AnswerContext, stat: 'corners' | 'cards'): strin
     `I expect about ${formatBold(`${Math.round(projectedCount)} ${stat}`)} in all${question.side ? ', counting both teams' : ''}.`,
   ];
   if (currentCount !== null)
-    sentences.push(
-      `That’s ${currentCount || 'none'} so far and about ${(projectedCount - currentCount).toFixed(1)} to come.`,
-    );
+    sentences.push(`There ${currentCount === 1 ? 'has' : 'have'} been ${currentCount || 'none'} so far.`);
+  else sentences.push('That comes from what these teams’ matches usually produce.');
   const threshold = findThreshold(question.text);
   if (!threshold) return sentences;
   const missingCount = threshold.minCount - (currentCount ?? 0);

@@ -121,8 +121,7 @@ export function answerScenario(context: AnswerContext): Answer {
     const [before, after] = [formatPercent(current[outcome]), formatPercent(probabilities[outcome])];
     const change =
       before === after ? `stays at ${formatBold(after)}` : `goes from ${before} to ${formatBold(after)}`;
-    const others =
-      hypotheses.length === 1 ? [describeOtherOutcomes(context, probabilities, outcome, 'would be')] : [];
+    const others = hypotheses.length === 1 ? [describeOtherOutcomes(context, probabilities, outcome)] : [];
     return [`${condition}, ${subject} ${change}.`, ...others];
   });
   return createAnswer(sentences, { source: describeSource(context) });

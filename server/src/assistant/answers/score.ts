@@ -68,6 +68,8 @@ function answerHalfTimeScore(context: AnswerContext): Answer {
 export function answerScore(context: AnswerContext): Answer {
   const { match, question, time, state } = context;
   if (!state) return createAnswer([describeScore(context)]);
+  if (context.isLive && /\bfinal\b(?! whistle)/.test(question.text))
+    return createAnswer(['It isn’t over yet.', describeScore(context)]);
   const isPastHalfTime = match.status === 'finished' || time.minute > HALF_TIME_MINUTE;
   if (isPastHalfTime && mentions(context, 'halfTime') && /\b(?:was|at|score)\b/.test(question.text))
     return answerHalfTimeScore(context);

@@ -36,9 +36,9 @@ function describeWinEffect(row: Standing, standings: Standing[]): string {
   const bestRank = 1 + standings.filter(other => other.points > points).length;
   const effect =
     bestRank < row.rank
-      ? `as high as ${formatBold(formatOrdinal(bestRank))}, depending on other results`
-      : `still ${formatOrdinal(row.rank)}`;
-  return `A win would put ${formatName(row)} on ${points} points and ${effect}.`;
+      ? `and as high as ${formatBold(formatOrdinal(bestRank))}, depending on other results`
+      : `and keep them ${formatOrdinal(row.rank)}`;
+  return `A win would take ${formatName(row)} to ${points} points ${effect}.`;
 }
 
 /** The row that the question measures `row` against: the relegation zone, a named rank, or the top. */

@@ -1,4 +1,4 @@
-import { capitalize, formatBold, formatPercent, formatScore } from '../../language/phrases.js';
+import { formatBold, formatPercent, formatScore } from '../../language/phrases.js';
 import { getDistribution } from '../../predictions/createPrediction.js';
 import { describeTimeLeft } from '../../predictions/factors.js';
 import { compareWithMarket } from '../../predictions/marketComparison.js';
@@ -19,6 +19,7 @@ import { type AnswerContext, describeSource, mentions } from './context.js';
 import { describeScore } from './score.js';
 
 const NOTABLE_CHANGE = 0.05;
+const CLOSE_MARGIN = 0.04;
 const CHANCE_VERDICTS: [minProbability: number, verdict: string][] = [
   [0.95, 'all but there'],
   [0.75, 'well placed'],
@@ -42,26 +43,28 @@ export function describeOutcome({ names }: AnswerContext, outcome: Outcome): str
   return outcome === 'draw' ? 'a draw' : `a win for ${names[outcome]}`;
 }
 
-/** "The draw is 22% and Chelsea are at 14%." */
+/** "That leaves 22% for the draw and 14% for Chelsea." */
 export function describeOtherOutcomes(
   { names }: AnswerContext,
   probabilities: OutcomeProbabilities,
   describedOutcome: Outcome,
-  verb?: string,
 ): string {
   const clauses = OUTCOMES.filter(outcome => outcome !== describedOutcome)
     .sort((first, second) => probabilities[second] - probabilities[first])
     .map(
       outcome =>
-        `${outcome === 'draw' ? `the draw ${verb ?? 'is'}` : `${names[outcome]} ${verb ?? 'are'}`} at ${formatPercent(probabilities[outcome])}`,
+        `${formatPercent(probabilities[outcome])} for ${outcome === 'draw' ? 'the draw' : names[outcome]}`,
     );
-  return `${capitalize(clauses.join(' and '))}.`;
+  return `That leaves ${clauses.join(' and ')}.`;
 }
 
 export function describePick(context: AnswerContext): string {
   const probabilities = getProbabilities(context, context.state);
   const outcome = getLikeliestOutcome(probabilities);
-  return `I make ${describeOutcome(context, outcome)} the likeliest result, at ${formatBold(formatPercent(probabilities[outcome]))}.`;
+  const isClose = OUTCOMES.some(
+    other => other !== outcome && probabilities[outcome] - probabilities[other] < CLOSE_MARGIN,
+  );
+  return `${isClose ? 'It’s very close, but ' : ''}I make ${describeOutcome(context, outcome)} the likeliest result, at ${formatBold(formatPercent(probabilities[outcome]))}.`;
 }
 
 function describeSituation(
@@ -75,10 +78,12 @@ function describeSituation(
       ? undefined
       : 'Take that lightly, as I’ve seen few recent matches of these teams.';
   const preMatchProbability = getProbabilities(context, null)[outcome];
-  const situation = `it’s ${formatScore(score.home, score.away)} ${describeTimeLeft(state)}`;
+  const leader = findLeader(score);
+  const scoreline = formatScore(Math.max(score.home, score.away), Math.min(score.home, score.away));
+  const situation = `${leader ? `${context.names[leader]} lead` : 'it’s'} ${scoreline} ${describeTimeLeft(state)}`;
   if (Math.abs(probability - preMatchProbability) < NOTABLE_CHANGE)
-    return `That’s about where it started, and ${situation}.`;
-  return `That’s ${probability > preMatchProbability ? 'up' : 'down'} from ${formatPercent(preMatchProbability)} at kick-off, now that ${situation}.`;
+    return `Little has changed since kick-off, as ${situation}.`;
+  return `It’s ${probability > preMatchProbability ? 'up' : 'down'} from ${formatPercent(preMatchProbability)} at kick-off, now that ${situation}.`;
 }
 
 /** The outcome asked about. "Is the lead safe?" and "any way back?" name a side by the score. */
@@ -103,6 +108,9 @@ function describeTeamChance(
   if (mentions(context, 'lose')) {
     return `I give ${names[side]} ${formatBold(formatPercent(probabilities[getOpponent(side)]))} to lose and ${winPercent} to win.`;
   }
+  if (!findLeader(score) && getLikeliestOutcome(probabilities) === 'draw') {
+    return `It’s heading for a draw, but I give ${names[side]} ${winPercent} to win.`;
+  }
   const verdict = CHANCE_VERDICTS.find(([minProbability]) => probabilities[side] >= minProbability)?.[1];
   const isTrailing = findLeader(score) === getOpponent(side);
   const avoidDefeat = isTrailing
@@ -116,7 +124,9 @@ function answerPreMatchPrediction(context: AnswerContext): Answer {
   const outcome = getLikeliestOutcome(probabilities);
   const preMatch = `Before kick-off I made ${describeOutcome(context, outcome)} the likeliest result, at ${formatBold(formatPercent(probabilities[outcome]))}.`;
   if (context.isLive)
-    return createAnswer([preMatch, `Now ${describePick(context)}`], { source: describeSource(context) });
+    return createAnswer([preMatch, describePick(context).replace('I make', 'I now make')], {
+      source: describeSource(context),
+    });
   const result = getOutcome(context.score);
   const verdict =
     result === outcome
@@ -170,7 +180,7 @@ export function answerMarketComparison(context: AnswerContext): Answer {
       `${compare(outcome)}.`,
       comparison.valueOutcome &&
         comparison.valueOutcome !== outcome &&
-        `${compare(comparison.valueOutcome)}.`,
+        `We differ most on ${describeOutcome(context, comparison.valueOutcome)}: ${formatPercent(guru[comparison.valueOutcome])} against ${formatPercent(implied[comparison.valueOutcome])}.`,
     ],
     { source: 'From the pre-match model and prices before kick-off' },
   );

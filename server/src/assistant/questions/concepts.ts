@@ -1,4 +1,4 @@
-import { stemmer } from 'stemmer';
+import { getStem } from './stems.js';
 import { type Concept, PHRASES_BY_CONCEPT } from './vocabulary.js';
 
 const MAX_PHRASE_WORD_COUNT = 4;
@@ -7,13 +7,13 @@ const CONCEPT_BY_STEMMED_PHRASE = new Map(
   Object.entries(PHRASES_BY_CONCEPT).flatMap(([concept, phrases]) =>
     phrases
       .split(', ')
-      .map(phrase => [phrase.split(' ').map(stemmer).join(' '), concept as Concept] as const),
+      .map(phrase => [phrase.split(' ').map(getStem).join(' '), concept as Concept] as const),
   ),
 );
 
 /** Lists the concepts in `words`, in order. A phrase contained in a longer matched phrase is skipped. */
 export function findConcepts(words: string[]): Concept[] {
-  const stems = words.map(stemmer);
+  const stems = words.map(getStem);
   const concepts: Concept[] = [];
   let matchedEndIndex = 0;
   for (let startIndex = 0; startIndex < stems.length; startIndex++) {

@@ -5,21 +5,22 @@ export interface TrainingExample {
 
 export interface LinearModel {
   labelCount: number;
-  weightsByFeature: Map<string, Float64Array>;
+  weightsByFeature: Map<string, number[]>;
 }
 
-const EPOCH_COUNT = 8;
+const EPOCH_COUNT = 6;
 const LEARNING_RATE = 0.2;
-const WEIGHT_DECAY = 0.001;
+/** Smaller errors are skipped, which makes training several times faster and limits overfitting. */
+const MIN_ERROR = 0.02;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-function computeSoftmax(weightRows: Float64Array[], labelCount: number): number[] {
-  const exponentials: number[] = [];
-  for (let labelIndex = 0; labelIndex < labelCount; labelIndex++) {
-    let score = 0;
-    for (const weights of weightRows) score += weights[labelIndex] ?? 0;
-    exponentials.push(Math.exp(score));
+function computeSoftmax(weightRows: number[][], labelCount: number): number[] {
+  const scores = new Array<number>(labelCount).fill(0);
+  for (const weights of weightRows) {
+    for (let index = 0; index < labelCount; index++)
+      scores[index] = (scores[index] ?? 0) + (weights[index] ?? 0);
   }
+  const exponentials = scores.map(score => Math.exp(score));
   const total = exponentials.reduce((sum, value) => sum + value);
   return exponentials.map(value => value / total);
 }
@@ -34,11 +35,11 @@ function shuffleDeterministically<T>(items: T[]): T[] {
 
 /** Fits a multinomial logistic regression on sparse binary features by stochastic gradient descent. */
 export function trainLinearModel(examples: TrainingExample[], labelCount: number): LinearModel {
-  const weightsByFeature = new Map<string, Float64Array>();
+  const weightsByFeature = new Map<string, number[]>();
   const rows = shuffleDeterministically(examples).map(({ features, labelIndex }) => ({
     labelIndex,
     weightRows: features.map(feature => {
-      const weights = weightsByFeature.get(feature) ?? new Float64Array(labelCount);
+      const weights = weightsByFeature.get(feature) ?? new Array<number>(labelCount).fill(0);
       weightsByFeature.set(feature, weights);
       return weights;
     }),
@@ -47,15 +48,11 @@ export function trainLinearModel(examples: TrainingExample[], labelCount: number
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     const stepSize = LEARNING_RATE * (1 - epoch / EPOCH_COUNT);
     for (const { weightRows, labelIndex } of rows) {
-      const errors = computeSoftmax(weightRows, labelCount).map(
-        (probability, index) => probability - Number(index === labelIndex),
-      );
-      for (const weights of weightRows) {
-        for (let index = 0; index < labelCount; index++) {
-          const weight = weights[index] ?? 0;
-          weights[index] = weight - stepSize * ((errors[index] ?? 0) + WEIGHT_DECAY * weight);
-        }
-      }
+      computeSoftmax(weightRows, labelCount).forEach((probability, index) => {
+        const error = probability - Number(index === labelIndex);
+        if (Math.abs(error) < MIN_ERROR) return;
+        for (const weights of weightRows) weights[index] = (weights[index] ?? 0) - stepSize * error;
+      });
     }
   }
   return { labelCount, weightsByFeature };

@@ -53,6 +53,7 @@ const MIN_TOPIC_PROBABILITY = 0.25;
 const PRONOUN_PATTERN = /\b(?:they|them|their|theyre|theyve|we|us|our|weve)\b/;
 const OPPONENT_PATTERN = /\b(?:other (?:team|side|lot)|opponents?|opposition)\b/;
 const FOLLOW_UP_OPENING_PATTERN = /^(?:(?:ok|okay|so|but) )?(?:and|what about|how about|same for|now for)\b/;
+const BARE_REASON_PATTERN = /^(?:but )?(?:why|how come|how so)(?: is that| though)?$/;
 const COMPLETE_QUESTION_PATTERN = /^(?:what|how) (?!about)|\blast (?:\d+ )?(?:game|match)$/;
 /** Words that can surround a team, period or stat in a follow-up without making it a new question. */
 const FOLLOW_UP_WORDS = new Set(
@@ -86,6 +87,14 @@ function findSide(tokens: Token[], text: string, previousSide: TeamSide | undefi
 function resolveFollowUp(question: Question, previous: Question): Question | undefined {
   const { side, period, stats, playerName, text, concepts } = question;
   const otherWords = text.split(' ').filter(word => !FOLLOW_UP_WORDS.has(word) && !/^\d/.test(word));
+  if (BARE_REASON_PATTERN.test(text) && previous.topic !== 'betting') {
+    return {
+      ...previous,
+      topic: 'predictionReason',
+      text,
+      concepts: previous.concepts.filter(concept => concept !== 'change'),
+    };
+  }
   const isStatFollowUp =
     FOLLOW_UP_OPENING_PATTERN.test(text) &&
     stats.length > 0 &&

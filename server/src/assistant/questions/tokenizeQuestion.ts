@@ -25,6 +25,8 @@ const VOCABULARY = new Set(
   [...Object.values(PHRASES_BY_CONCEPT), ...Object.values(trainingQuestions).flat()].flatMap(splitWords),
 );
 
+const WORDS_BEFORE_NAME = new Set(['did', 'has', 'was', 'replaced']);
+
 function normalizeWord(word: string): string {
   return EXPANSION_BY_SHORTHAND.get(word) ?? NUMBER_BY_WORD.get(word)?.toString() ?? word;
 }
@@ -44,13 +46,21 @@ function readWord(typedWord: string, playerWords: ReadonlySet<string>): Token {
 /** Splits a question into corrected words, with team and player names replaced by placeholders. */
 export function tokenizeQuestion(text: string, { teamAliases, playerWords }: KnownNames): Token[] {
   const words = splitWords(text);
+  const capitalizedWords = new Set(text.match(/(?<=[\p{L},] )\p{Lu}\p{Ll}+/gu)?.flatMap(splitWords));
   const tokens: Token[] = [];
   while (words.length > 0) {
     const mention = matchTeamName(words, teamAliases);
     const [word = ''] = words.splice(0, mention?.wordCount ?? 1);
-    const token = mention ? { word: TEAM_PLACEHOLDER, team: mention.team } : readWord(word, playerWords);
-    // "The Gunners" reads like "Arsenal", and "Bukayo Saka" like "Saka".
     const previousWord = tokens.at(-1)?.word;
+    // A surname can be an ordinary word: "did Rice score", "is Hazard on".
+    const isSurname =
+      capitalizedWords.has(word) &&
+      (playerWords.has(word) || (WORDS_BEFORE_NAME.has(previousWord ?? '') && word !== 'guru'));
+    let token: Token = isSurname
+      ? { word: PLAYER_PLACEHOLDER, playerName: word }
+      : readWord(word, playerWords);
+    if (mention) token = { word: TEAM_PLACEHOLDER, team: mention.team };
+    // "The Gunners" reads like "Arsenal", and "Bukayo Saka" like "Saka".
     if (token.team ? previousWord === 'the' : token.playerName && previousWord === PLAYER_PLACEHOLDER)
       tokens.pop();
     tokens.push(token);

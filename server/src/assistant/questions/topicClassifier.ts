@@ -1,4 +1,4 @@
-import { stemmer } from 'stemmer';
+import { getStem } from './stems.js';
 import { rateBettingEvidence } from './bettingGuard.js';
 import { findConcepts } from './concepts.js';
 import { predictProbabilities, trainLinearModel } from './logisticRegression.js';
@@ -15,12 +15,14 @@ export type TopicClassifier = (words: string[]) => Classification;
 
 /** Refusing a football question costs less than answering a betting one, so a minority vote is enough. */
 const MIN_BETTING_PROBABILITY = 0.12;
+/** In a match's chat, a doubtful question is more likely about football than the training set implies. */
+const OFF_TOPIC_WEIGHT = 0.5;
 const MIN_FOOTBALL_STEM_COUNT = 2;
 
 function toStem(word: string): string {
   if (/^\d-\d$/.test(word)) return '<scoreline>';
   if (/^\d+\.\d+$/.test(word)) return '<decimal>';
-  return /^\d/.test(word) && word !== '1x2' ? '<number>' : stemmer(word);
+  return /^\d/.test(word) && word !== '1x2' ? '<number>' : getStem(word);
 }
 
 function listBigrams(items: string[]): string[] {
@@ -82,9 +84,9 @@ export function trainTopicClassifier(questionsByTopic: Record<Topic, string[]>):
     const betting = candidates.find(({ topic }) => topic === 'betting');
     if (bettingEvidence === 'suggestive' && betting && betting.probability >= MIN_BETTING_PROBABILITY)
       return betting;
-    return candidates.reduce((best, candidate) =>
-      candidate.probability > best.probability ? candidate : best,
-    );
+    const getScore = ({ topic, probability }: Classification) =>
+      topic === 'offTopic' ? OFF_TOPIC_WEIGHT * probability : probability;
+    return candidates.reduce((best, candidate) => (getScore(candidate) > getScore(best) ? candidate : best));
   };
 }
 

@@ -4,12 +4,11 @@ import { AccountScreen, useTransactionSync } from '@ui/features/account';
 import { AlertsScreen } from '@ui/features/alerts';
 import { LeaguesScreen } from '@ui/features/leagues';
 import { MatchesScreen } from '@ui/features/matches';
+import { SummaryScreen } from '@ui/features/summary';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-
-const UnregisteredScreen = () => null;
 
 /** Stays mounted for as long as the user is signed in. */
 export function TabNavigator() {
@@ -19,7 +18,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Matches" component={MatchesScreen} />
-      <Tab.Screen name="Summary" component={UnregisteredScreen} />
+      <Tab.Screen name="Summary" component={SummaryScreen} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
       <Tab.Screen name="Leagues" component={LeaguesScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />

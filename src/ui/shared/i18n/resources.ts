@@ -10,3 +10,5 @@ export { plans } from './en/plans';
 export { signIn } from './en/signIn';
 export { headToHead } from './en/headToHead';
 export { leagues } from './en/leagues';
+export { assistant } from './en/assistant';
+export { summary } from './en/summary';

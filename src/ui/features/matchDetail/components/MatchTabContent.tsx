@@ -1,4 +1,5 @@
 import type { Match } from '@data/api/generated/types.gen';
+import { AskGuruTab } from '@ui/features/assistant';
 import { HeadToHeadTab } from '@ui/features/headToHead';
 import type { MatchScreenState } from '../hooks/useMatchScreen';
 import { StatsTab } from './StatsTab';
@@ -17,5 +18,7 @@ export function MatchTabContent({ match, screen }: { match: Match; screen: Match
       );
     case 'headToHead':
       return <HeadToHeadTab match={match} />;
+    case 'askGuru':
+      return <AskGuruTab match={match} question={screen.question} />;
   }
 }

@@ -1,0 +1,1 @@
+export { AskGuruTab } from './components/AskGuruTab';
