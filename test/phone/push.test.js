@@ -15,7 +15,6 @@ test('delivers the tap that launched the app to a later subscriber', async () =>
   const listener = jest.fn();
 
   push.onOpen(listener);
-  await flushPromises();
 
   expect(listener.mock.calls).toEqual([[tap]]);
 });

@@ -24,8 +24,7 @@ export function createTapQueue() {
 
     subscribe(listener: TapListener): Unsubscribe {
       listeners.add(listener);
-      // Deferred: a screen subscribes in an effect that runs before its navigator's own effects.
-      setTimeout(deliverQueuedTaps, 0);
+      deliverQueuedTaps();
       return () => void listeners.delete(listener);
     },
   };
