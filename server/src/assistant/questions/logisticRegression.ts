@@ -63,7 +63,7 @@ export function predictProbabilities(
   features: string[],
 ): number[] {
   return computeSoftmax(
-    features.flatMap(feature => weightsByFeature.get(feature) ?? []),
+    features.map(feature => weightsByFeature.get(feature)).filter(weights => weights !== undefined),
     labelCount,
   );
 }
