@@ -21,6 +21,10 @@ export const queryKeys = {
   triggers: (alertId: string | undefined) => ['triggers', 'pages', alertId],
   pushPermission: ['pushPermission'],
 
+  backtest: (backtestId: string | undefined) => ['backtest', backtestId],
+  backtestDataRange: (timeZone: string) => ['backtestDataRange', timeZone],
+  replay: (matchId: string, source: object) => ['replay', matchId, source],
+
   leagues: ['leagues'],
   standings: (leagueId: string | undefined) => ['standings', leagueId],
   headToHead: (matchId: string, venue: string) => ['headToHead', matchId, venue],

@@ -6,6 +6,7 @@ import { useServices } from '@ui/app/ServicesContext';
 import { useSession } from '@ui/app/session/useSession';
 import { AlertBuilderScreen } from '@ui/features/alertBuilder';
 import { TriggersScreen } from '@ui/features/alerts';
+import { BacktestScreen, ReplayScreen } from '@ui/features/backtests';
 import { FollowLeaguesScreen } from '@ui/features/leagues';
 import { MatchScreen } from '@ui/features/matchDetail';
 import { PlansScreen } from '@ui/features/plans';
@@ -44,6 +45,8 @@ const mainScreens = (
       options={{ animation: 'slide_from_bottom' }}
     />
     <Stack.Screen name="Triggers" component={TriggersScreen} />
+    <Stack.Screen name="Backtest" component={BacktestScreen} />
+    <Stack.Screen name="Replay" component={ReplayScreen} />
     <Stack.Screen name="FollowLeagues" component={FollowLeaguesScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} options={{ animation: 'slide_from_bottom' }} />
   </>

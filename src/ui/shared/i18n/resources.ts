@@ -2,6 +2,7 @@ export { account } from './en/account';
 export { alertBuilder } from './en/alertBuilder';
 export { alerts } from './en/alerts';
 export { app } from './en/app';
+export { backtests } from './en/backtests';
 export { components } from './en/components';
 export { errors } from './en/errors';
 export { matchDetail } from './en/matchDetail';

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@ui/shared/components/AppText';
+import { Banner } from '@ui/shared/components/Banner';
+import { Screen } from '@ui/shared/components/Screen';
+import { StackHeader } from '@ui/shared/components/StackHeader';
+import { Tag } from '@ui/shared/components/Tag';
+import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { spacing } from '@ui/shared/theme';
+import { useBacktestScreen, type BacktestSubject } from '../hooks/useBacktestScreen';
+import { BacktestFooter } from './BacktestFooter';
+import { BacktestResults } from './BacktestResults';
+import { ProgressCard } from './ProgressCard';
+import { SetupCard } from './SetupCard';
+
+export function BacktestContent(subject: BacktestSubject) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const model = useBacktestScreen(subject);
+  const { backtest, isRunning, startError, pollError } = model.run;
+  const isDone = backtest?.status === 'done';
+  const startErrorMessage = startError ? getErrorMessage(startError) : undefined;
+  const failureMessage = backtest?.failure ? t(`backtests.failure.${backtest.failure}`) : startErrorMessage;
+
+  return (
+    <Screen header={<StackHeader title={t('backtests.title')} />} footer={<BacktestFooter model={model} />}>
+      <View style={styles.titleRow}>
+        <AppText variant="title" role="heading" style={styles.title}>
+          {model.draft.name}
+        </AppText>
+        {isDone && <Tag tone="primary" icon="check" label={t('backtests.done')} />}
+      </View>
+      {isDone ? (
+        <BacktestResults backtest={backtest} model={model} />
+      ) : (
+        <SetupCard scope={model.scope} isRunning={isRunning} onRun={model.startRun} />
+      )}
+      {isRunning && backtest && <ProgressCard backtest={backtest} />}
+      {isRunning && pollError && <Banner tone="warning" message={getErrorMessage(pollError)} />}
+      {failureMessage !== undefined && (
+        <Banner
+          tone="danger"
+          message={failureMessage}
+          actionLabel={t('backtests.failure.retry')}
+          onAction={model.startRun}
+        />
+      )}
+      {model.quota && (
+        <AppText variant="caption" color="textMuted" align="center">
+          {t('backtests.quota', model.quota)}
+        </AppText>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { BacktestScreen } from './screens/BacktestScreen';
+export { ReplayScreen } from './screens/ReplayScreen';
