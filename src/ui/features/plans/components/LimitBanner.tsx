@@ -19,7 +19,7 @@ export function LimitBanner({ account, limit, resetsAt = account.usage.resetsAt 
 
   const allowance = account.limits[limit];
   const reason = t(`plans.limitReached.${allowance === 0 ? 'regenerationsLocked' : limit}`, {
-    limit: allowance,
+    limit: String(allowance),
   });
   const isDaily = limit === 'backtests' || limit === 'questions';
   const resetText = t('plans.limitReached.resetsAt', { time: formatTime(resetsAt) });
