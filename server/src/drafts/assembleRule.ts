@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { conditionSchema, MAX_CONDITION_COUNT, type AlertRule, type Condition } from '../alerts/schemas.js';
-import { hasScoreState, hasStat } from './claims.js';
+import { hasNumber, hasScoreState, hasStat } from './claims.js';
 import { buildConditions, findScoreState } from './conditions.js';
 import type { ResolvedClaim } from './subjects.js';
 import type { Span } from './terms.js';
+import { TRAITS_BY_METRIC } from './vocabulary/metricTraits.js';
 
 interface Part {
   claim: ResolvedClaim;
@@ -34,8 +35,9 @@ function isImplied({ claim }: Part, parts: Part[]): boolean {
 
 /** "A heated game with 6 cards" asks for 6 cards; the adjective only describes them. */
 function isRestated({ claim }: Part, parts: Part[]): boolean {
-  const hasNumber = ({ amount }: ResolvedClaim) => amount !== undefined && 'value' in amount;
-  if (!claim.amount || hasNumber(claim)) return false;
+  if (!claim.metric || hasNumber(claim) || claim.isNegated) return false;
+  const isEvent = !claim.amount && TRAITS_BY_METRIC[claim.metric].defaultSide === 'total';
+  if (isEvent) return false;
   return parts.some(other => other.claim.metric === claim.metric && hasNumber(other.claim));
 }
 

@@ -1,5 +1,4 @@
 import type { Metric } from '../alerts/metrics.js';
-import { isEnglishWord } from '../language/spelling.js';
 import { isVague, type Connector, type Statement } from './statements.js';
 import {
   filterTerms,
@@ -12,8 +11,9 @@ import {
   type Standing,
   type Subject,
   type Term,
-  type TermKind,
+  type TermOfKind,
 } from './terms.js';
+import { findUnreadSpans, hasUnknownSubject, hasUnsupportedStat } from './unreadTerms.js';
 
 /** A statement's terms, sorted into slots. Empty slots may be filled from neighbouring claims. */
 export interface Claim {
@@ -42,67 +42,11 @@ export interface Claim {
   unreadSpans: Span[];
 }
 
-/** Kinds that change a statement's meaning, so one that no rule consumed is reported. */
-const UNREAD_KINDS: TermKind[] = [
-  'unknown',
-  'ordinal',
-  'number',
-  'minutes',
-  'comparator',
-  'postfixComparator',
-  'fall',
-  'margin',
-  'deficit',
-  'more',
-  'fewer',
-  'after',
-  'past',
-  'before',
-  'upTo',
-  'between',
-  'first',
-  'last',
-  'final',
-  'remaining',
-  'onwards',
-  'kickoff',
-  'cooldown',
-  'repeat',
-  'except',
-];
-
-function isName(term: Term, prompt: string): boolean {
-  const word = prompt.slice(term.start, term.end);
-  const isCapitalized = /^\p{Lu}\p{Ll}/u.test(word) && term.start > 0;
-  return isCapitalized || !isEnglishWord(word.toLowerCase().replace(/['’]s?$/, ''));
-}
-
-/** True when an unknown word stands where a team would: "Kane has 3 shots", "5 corners for Napoli". */
-function hasUnknownSubject(terms: Term[], prompt: string): boolean {
-  return terms.some((term, index) => {
-    const next = terms[index + 1];
-    if (term.kind === 'unsupported') return isKind(next, 'has');
-    if (term.kind !== 'unknown') return false;
-    const isBeforeVerb = isKind(
-      next,
-      'has',
-      'score',
-      'concede',
-      'standing',
-      'scoreline',
-      'keeper',
-      'negation',
-    );
-    const isInSubjectPosition =
-      isKind(next, 'amount', 'metric', 'colon') || isKind(terms[index - 1], 'for', 'by', 'from', 'to');
-    return isBeforeVerb || (isInSubjectPosition && isName(term, prompt));
-  });
-}
-
 function findMetric(terms: Term[]): Metric | undefined {
   const metric = findTerm(terms, 'metric')?.metric;
-  if (metric) return metric;
-  return findTerm(terms, 'score') && !findTerm(terms, 'scoreline', 'standing') ? 'goals' : undefined;
+  if (metric || findTerm(terms, 'scoreline', 'standing')) return metric;
+  if (findTerm(terms, 'score', 'concede')) return 'goals';
+  return findTerm(terms, 'points') && !findTerm(terms, 'comparison', 'unknown') ? 'formPoints' : undefined;
 }
 
 /** A number outranks a vague word: "high pressure, 80+" is 80. */
@@ -111,43 +55,68 @@ function findAmount(terms: Term[]): Amount | undefined {
   return (amounts.find(term => !isVague(term)) ?? amounts[0])?.amount;
 }
 
-export function readClaim({ connector, terms }: Statement, prompt: string): Claim {
-  const ownTerms = terms.filter(
-    (term, index) => !(term.kind === 'subject' && isKind(terms[index - 1], 'than')),
+function findComparison(terms: Term[]): Comparison | undefined {
+  // "+8 shots vs the opponent"
+  const namesOpponent = terms.some(
+    (term, index) => term.kind === 'than' && isKind(terms[index + 1], 'subject'),
   );
-  const [subject, ...extraSubjects] = filterTerms(ownTerms, 'subject');
+  return (
+    findTerm(terms, 'comparison')?.comparison ??
+    (namesOpponent && findTerm(terms, 'metric') ? 'ahead' : undefined)
+  );
+}
+
+/** The subjects of a statement, without the opponent that it is compared with. */
+function listSubjects(terms: Term[]): TermOfKind<'subject'>[] {
+  const isOpponent = (index: number) =>
+    isKind(terms[index - 1], 'than') ||
+    (isKind(terms[index - 1], 'metric') &&
+      isKind(terms[index - 2], 'comparison') &&
+      findTerm(terms.slice(0, index), 'subject') !== undefined);
+  return filterTerms(
+    terms.filter((_, index) => !isOpponent(index)),
+    'subject',
+  );
+}
+
+export function readClaim({ connector, terms }: Statement, prompt: string): Claim {
+  const [subjectTerm, ...extraSubjects] = listSubjects(terms);
+  const redundantSubjects = ['pronoun', 'same', 'opponent', subjectTerm?.subject];
+  const namedSubject = findTerm(terms, 'each') ? 'both' : subjectTerm?.subject;
   const firstContent = findTerm(terms, 'metric', 'amount', 'scoreline');
-  const metric = findMetric(terms);
-  const scope = findTerm(terms, 'total')?.kind ?? findTerm(terms, 'match')?.kind;
-  const isUnsupported = findTerm(terms, 'unsupported') !== undefined;
-  const isNamedSubject = !subject && hasUnknownSubject(terms, prompt);
-  const redundantSubjects: Subject[] = ['pronoun', 'same', 'opponent', subject?.subject ?? 'same'];
   return {
     connector,
     span: mergeSpans(terms),
-    subject: isNamedSubject ? 'unsupported' : findTerm(terms, 'each') ? 'both' : subject?.subject,
-    isSubjectLast: Boolean(subject && firstContent && terms.indexOf(subject) > terms.indexOf(firstContent)),
-    scope,
-    metric,
+    subject: namedSubject ?? (hasUnknownSubject(terms, prompt) ? 'unsupported' : undefined),
+    isSubjectLast:
+      findTerm(terms, 'metric', 'amount', 'scoreline', 'subject') !== subjectTerm &&
+      subjectTerm !== undefined,
+    scope: findTerm(terms, 'total')?.kind ?? findTerm(terms, 'match')?.kind,
+    metric: findMetric(terms),
     amount: findAmount(terms),
     isAmountFirst: firstContent?.kind === 'amount',
-    comparison: findTerm(terms, 'comparison')?.comparison,
+    comparison: findComparison(terms),
     windowMin: findTerm(terms, 'window')?.value,
-    isWindowFirst:
-      findTerm(terms, 'window', 'metric', 'amount')?.kind === 'window' && !isVague(findTerm(terms, 'amount')),
+    isWindowFirst: findTerm(terms, 'window', 'metric', 'amount')?.kind === 'window' && !isVague(firstContent),
     standing: findTerm(terms, 'standing')?.standing,
     scoreline: findTerm(terms, 'scoreline')?.goals,
     hasVerb: findTerm(terms, 'has', 'score', 'concede', 'colon') !== undefined,
     isNegated: findTerm(terms, 'negation') !== undefined,
     isConceded: findTerm(terms, 'concede', 'against') !== undefined,
-    isUnsupported,
+    isUnsupported: hasUnsupportedStat(terms),
     unreadSpans: [
-      ...filterTerms(terms, ...UNREAD_KINDS),
-      ...filterTerms(terms, 'metric').filter(term => term.isApproximate),
-      ...filterTerms(terms, 'window').slice(1),
+      ...findUnreadSpans(terms),
       ...extraSubjects.filter(term => !redundantSubjects.includes(term.subject)),
     ],
   };
+}
+
+export function hasNumber({ amount }: Claim): boolean {
+  return amount !== undefined && 'value' in amount;
+}
+
+export function isComparedWithOpponent({ comparison }: Claim): boolean {
+  return comparison === 'ahead' || comparison === 'behind';
 }
 
 export function hasStat(claim: Claim): boolean {

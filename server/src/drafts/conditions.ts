@@ -1,5 +1,6 @@
 import type { Metric } from '../alerts/metrics.js';
 import type { AlertRule, Condition } from '../alerts/schemas.js';
+import { hasScoreState } from './claims.js';
 import { getOpponent, isTeamSide, type ResolvedClaim } from './subjects.js';
 import type { Amount, Side, TeamSide } from './terms.js';
 import { getHighThreshold, getLowThreshold, getSharpRise } from './thresholds.js';
@@ -28,11 +29,11 @@ function toBounds(amount: Amount, metric: Metric, side: Side, windowMin: number 
     case 'atLeast':
       return [{ op: 'gte', value: Math.ceil(amount.value) }];
     case 'moreThan':
-      return [{ op: 'gte', value: isCount ? Math.floor(amount.value) + 1 : amount.value }];
+      return [{ op: 'gte', value: isCount ? Math.floor(amount.value) + 1 : Math.ceil(amount.value) }];
     case 'atMost':
       return [{ op: 'lte', value: Math.floor(amount.value) }];
     case 'lessThan':
-      return [{ op: 'lte', value: isCount ? Math.ceil(amount.value) - 1 : amount.value }];
+      return [{ op: 'lte', value: isCount ? Math.ceil(amount.value) - 1 : Math.floor(amount.value) }];
   }
 }
 
@@ -151,6 +152,7 @@ function buildStandingConditions({ standing, subject, isNegated }: ResolvedClaim
 /** The conditions that hold exactly when `claim` does; empty when the alert model cannot say it. */
 export function buildConditions(claim: ResolvedClaim): Condition[] {
   if (claim.isUnsupported || claim.subject === 'unsupported') return [];
+  if (hasScoreState(claim) && claim.windowMin !== undefined) return [];
   if (claim.scoreline) return buildScorelineConditions(claim, claim.scoreline);
   if (claim.standing) return buildStandingConditions(claim);
   return claim.metric ? buildStatConditions(claim, claim.metric) : [];

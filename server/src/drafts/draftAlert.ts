@@ -2,12 +2,20 @@ import { alertDraftSchema, ruleInputSchema, type AlertDraft } from '../alerts/sc
 import { assembleRule } from './assembleRule.js';
 import { hasScoreState, hasStat, readClaim, type Claim } from './claims.js';
 import { completeClaims } from './ellipsis.js';
-import { AMOUNT_RULES, POSTFIX_COMPARATOR_RULE, SCORELINE_RULES } from './grammar/amountRules.js';
-import { MARGIN_RULES, RISE_RULES, STANDING_RULES } from './grammar/comparisonRules.js';
+import {
+  AMOUNT_RULES,
+  HALF_NUMBER_RULE,
+  POSTFIX_COMPARATOR_RULE,
+  SCORELINE_RULES,
+} from './grammar/amountRules.js';
+import { COOLDOWN_RULES } from './grammar/cooldownRules.js';
+import { LEAGUE_RULES } from './grammar/leagueRules.js';
+import { MARGIN_RULES, STANDING_RULES } from './grammar/marginRules.js';
+import { RISE_RULES } from './grammar/riseRules.js';
 import { applyRules } from './grammar/rules.js';
-import { LEAGUE_RULES, SUBJECT_RULES } from './grammar/subjectRules.js';
-import { BARE_TIME_RULES, COOLDOWN_RULES, EXPLICIT_TIME_RULES } from './grammar/timeRules.js';
-import { buildLeagueLexicon, type NamedLeague } from './lexicon.js';
+import { SUBJECT_RULES } from './grammar/subjectRules.js';
+import { BARE_TIME_RULES, EXPLICIT_TIME_RULES, FINAL_MINUTES_RULE } from './grammar/timeRules.js';
+import { getLeagueLexicon, type NamedLeague } from './lexicon.js';
 import { nameDraft } from './nameDraft.js';
 import { readTerms } from './readTerms.js';
 import { findOneSidedSettings, isAlertWide, mergeSettings, readLeagueIds } from './settings.js';
@@ -20,7 +28,9 @@ export interface DraftResult {
   unsupportedPhrases: string[];
 }
 
+/** The order matters: each group takes the numbers and words that a later group would misread. */
 const GRAMMAR = [
+  HALF_NUMBER_RULE,
   POSTFIX_COMPARATOR_RULE,
   ...LEAGUE_RULES,
   ...COOLDOWN_RULES,
@@ -32,6 +42,7 @@ const GRAMMAR = [
   ...BARE_TIME_RULES,
   ...AMOUNT_RULES,
   ...STANDING_RULES,
+  FINAL_MINUTES_RULE,
 ];
 
 const MIN_IMPLICIT_MINUTE = 15;
@@ -80,7 +91,7 @@ function quoteSpans(prompt: string, spans: Span[]): string[] {
 
 /** Reads a description of an alert. Every part of `prompt` that the draft does not express is listed. */
 export function draftAlert(prompt: string, leagues: NamedLeague[]): DraftResult {
-  const terms = applyRules(readTerms(prompt, buildLeagueLexicon(leagues)), GRAMMAR);
+  const terms = applyRules(readTerms(prompt, getLeagueLexicon(leagues)), GRAMMAR);
   const statements = splitStatements(terms.filter((term, index) => !isAlertWide(term, index, terms)));
   const allClaims = completeClaims(statements.map(statement => readClaim(statement, prompt)));
   const claims = allClaims.filter(claim => !readImplicitMinutes(claim));

@@ -23,7 +23,7 @@ export interface Lexicon {
 
 type Definition = [phrases: string, entry: LexiconEntry];
 
-const MAX_NUMBER_IN_WORDS = 150;
+const MAX_NUMBER_IN_WORDS = 300;
 
 /** Drops a plural or third-person "s", so that the tables list each phrase once. */
 export function toLexiconKey(words: string[]): string {
@@ -100,7 +100,7 @@ function defineLeagues(kind: 'league' | 'country', phrases: string, leagues: Nam
 }
 
 /** Names, nicknames and countries of `leagues`. A well-known league that is not among them reads as unknown. */
-export function buildLeagueLexicon(leagues: NamedLeague[]): Lexicon {
+function buildLeagueLexicon(leagues: NamedLeague[]): Lexicon {
   const keyedLeagues = leagues.map(league => ({
     ...league,
     key: toLexiconKey(tokenize(league.name).map(token => token.text)),
@@ -128,4 +128,13 @@ export function buildLeagueLexicon(leagues: NamedLeague[]): Lexicon {
     return defineLeagues('league', prefixes.map(prefix => `${prefix} ${league.name}`).join('|'), [league]);
   });
   return buildLexicon([...byCountry, ...byAlias, ...byName, ...byCountryAndName]);
+}
+
+let cachedLeagueLexicon: { key: string; lexicon: Lexicon } | undefined;
+
+/** Leagues rarely change, so the last lexicon is kept. */
+export function getLeagueLexicon(leagues: NamedLeague[]): Lexicon {
+  const key = JSON.stringify(leagues);
+  if (cachedLeagueLexicon?.key !== key) cachedLeagueLexicon = { key, lexicon: buildLeagueLexicon(leagues) };
+  return cachedLeagueLexicon.lexicon;
 }

@@ -5,6 +5,7 @@ import { TRAITS_BY_METRIC } from './vocabulary/metricTraits.js';
 
 const LATE_FROM_MINUTE = 60;
 const EARLY_TO_MINUTE = 30;
+const GOAL_MARGIN_LABEL = 'goal margin';
 
 const LABEL_BY_SIDE: Partial<Record<Side, string>> = {
   home: 'home',
@@ -38,27 +39,31 @@ function describeCondition({
   relativeToOpponent,
 }: AlertRule['conditions'][number]): string {
   const { label } = TRAITS_BY_METRIC[metric];
-  if (metric === 'goals' && relativeToOpponent) return 'goal margin';
+  if (metric === 'goals' && relativeToOpponent) return GOAL_MARGIN_LABEL;
   if (op === 'eq' && value === 0) return `no ${label}`;
   if (metric === 'goals' && op === 'eq') return 'scoreline';
   return op === 'deltaGte' ? `${label} surge` : label;
 }
 
+/** "pressure and corners", "home corners or shots", "level game, cards" */
+function describeSubject({ conditions, scoreState, logic }: AlertRule): string {
+  const scoreStateLabel = LABEL_BY_SCORE_STATE[scoreState];
+  const labels = [...new Set(conditions.map(describeCondition))];
+  if (scoreStateLabel)
+    return [scoreStateLabel, ...labels.filter(label => label !== GOAL_MARGIN_LABEL).slice(0, 1)].join(', ');
+
+  const stats = labels.slice(0, 2).join(logic === 'all' ? ' and ' : ' or ');
+  const [side, ...otherSides] = new Set(conditions.map(condition => condition.side));
+  const owner = side && otherSides.length === 0 ? LABEL_BY_SIDE[side] : undefined;
+  return owner && !stats.startsWith('no ') ? `${owner} ${stats}` : stats;
+}
+
 /** A short name such as "Late pressure and corners", from the rule's timing and its first two ideas. */
 export function nameDraft(rule: AlertRule): string {
-  const scoreState = LABEL_BY_SCORE_STATE[rule.scoreState];
-  const conditions = rule.conditions.filter(
-    ({ metric, relativeToOpponent }) => !(scoreState && metric === 'goals' && relativeToOpponent),
-  );
-  const labels = [...new Set(conditions.map(describeCondition))];
-  const [side, ...otherSides] = new Set(conditions.map(condition => condition.side));
-  const hasOwner = side && otherSides.length === 0 && !labels[0]?.startsWith('no ');
-  const stats = labels.slice(0, 2).join(rule.logic === 'all' ? ' and ' : ' or ');
-  const subject = scoreState
-    ? [scoreState, labels[0]].filter(Boolean).join(', ')
-    : [hasOwner && LABEL_BY_SIDE[side], stats].filter(Boolean).join(' ');
   const time = describeTime(rule);
-  const name = time ? `${time}${scoreState || labels[0]?.startsWith('no ') ? ':' : ''} ${subject}` : subject;
-  const fitted = name.length > MAX_NAME_LENGTH ? name.slice(0, name.lastIndexOf(' ', MAX_NAME_LENGTH)) : name;
-  return fitted.charAt(0).toUpperCase() + fitted.slice(1);
+  const subject = describeSubject(rule);
+  const separator = rule.scoreState !== 'any' || subject.startsWith('no ') ? ': ' : ' ';
+  const fullName = time ? time + separator + subject : subject;
+  const name = fullName.length <= MAX_NAME_LENGTH ? fullName : subject.slice(0, MAX_NAME_LENGTH).trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }

@@ -2,10 +2,13 @@ import { correctSpelling } from '../language/spelling.js';
 import { BASE_LEXICON, toLexiconKey, type Lexicon, type LexiconEntry } from './lexicon.js';
 import { mergeSpans, type Meaning, type Term } from './terms.js';
 import { tokenize, type Token } from './tokenize.js';
+import { WORD_BY_MISSPELLING } from './vocabulary/misspellings.js';
 
 const MAX_PHRASE_TOKEN_COUNT = 6;
 
 function correctToken(token: Token, lexicons: Lexicon[]): Token {
+  const listedCorrection = WORD_BY_MISSPELLING.get(token.text);
+  if (listedCorrection) return { ...token, text: listedCorrection };
   if (lexicons.some(lexicon => lexicon.words.has(token.text))) return token;
   const corrections = lexicons.map(lexicon => correctSpelling(token.text, lexicon.words));
   return { ...token, text: corrections.find(correction => correction !== token.text) ?? token.text };

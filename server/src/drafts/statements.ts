@@ -20,7 +20,7 @@ const CONNECTOR_BY_KIND: Partial<Record<TermKind, Connector>> = {
 };
 
 function hasContent(terms: Term[]): boolean {
-  return findTerm(terms, 'metric', 'amount', 'standing', 'scoreline', 'score') !== undefined;
+  return findTerm(terms, 'metric', 'amount', 'standing', 'scoreline', 'score', 'concede') !== undefined;
 }
 
 export function isVague(term: Term | undefined): boolean {
@@ -46,11 +46,18 @@ function startsAtMetric(current: Term[], term: TermOfKind<'metric'>, following: 
 function startsAtSubject(current: Term[], following: Term[]): boolean {
   if (isKind(current.at(-1), 'for', 'to', 'by', 'from', 'than', 'against')) return false;
   if (!hasContent(current) || !hasContent(following)) return false;
+  // "corners home 5+"
+  const awaitsAmount =
+    !findTerm(current, 'amount', 'subject') && findTerm(current, 'metric')?.metric !== 'redCards';
+  if (awaitsAmount && !hasScoreState(current) && isKind(following[0], 'amount')) return false;
+  const repeatsSlot = (['metric', 'amount'] as const).some(
+    kind => findTerm(current, kind) && findTerm(following, kind),
+  );
   return (
     isComplete(current) ||
-    findTerm(current, 'subject') !== undefined ||
-    (findTerm(following, 'metric', 'standing', 'scoreline') !== undefined &&
-      findTerm(current, 'metric') !== undefined)
+    repeatsSlot ||
+    hasScoreState(following) ||
+    findTerm(current, 'subject') !== undefined
   );
 }
 
@@ -67,6 +74,8 @@ function startsStatement(current: Term[], term: Term, following: Term[]): boolea
     case 'standing':
     case 'scoreline':
       return findTerm(current, 'metric', 'amount', term.kind) !== undefined;
+    case 'window':
+      return hasScoreState(current);
     case 'has':
     case 'negation':
     case 'concede':

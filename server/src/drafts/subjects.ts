@@ -1,8 +1,16 @@
-import { hasScoreState, hasStat, type Claim } from './claims.js';
+import { hasNumber, hasScoreState, hasStat, isComparedWithOpponent, type Claim } from './claims.js';
 import type { Subject, TeamSide } from './terms.js';
 
-export type ResolvedSubject = Exclude<Subject, 'same' | 'pronoun' | 'opponent'>;
+type ResolvedSubject = Exclude<Subject, 'same' | 'pronoun' | 'opponent'>;
 export type ResolvedClaim = Omit<Claim, 'subject'> & { subject?: ResolvedSubject };
+
+/** The team that the prompt is talking about, and the claim that named it. */
+interface Topic {
+  subject: ResolvedSubject;
+  source: Claim;
+  /** Whether the claims listed after `source` are about the team too, or only those phrased like it. */
+  coversList: 'always' | 'whenParallel' | 'never';
+}
 
 const OPPONENT_BY_SIDE: Record<TeamSide, TeamSide> = {
   home: 'away',
@@ -22,31 +30,29 @@ export function getOpponent(side: TeamSide): TeamSide {
   return OPPONENT_BY_SIDE[side];
 }
 
-/** The team that the prompt was last talking about, and the claim that named it. */
-interface Topic {
-  subject: ResolvedSubject;
-  source: Claim;
+function isGoalMargin(claim: Claim): boolean {
+  return claim.metric === 'goals' && isComparedWithOpponent(claim);
 }
 
-/** Whether a claim that names no team continues the topic: "home has 5 corners, 9 shots" against "home form 10+, 3 goals". */
-function continuesTopic(claim: Claim, { source }: Topic, namesEachSide: boolean): boolean {
-  if (claim.scope || claim.standing === 'level') return false;
-  if (claim.scoreline && !claim.standing) return false;
-  if (claim.standing || claim.hasVerb || claim.connector === 'with') return true;
-  if (source.metric === 'saves' && !claim.comparison) return false;
-  if (!hasStat(source) || isGoalMargin(source))
-    return (
-      (!hasScoreState(source) && !hasStat(source)) ||
-      claim.connector === 'but' ||
-      (claim.comparison !== undefined && claim.comparison !== 'rise')
-    );
-  if (source.isSubjectLast) return false;
-  if (source.hasVerb || claim.comparison === 'ahead' || claim.comparison === 'behind') return true;
+function getListCoverage(source: Claim): Topic['coversList'] {
+  // "Fav losing, 20 shots" and "a red for the fav, 20 shots" count the match's shots.
+  if (hasScoreState(source) || isGoalMargin(source) || source.isSubjectLast) return 'never';
+  // So do "the home keeper has 5 saves, 20 shots" and "both teams score, 20 shots".
+  if (source.metric === 'saves' || (source.subject === 'both' && source.metric === 'goals' && !source.amount))
+    return 'never';
+  const isSentence = source.hasVerb || source.connector === 'with' || source.subject === 'pronoun';
+  return isSentence || !hasStat(source) ? 'always' : 'whenParallel';
+}
+
+/** Whether a claim that names no team continues the topic. */
+function continuesTopic(claim: Claim, { source, coversList }: Topic, namesEachSide: boolean): boolean {
+  if (claim.scope || claim.standing === 'level' || (claim.scoreline && !claim.standing)) return false;
+  const needsTeam = claim.standing !== undefined || claim.hasVerb || isComparedWithOpponent(claim);
+  const restatesSource = claim.metric === source.metric && source.amount !== undefined && !hasNumber(source);
+  if (needsTeam || restatesSource || claim.connector === 'with' || claim.connector === 'but') return true;
+  if (coversList !== 'whenParallel') return coversList === 'always';
+  // In "home form 10+, away form 10+, 3 goals" every team stat names its team.
   return !namesEachSide && (claim.isAmountFirst === source.isAmountFirst || claim.isNegated);
-}
-
-function isGoalMargin({ metric, comparison }: Claim): boolean {
-  return metric === 'goals' && (comparison === 'ahead' || comparison === 'behind');
 }
 
 function resolveReference(subject: Subject, topic: Topic | undefined): ResolvedSubject {
@@ -67,6 +73,27 @@ function inferFromScore(claim: Claim, subject: ResolvedSubject | undefined): Res
   return isGoalMargin(claim) ? 'either' : subject;
 }
 
+/** In "15 shots while losing" and "a team has 15 shots but is a goal down", the score says which team was meant. */
+function narrowByScore(claims: ResolvedClaim[], originals: Claim[]): ResolvedClaim[] {
+  const scoreIndex = claims.findIndex(
+    (claim, index) =>
+      (claim.standing !== undefined || isGoalMargin(claim)) &&
+      (claim.subject === 'trailing' || claim.subject === 'leading') &&
+      originals[index]?.subject !== claim.subject,
+  );
+  const subject = claims[scoreIndex]?.subject;
+  if (!subject) return claims;
+  return claims.map((claim, index) => {
+    const lacksTeam =
+      !claim.subject &&
+      !claim.scope &&
+      hasStat(claim) &&
+      index < scoreIndex &&
+      !originals[scoreIndex]?.subject;
+    return claim.subject === 'either' || lacksTeam ? { ...claim, subject } : claim;
+  });
+}
+
 /** Gives each claim the team that it is about, following pronouns and lists. */
 export function resolveSubjects(claims: Claim[]): ResolvedClaim[] {
   const namesEachSide = claims.filter(claim => claim.subject && hasStat(claim) && !claim.hasVerb).length > 1;
@@ -75,31 +102,12 @@ export function resolveSubjects(claims: Claim[]): ResolvedClaim[] {
     const isContinued = !claim.subject && topic !== undefined && continuesTopic(claim, topic, namesEachSide);
     const namedSubject = claim.subject && resolveReference(claim.subject, topic);
     const subject = inferFromScore(claim, isContinued ? topic?.subject : namedSubject);
-    const isNewTopic = !isContinued || claim.hasVerb || claim.connector === 'with';
-    if (subject && isNewTopic) {
-      topic = {
-        subject,
-        source: {
-          ...claim,
-          hasVerb: claim.hasVerb || claim.connector === 'with' || claim.subject === 'pronoun',
-        },
-      };
-    } else if (!subject && claim.scope && hasStat(claim) && topic) {
-      topic = { ...topic, source: { ...topic.source, isSubjectLast: true } };
+    if (subject && (!isContinued || claim.hasVerb || claim.connector === 'with')) {
+      topic = { subject, source: claim, coversList: getListCoverage(claim) };
+    } else if (topic && !subject && hasStat(claim)) {
+      topic = { ...topic, coversList: 'never' };
     }
     return { ...claim, subject };
   });
-  return narrowEitherTeam(resolvedClaims);
-}
-
-/** In "a team has 15 shots while losing", the standing says which team was meant. */
-function narrowEitherTeam(claims: ResolvedClaim[]): ResolvedClaim[] {
-  const side = claims.find(
-    claim =>
-      (claim.standing || isGoalMargin(claim)) &&
-      (claim.subject === 'trailing' || claim.subject === 'leading'),
-  )?.subject;
-  return side
-    ? claims.map(claim => (claim.subject === 'either' ? { ...claim, subject: side } : claim))
-    : claims;
+  return narrowByScore(resolvedClaims, claims);
 }

@@ -1,8 +1,11 @@
-import { findTerm, isKind, type Amount, type Meaning, type Term } from '../terms.js';
+import { filterTerms, findTerm, isKind, type Amount, type Meaning, type Term } from '../terms.js';
 import { TRAITS_BY_METRIC } from '../vocabulary/metricTraits.js';
 import { defineRule, type Rule, type RuleMatch } from './rules.js';
 
 const MAX_SCORELINE_GOALS = 9;
+
+/** The pattern of a number with its comparator and unit. */
+export const NUMBER = 'comparator|only? number plus? percent? points? postfixComparator?';
 
 export function toAmountTerm(amount: Amount): Meaning {
   return { kind: 'amount', amount };
@@ -42,6 +45,11 @@ export const POSTFIX_COMPARATOR_RULE = defineRule(
       isKind(word, 'fewer') || (isKind(word, 'comparator') && word.comparator === 'lessThan');
     return [{ kind: 'postfixComparator', comparator: isUpperBound ? 'atMost' : 'atLeast' }];
   },
+);
+
+/** "two and a half goals" */
+export const HALF_NUMBER_RULE = defineRule('number and halfTime', ({ value, following }) =>
+  isKind(following[0], 'metric') ? [{ kind: 'number', value: value + 0.5 }] : null,
 );
 
 export const SCORELINE_RULES: Rule[] = [
@@ -102,10 +110,20 @@ export const AMOUNT_RULES: Rule[] = [
     const isCount = metric && TRAITS_BY_METRIC[metric.metric].scale === 'count';
     return isCount && !isKind(following[0], 'amount') ? [readAmount(terms), metric] : null;
   }),
+  // "a goal from a corner"
+  defineRule('metric|score from metric', ({ terms }) =>
+    filterTerms(terms, 'metric').every(term => term.metric === 'formPoints')
+      ? null
+      : [{ kind: 'unsupported' }],
+  ),
   defineRule('many many?', () => [toAmountTerm({ comparator: 'high' })]),
   defineRule('few', () => [toAmountTerm({ comparator: 'low' })]),
   // "Dominating" means high pressure, unless the prompt goes on to say what it means.
-  defineRule('dominant at|in|with|colon? amount|metric?', ({ terms }) => {
+  defineRule('dominant subject? colon|comma', ({ terms, following }) =>
+    findTerm(following, 'amount') ? terms.slice(1) : null,
+  ),
+  defineRule('dominant subject', ({ terms }) => terms.toReversed()),
+  defineRule('dominant at|in|with? amount|metric?', ({ terms }) => {
     const detail = findTerm(terms, 'amount', 'metric');
     if (isKind(detail, 'amount')) return [{ kind: 'has' }, detail];
     return [toAmountTerm({ comparator: 'high' }), detail ?? { kind: 'metric', metric: 'pressure' }];

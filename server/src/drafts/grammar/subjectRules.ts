@@ -19,70 +19,64 @@ function readStandingSubject({ terms }: RuleMatch): Meaning[] {
 /** False for "team is up by 2" and "team is losing 2-0", where the word starts a margin or a scoreline. */
 function endsStanding({ following: [next, afterNext, third] }: RuleMatch): boolean {
   if (isKind(next, 'by', 'scoreline')) return false;
-  if (isKind(next, 'metric'))
+  if (isKind(next, 'metric')) {
     return !isKind(afterNext, 'by') && (next.metric !== 'goals' || isKind(afterNext, 'number', 'comparator'));
+  }
   if (!isKind(next, 'number')) return true;
   const metric = isKind(afterNext, 'plus', 'percent') ? third : afterNext;
   return isKind(metric, 'metric') && metric.metric !== 'goals';
 }
 
 export const SUBJECT_RULES: Rule[] = [
-  defineRule('subject and|or subject team|keeper?', ({ terms, previous }) => {
+  // "home or away", "the favourite and the underdog"
+  defineRule('subject team? and|or subject team?', ({ terms, previous, following }) => {
     const isPair = ['away,home', 'favourite,underdog'].includes(listSubjects(terms));
-    if (!isPair || isKind(previous, 'to', 'than')) return null;
-    return toSubject(findTerm(terms, 'or') ? 'either' : 'both');
+    const endsStatement =
+      isKind(previous, 'to', 'than', 'for', 'metric') && isKind(following[0], 'has', 'number', 'metric');
+    return isPair && !endsStatement ? toSubject(findTerm(terms, 'or') ? 'either' : 'both') : null;
   }),
-  defineRule('winning|losing|behind team|keeper', readStandingSubject),
-  defineRule('subject team|keeper team|keeper?', ({ terms }) => terms.slice(0, 1)),
-  defineRule('team subject', ({ terms, following }) =>
-    isKind(following[0], 'team') ? null : terms.slice(1),
-  ),
-  defineRule('team|subject winning|losing|ahead|behind', match => {
+  // "the losing team", "the losing keeper"
+  defineRule('winning|losing|behind team|keeper', match => [
+    ...readStandingSubject(match),
+    ...filterTerms(match.terms, 'keeper'),
+  ]),
+  defineRule('subject team', ({ terms }) => terms.slice(0, 1)),
+  // "the team at home"
+  defineRule('team subject', ({ terms }) => terms.slice(1)),
+  // "a team that is behind", "the team with the lead"
+  defineRule('team|subject with? winning|losing|ahead|behind', match => {
     const isAnyTeam = ['', 'either'].includes(listSubjects(match.terms));
     return isAnyTeam && endsStanding(match) ? readStandingSubject(match) : null;
   }),
-  defineRule('either subject', ({ terms }) => terms.slice(1)),
-  defineRule('either', ({ following }) => {
-    const opensAlternatives = findTerm(following, 'or') && !isKind(following[0], 'has', 'keeper', 'team');
-    return opensAlternatives ? [] : toSubject('either');
-  }),
-  defineRule('subject keeper|team', ({ terms }) => terms.slice(0, 1)),
-  defineRule('team|keeper', ({ terms, previous }) =>
-    isKind(previous, 'total') || isKind(terms[0], 'keeper')
-      ? terms.filter(term => term.kind === 'keeper')
-      : toSubject('either'),
+  // "the losing favourite"
+  defineRule('winning|losing subject', ({ terms, previous, following }) =>
+    isKind(previous, 'subject') || isKind(following[0], 'by', 'scoreline') ? null : terms.toReversed(),
   ),
+  // "Either" opens a list of alternatives, or else means "either team".
+  defineRule('either subject', ({ terms }) => terms.slice(1)),
+  defineRule('either', ({ following }) =>
+    findTerm(following, 'or') && !isKind(following[0], 'has', 'keeper', 'team') ? [] : toSubject('either'),
+  ),
+  defineRule('team', ({ previous }) =>
+    isKind(previous, 'total', 'subject', 'unknown') ? [] : toSubject('either'),
+  ),
+  // "the home team they", "a team the underdog"
   defineRule('subject subject', ({ terms }) => {
     const [first, second] = filterTerms(terms, 'subject');
     if (!first || !second) return null;
-    if (first.subject === second.subject || second.subject === 'pronoun' || second.subject === 'same')
-      return [first];
-    return first.subject === 'either' ? [second] : null;
+    if ([first.subject, 'pronoun', 'same'].includes(second.subject)) return [first];
+    return first.subject === 'either' || first.subject === 'pronoun' ? [second] : null;
   }),
-];
-
-function mergeLeagues({ terms }: RuleMatch): Meaning[] {
-  const leagueIds = filterTerms(terms, 'league', 'country').flatMap(term => term.leagueIds);
-  return [{ kind: 'league', leagueIds }];
-}
-
-export const LEAGUE_RULES: Rule[] = [
-  defineRule('country league', ({ terms }) => terms.slice(1)),
-  defineRule('league in country', ({ terms }) => terms.slice(0, 1)),
-  defineRule('country', mergeLeagues),
-  // "Bundesliga 2" is not the Bundesliga.
-  defineRule('league number', ({ value, following }) =>
-    value === 2 && (following.length === 0 || isKind(following[0], 'comma', 'colon', 'match', 'only'))
-      ? [{ kind: 'unknown' }]
-      : null,
+  // In "pressure and momentum both above 60", "both" is the two stats.
+  defineRule('and metric subject', ({ terms, previous }) =>
+    listSubjects(terms) === 'both' && isKind(previous, 'metric') ? terms.slice(0, 2) : null,
   ),
-  defineRule('only? in|for|from|at? league match? only?', ({ terms, following }) => {
-    const keepsOnly = isKind(terms.at(-1), 'only') && isKind(following[0], 'number');
-    return [...filterTerms(terms, 'league'), ...(keepsOnly ? terms.slice(-1) : [])];
+  // "Home goalless" is one team's goals; "goalless" alone is the score.
+  defineRule('subject? goalless', ({ terms }) => {
+    const subject = findTerm(terms, 'subject');
+    if (!subject || subject.subject === 'both') return [{ kind: 'scoreline', goals: [0, 0] }];
+    return [subject, { kind: 'negation' }, { kind: 'score' }];
   }),
-  // The "and" or "or" in a list of leagues says nothing about the conditions' logic.
-  defineRule('league comma? and|or|comma|plus', ({ terms, following }) =>
-    isKind(following[0], 'league') ? terms.slice(0, 1) : null,
-  ),
-  defineRule('negation league', ({ terms }) => [{ kind: 'except' }, ...terms.slice(1)]),
+  // "the away team is up to 5 corners"
+  defineRule('subject upTo', ({ terms }) => [...terms.slice(0, 1), { kind: 'has' }]),
 ];

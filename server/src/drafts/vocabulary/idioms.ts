@@ -1,6 +1,7 @@
 /** Football idioms, each rewritten as words that the other tables know. */
 export const PARAPHRASE_BY_PHRASES: Record<string, string> = {
-  'goalless|scoreless|goal less|goaless|no score|nil all|bore draw|goalless draw|scoreless draw': '0-0',
+  'a keeper|a goalkeeper|a goalie|one keeper|one goalkeeper|any keeper|any goalkeeper|a gk': 'either keeper',
+  'each keeper|each goalkeeper': 'both keepers',
   'btts|bts|gg|both teams to score|both to score|both sides to score': 'both teams score',
   'clean sheet|shutout|shut out': 'concedes 0 goals',
   'down to ten|down to 10|down to ten men|down to 10 men|down to ten players|down to 10 players|ten men|10 men|ten man|10 man|a man down|man down|down a man|a player down|down a player|lose a man|lose a player|reduced to ten|reduced to 10|reduced to ten men|reduced to 10 men|goes down to ten men|goes down to 10 men|goes down to ten|goes down to 10':
@@ -33,6 +34,8 @@ export const PARAPHRASE_BY_PHRASES: Record<string, string> = {
   'recently|lately|in a short spell|in a short time|last few minutes': 'in 10 minutes',
   'the hour|hour mark|the hour mark|an hour|one hour|1 hour|hour': '60 minutes',
   'half hour|half an hour|the half hour|half hour mark|the half hour mark': '30 minutes',
+  'first half hour|first half an hour|opening half hour': 'first 30 minutes',
+  'in the last minute|in the past minute|within a minute|in a minute': 'in 1 minute',
   'quarter of an hour|quarter hour': '15 minutes',
   'opener|open the scoring|opened the scoring|deadlock is broken|deadlock broken': '1 goal',
   'top 5 leagues|top five leagues|big 5|big five|top 5|top five|top 5 european leagues|top five european leagues':

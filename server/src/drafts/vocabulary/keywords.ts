@@ -2,10 +2,10 @@
 export const PHRASES_BY_KEYWORD = {
   // Connectors
   and: 'and|&|&&|n|also|as well as|along with|together with|combined with|and also|then|followed by',
-  or: 'or|or else|alternatively|and/or|and or|otherwise',
+  or: 'or|or else|and also when|and also if|alternatively|and/or|and or|otherwise',
   but: 'but|yet|though|although|even though|despite|in spite of|however|whereas|while|whilst|meanwhile',
   with: 'with|w|w/|on top of that|featuring|after having|after taking|even with|thanks to',
-  when: 'when|whenever|if|where|once|as soon as|the moment|the second that|in which|any time|anytime|every time|each time|provided|as long as|in case|only if|only when|only where|only once|only while|wen',
+  when: 'when|whenever|if|where|once|as soon as|the moment|the second that|in which|any time|anytime|every time|each time|provided|as long as|in case|only if|only when|only where|only once|only while',
   comma: ',|(|)|[|]|/|•',
   stop: '.|;|!|?',
   colon: ':',
@@ -19,13 +19,13 @@ export const PHRASES_BY_KEYWORD = {
   rise: 'rise|rose|risen|rising|jump|jumped|jumping|increase|increased|increasing|climb|climbed|climbing|spike|spiked|spiking|surge|surged|surging|grow|grew|grown|growing|gain|gained|gaining|swing|swung|swinging|shift|shifted|shoots up|goes up|go up|gone up|went up|going up|leap|leapt|soar|soared|improve|improved|boost|ramp up|ramped up|ramping up|add|added|raise|raised',
   fall: 'fall|fell|fallen|falling|drop|dropped|dropping|dip|dipped|decrease|decreased|decline|declined|sink|sank|slip|slipped|plummet|collapse|goes down|gone down|went down',
   negation:
-    'no|not|nor|without|w/o|never|none|hasnt|havent|hadnt|isnt|arent|doesnt|dont|didnt|cant|cannot|wont|aint|yet to|fail to|failed to|failing to|not a single|without a single|not one|not even|still waiting for|no sign of',
+    'no|not|nor|without|w/o|never|hasnt|havent|hadnt|isnt|arent|doesnt|dont|didnt|cant|cannot|wont|aint|yet to|fail to|failed to|failing to|not a single|without a single|not one|not even|still waiting for|no sign of',
 
   // The score
   winning:
     'winning|leading|lead|led|beating|take the lead|took the lead|taken the lead|have the lead|has the lead|hold the lead',
   losing:
-    'losing|loosing|trailing|trail|trailed|lose|chasing|chasing the game|getting beat|getting beaten|being beaten',
+    'losing|trailing|trail|trailed|lose|chasing|chasing the game|getting beat|getting beaten|being beaten',
   ahead: 'ahead|in front|infront|in the lead|clear|to the good|goes ahead|go ahead',
   behind: 'behind|adrift|fall behind|fell behind|fallen behind|falling behind|in arrears',
   up: 'up',
@@ -34,7 +34,9 @@ export const PHRASES_BY_KEYWORD = {
     'margin|advantage|cushion|difference|diff|gap|edge|differential|apart|between the teams|between the sides|between them|in it',
   deficit: 'deficit',
   level:
-    'level|drawing|draw|drawn|tied|tie|tied up|all square|square|even game|even score|score is even|scores are even|scores even|game is even|its even|deadlocked|deadlock|stalemate|score is equal|scores are equal|scores equal|level pegging|on level terms|being held|neck and neck|all level|all tied|lvl',
+    'level|drawing|draw|drawn|tied|tie|tied up|all square|square|even game|even score|score is even|scores are even|scores even|game is even|its even|deadlocked|deadlock|stalemate|score is equal|scores are equal|scores equal|level pegging|on level terms|being held|neck and neck|all level|all tied|lvl|no winner',
+  goalless:
+    'goalless|scoreless|goal less|goaless|no score|bore draw|drawing a blank|goalless draw|scoreless draw',
   all: 'all|apiece',
   more: 'more|extra|additional|higher|greater|better',
   fewer: 'fewer|less|lower|worse',
@@ -47,7 +49,7 @@ export const PHRASES_BY_KEYWORD = {
   each: 'each|per team|per side|a piece|a side each',
   match: 'match|matches|game|fixture|contest|affair|encounter|theres|there|ref|referee',
   total:
-    'total|totalling|totaling|combined|overall|altogether|in all|aggregate|all together|tot|match total|game total|both teams combined|both sides combined|between both teams|between both sides|between the two teams|between the two sides|across both teams|across both sides|together|teams combine for|sides combine for|both teams combine for|both teams together|average',
+    'total|totalling|totaling|combined|overall|altogether|in all|aggregate|all together|tot|match total|game total|both teams combined|both sides combined|between both teams|between both sides|between the two teams|between the two sides|across both teams|across both sides|together|teams combine for|sides combine for|both teams combine for|both teams together',
 
   // Amounts
   plus: '+|plus',
@@ -63,7 +65,7 @@ export const PHRASES_BY_KEYWORD = {
   minutes:
     "minute|min|mins|m|mn|'|minute mark|min mark|minutes played|mins played|minutes of play|minutes gone|mins gone|minutes on the clock",
   after:
-    'after|since|beyond|later than|post|starting|starting from|starting at|start at|start from|beginning at|no earlier than|not before|not until|aftr|aft|only after|at or after|on or after',
+    'after|since|beyond|later than|post|starting|starting from|starting at|start at|start from|beginning at|no earlier than|not before|not until|only after|at or after|on or after',
   past: 'past',
   from: 'from|only from',
   before:
@@ -72,18 +74,18 @@ export const PHRASES_BY_KEYWORD = {
   by: 'by',
   to: 'to|through|thru|toward|in favour of|in favor of',
   between: 'between|btw|btwn|b/w|only between',
-  in: 'in|within|during|throughout|across|in the space of|in a span of|only in|only during|only within|into',
+  in: 'in|within|during|throughout|across|in the space of|in a span of|only in|only during|only within|into|per',
   inside: 'inside',
   for: 'for|only for|on behalf of',
   at: 'at|@|around|on|only at|going into|heading into',
   against: 'against',
   first: 'first|1st|opening|initial',
   last: 'last|the past|in past|previous|prev|preceding|latest|recent|most recent|rolling|l',
-  final: 'final|closing|dying',
+  final: 'final|closing|dying|into the last|entering the last',
   remaining:
     'left|to go|remaining|to play|left to play|from time|from the end|from full time|before the end|before full time',
   onwards:
-    'onward|or later|and later|and beyond|and after|or after|to the end|until the end|till the end|to full time|until full time|till full time|to ft|to end',
+    'onward|or later|and later|and beyond|to the end|until the end|till the end|to full time|until full time|till full time|to ft|to end',
   spell: 'window|spell|span|period|stretch|interval of|burst|straight|in a row|running|consecutive',
   ofMatch: 'of the match|of the game|of a match|of a game|of normal time|of regulation|of the 90',
   firstHalf: 'first half|1st half|1h|h1|fh|opening half|first period|1 half',
@@ -98,7 +100,7 @@ export const PHRASES_BY_KEYWORD = {
   repeat:
     'repeat|repeating|repeated|again|re alert|realert|retrigger|re trigger|renotify|re notify|refire|rearm|re arm|remind me again|spam me|spam|repeats',
   every:
-    'every|per|once every|once per|once in|one alert every|one alert per|one notification every|one notification per|one ping every|one ping per|1 alert every|1 alert per|1 ping per|1 notification per|more often than every',
+    'every|1 per|one per|once every|once per|once in|one alert every|one alert per|one notification every|one notification per|one ping every|one ping per|1 alert every|1 alert per|1 ping per|1 notification per|more often than every',
 
   // Leagues
   except: 'except|except for|excluding|exclude|apart from|other than|outside|but not|skip|ignore',
@@ -131,4 +133,4 @@ export const FILLER_PHRASES = `
   any competition|all games|all matches|every game|every match|league|competition|anywhere|worldwide|
   condition|true|met|following|these|those|thing|something|situation|scenario|type|kind|sort|to their name|
   on the board|to show for it|according to guru|according to the model|model|pre match|prematch|pregame|
-  pre game|before kickoff|before kick off|limit to|limited to|restrict to|restricted to|stick to|x|lol|asap`;
+  pre game|before kickoff|before kick off|limit to|limited to|restrict to|restricted to|stick to|average|avg|mean|sometime|somewhere|im after|enough|is fine|is enough|give|leave|says|thinks|reckons|held|turn into|x|lol|asap`;

@@ -12,12 +12,12 @@ export const PHRASES_BY_METRIC: Record<Metric, string> = {
   attacks: 'attack|att|atk|atks',
   dangerousAttacks: `dangerous attack|da|das|d.a.|d/a|danger attack|dang attack|dang. attack|dang att|dangerous att|
     d attack|dangerous one`,
-  corners: 'corner|corner kick|ck|cks|crn|cnr|crnr|corers|comers',
+  corners: 'corner|corner kick|ck|cks|crn|cnr|crnr',
   cards: 'card|booking|booked|caution|cautioned|player booked|in the book|carded',
   redCards: `red card|red|rc|redcard|straight red|sending off|sendings off|send off|sent off|dismissal|dismissed|
     player sent off|man sent off|men sent off|player is sent off|player gets sent off|player gets a red|
     player gets a red card|ejection|ejected|marching orders|red carded|early bath`,
-  fouls: 'foul|fowl|fouled',
+  fouls: 'foul|fouled',
   saves: 'save|stops',
   pressure: 'pressure|press|pressure level|pressure score|attacking pressure|intensity|attacking intensity',
   momentum: 'momentum|mom|momo|momentum score|momentum level',
@@ -44,14 +44,14 @@ export const PHRASES_BY_SUBJECT: Record<Exclude<Subject, 'unsupported'>, string>
   trailing: 'loser|trailer|chaser',
   either: `a team|a side|one team|one side|1 team|1 side|any team|any side|either team|either side|either one|
     some team|someone|somebody|anyone|anybody|whoever|whichever team|whichever side|one of the teams|
-    one of the sides|one of them|either of the teams|either of them|a single team|single team|a single side|a club|a keeper|a goalkeeper|a goalie|one keeper|one goalkeeper|any keeper|any goalkeeper|
+    one of the sides|one of them|either of the teams|either of them|a single team|single team|a single side|a club|
     at least one team|at least one side|one of the two teams`,
-  both: 'both|each team|each side|each keeper|each goalkeeper|both of them|both of the teams|both ends|the two teams each',
+  both: 'both|each team|each side|both of them|both of the teams|both ends|the two teams each',
   neither: 'neither|nobody|no one|noone|no team|no side',
   same: 'same|that team|that side|this team|said team',
   pronoun: 'they|their|them|theyre|theyve|he|his|hes',
   opponent: `opponent|opposition|opposing|opp|opps|oppo|other team|other side|the other|other lot|rival|
-    their opponent|their opposition|their rival|other keeper`,
+    their opponent|their opposition|their rival`,
 };
 
 export const PHRASES_BY_COMPARATOR: Record<Comparator, string> = {
@@ -70,7 +70,7 @@ export const MEANING_BY_PHRASES: Record<string, Meaning> = {
   'or so|upwards': { kind: 'postfixComparator', comparator: 'atLeast' },
   'on the dot|on the nose': { kind: 'postfixComparator', comparator: 'exactly' },
 
-  'nil|nought|zip|zilch|nothing': { kind: 'number', value: 0 },
+  'nil|nought|zip|zilch|nothing|none': { kind: 'number', value: 0 },
   'a single|single|lone|solitary': { kind: 'number', value: 1 },
   'a couple|couple|a pair|twice': { kind: 'number', value: 2 },
   'a few|several|thrice': { kind: 'number', value: 3 },
@@ -99,7 +99,7 @@ export const MEANING_BY_PHRASES: Record<string, Meaning> = {
   },
   'once per match|once per game|once a match|once a game|only once|just once|once only|one alert per match|one alert per game|one notification per match|one notification per game|one time only':
     { kind: 'setting', settings: { cooldownMin: 90 } },
-  'any of|any one of|one of these|one of the following|at least one of|either of these|either of the following|match any|any condition|whichever comes first|whichever happens first|whichever is first|whichever first|whichever|whatever comes first|either will do|either is fine|either one will do|any will do|any one will do':
+  'any of|any of them|any one of|one of these|one of the following|at least one of|either of these|either of the following|match any|any condition|whichever comes first|whichever happens first|whichever is first|whichever first|whichever|whatever comes first|either will do|either is fine|either one will do|any will do|any one will do':
     { kind: 'setting', settings: { logic: 'any' } },
   'all of|match all|all conditions|all at once|both at once|both conditions|all three|all together now': {
     kind: 'setting',

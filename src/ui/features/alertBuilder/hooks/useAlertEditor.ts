@@ -35,12 +35,14 @@ export function useAlertEditor(initialDraft: AlertDraft, alertId: string | undef
   const getErrorMessage = useErrorMessage();
   const schema = useMemo(() => createAlertFormSchema(t), [t]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: toFormValues(initialDraft) });
-  const { control, trigger, reset, getValues, handleSubmit, formState } = form;
+  const { control, subscribe, trigger, reset, getValues, handleSubmit, formState } = form;
 
   // One edit can fix or break another field, so every change validates the whole form.
-  const values = useWatch({ control });
-  useEffect(() => void trigger(), [values, trigger]);
-  const validValues = schema.safeParse(values).data;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => void trigger() }),
+    [subscribe, trigger],
+  );
+  const validValues = schema.safeParse(useWatch({ control })).data;
 
   useSharedDraft(alertId, reset);
 

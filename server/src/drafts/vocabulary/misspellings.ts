@@ -1,0 +1,41 @@
+/** Typos that edit distance cannot be trusted with: very short words, and slips that spell another English word. */
+const MISSPELLINGS_BY_WORD = {
+  after: 'aftr aft afta',
+  and: 'adn nad anf nd',
+  away: 'awy awat sway',
+  before: 'bfore',
+  both: 'bot bth',
+  cards: 'cars carts cads crds',
+  corners: 'corers comers corns coroners cornets',
+  fav: 'fvr fab',
+  first: 'fist frist frst',
+  fouls: 'fowls fowl founds fools',
+  goals: 'gaols gaol goats gals goas coals',
+  half: 'hlf haf hald',
+  has: 'hsa ahs',
+  home: 'hom hme hone',
+  last: 'lst lat',
+  least: 'lest',
+  less: 'les',
+  losing: 'loosing',
+  minutes: 'minuets minuet minuts mns mints',
+  more: 'mor mre moar',
+  over: 'ovr oer',
+  red: 'rde',
+  saves: 'savs',
+  shots: 'shorts shits shts shos',
+  team: 'tem tam teem',
+  tell: 'tel',
+  than: 'thn tha',
+  the: 'teh hte th',
+  under: 'undr udder',
+  when: 'wen whn',
+  winning: 'wining whining',
+  with: 'wth wit wih',
+};
+
+export const WORD_BY_MISSPELLING = new Map(
+  Object.entries(MISSPELLINGS_BY_WORD).flatMap(([word, misspellings]) =>
+    misspellings.split(' ').map(misspelling => [misspelling, word] as const),
+  ),
+);
