@@ -24,7 +24,7 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** False when the content brings its own list; the sheet then takes the full height. */
   scrollable?: boolean;
-  /** Called for the close button, the scrim, a downward drag and Android's back button. */
+  /** Called for the close button, the scrim, a downward drag and Android's back button. Must hide the sheet. */
   onClose: () => void;
   children?: ReactNode;
 }

@@ -19,6 +19,8 @@ const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Item>);
 const BACK_TO_TOP_CLEARANCE = 64;
 // FlashList chooses the sticky header in JavaScript, so its offset is driven there too and the two stay in step.
 const STICKY_HEADER_CONFIG = { useNativeDriver: false };
+// Near the top, a match that goes live comes into view. Further down, the rows on screen stay in place.
+const VISIBLE_POSITION_CONFIG = { autoscrollToTopThreshold: TITLE_BAR_HEIGHT };
 const getItemKey = (item: Item) => item.key;
 const getItemType = (item: Item) => item.type;
 
@@ -93,6 +95,7 @@ export function MatchList(props: MatchListProps) {
           getItemType={getItemType}
           stickyHeaderIndices={groupIndices}
           stickyHeaderConfig={STICKY_HEADER_CONFIG}
+          maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
           onScroll={onScroll}
           scrollEventThrottle={16}
           onContentSizeChange={(_width, height) => setContentHeight(height)}

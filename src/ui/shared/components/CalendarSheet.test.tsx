@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { renderWithProviders } from '../testing/render';
+import { DateRangeSheet } from './CalendarSheet';
+
+test('two days picked in reverse order make an ordered range', async () => {
+  const onChange = jest.fn();
+  const { user } = await renderWithProviders(
+    <DateRangeSheet
+      visible
+      title="Dates"
+      value={{ from: '2027-01-04', to: '2027-01-05' }}
+      onChange={onChange}
+      onClose={jest.fn()}
+    />,
+  );
+
+  await user.press(screen.getByRole('button', { name: /20 January 2027/ }));
+  await user.press(screen.getByRole('button', { name: /12 January 2027/ }));
+  await user.press(screen.getByRole('button', { name: 'Use these dates' }));
+
+  expect(onChange).toHaveBeenCalledWith({ from: '2027-01-12', to: '2027-01-20' });
+});

@@ -1,0 +1,28 @@
+import { darkColors, lightColors } from './colors';
+import { getSeriesColors, hasTextContrast } from './seriesColors';
+
+const darkTheme = { colors: darkColors, isDark: true };
+const lightTheme = { colors: lightColors, isDark: false };
+
+test.each([darkTheme, lightTheme])('navy and yellow become readable on a card when isDark=$isDark', theme => {
+  const { home, away } = getSeriesColors('#001060', '#FFE600', theme);
+
+  expect(hasTextContrast(home, theme.colors.surface)).toBe(true);
+  expect(hasTextContrast(away, theme.colors.surface)).toBe(true);
+});
+
+test('a colour that is already readable is unchanged', () => {
+  expect(getSeriesColors('#d4101a', '#1f74b8', lightTheme)).toEqual({ home: '#d4101a', away: '#1f74b8' });
+});
+
+test.each([
+  ['similar', '#C8102E'],
+  ['neutral', '#FFFFFF'],
+  ['missing', undefined],
+  ['malformed', 'not a colour'],
+])('uses the default pair when the away colour is %s', (_description, awayColor) => {
+  expect(getSeriesColors('#D4101A', awayColor, darkTheme)).toEqual({
+    home: darkColors.primaryText,
+    away: darkColors.seriesAway,
+  });
+});
