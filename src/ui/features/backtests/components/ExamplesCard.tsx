@@ -31,6 +31,7 @@ function ExampleRow({ example, onPress }: { example: BacktestExample; onPress: (
       label={`${homeTeam.name} ${score} ${awayTeam.name}`}
       description={details.join(' · ')}
       onPress={onPress}
+      style={styles.row}
     />
   );
 }
@@ -58,4 +59,7 @@ export function ExamplesCard({
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexDirection: 'row', gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  badges: { flexDirection: 'row', gap: spacing.xxs },
+});

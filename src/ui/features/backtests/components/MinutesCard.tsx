@@ -25,6 +25,8 @@ export function MinutesCard({ countsByMinute }: { countsByMinute: number[] }) {
 
   const [from, to] = [formatMinute(busiest.firstMinute), formatMinute(busiest.lastMinute)];
   const range = from === to ? from : t('backtests.minutes.range', { from, to });
+  // Three-digit counts do not fit side by side on a small phone.
+  const isCrowded = maxCount >= 100;
   const labelProps = {
     variant: 'micro',
     align: 'center',
@@ -46,7 +48,7 @@ export function MinutesCard({ countsByMinute }: { countsByMinute: number[] }) {
               weight={isBusy ? 'bold' : 'regular'}
               color={isBusy ? 'text' : 'textMuted'}
             >
-              {count > 0 ? formatCount(count) : ''}
+              {count > 0 && (isBusy || !isCrowded || index % 2 === 0) ? formatCount(count) : ''}
             </AppText>
             <View
               style={[

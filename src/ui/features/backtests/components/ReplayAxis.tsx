@@ -10,47 +10,48 @@ const TICK_INTERVAL_MINUTES = 15;
 
 const countGoals = (minute: ReplayMinute | undefined) => (minute?.homeScore ?? 0) + (minute?.awayScore ?? 0);
 
-function Mark({ minutes, index, children }: { minutes: ReplayMinute[]; index: number; children: ReactNode }) {
-  return (
-    <View style={[styles.mark, { left: `${(100 * (index + 0.5)) / minutes.length}%` }]}>{children}</View>
-  );
+interface MarkRowProps {
+  minutes: ReplayMinute[];
+  isMarked: (minute: ReplayMinute, index: number) => boolean;
+  renderMark: (minute: ReplayMinute) => ReactNode;
 }
 
-/** A bell at each trigger and a ball at each goal, aligned with the strips. */
-export function ReplayMarks({ minutes }: { minutes: ReplayMinute[] }) {
+/** Places marks in line with the strips' minutes. */
+function MarkRow({ minutes, isMarked, renderMark }: MarkRowProps) {
   return (
     <View aria-hidden style={styles.row}>
-      {minutes.map((minute, index) => {
-        const isGoal = index > 0 && countGoals(minute) > countGoals(minutes[index - 1]);
-        if (!minute.isTrigger && !isGoal) return null;
-        return (
-          <Mark key={index} minutes={minutes} index={index}>
-            {minute.isTrigger ? (
-              <Icon name="bell" size={16} color="warning" />
-            ) : (
-              <Icon name="soccer" size={16} />
-            )}
-          </Mark>
-        );
-      })}
-    </View>
-  );
-}
-
-export function ReplayTicks({ minutes }: { minutes: ReplayMinute[] }) {
-  return (
-    <View aria-hidden style={styles.row}>
-      {minutes.map(({ minute, addedMinute }, index) =>
-        minute % TICK_INTERVAL_MINUTES === 0 && addedMinute === 0 ? (
-          <Mark key={index} minutes={minutes} index={index}>
-            <AppText variant="micro" weight="regular" color="textMuted" allowFontScaling={false}>
-              {formatMinute(minute)}
-            </AppText>
-          </Mark>
-        ) : null,
+      {minutes.map(
+        (minute, index) =>
+          isMarked(minute, index) && (
+            <View key={index} style={[styles.mark, { left: `${(100 * (index + 0.5)) / minutes.length}%` }]}>
+              {renderMark(minute)}
+            </View>
+          ),
       )}
     </View>
   );
+}
+
+export function GoalMarks({ minutes }: { minutes: ReplayMinute[] }) {
+  const isGoal = (minute: ReplayMinute, index: number) =>
+    index > 0 && countGoals(minute) > countGoals(minutes[index - 1]);
+  return <MarkRow minutes={minutes} isMarked={isGoal} renderMark={() => <Icon name="soccer" size={16} />} />;
+}
+
+export function TriggerMarks({ minutes }: { minutes: ReplayMinute[] }) {
+  const renderBell = () => <Icon name="bell" size={16} color="warning" />;
+  return <MarkRow minutes={minutes} isMarked={minute => minute.isTrigger} renderMark={renderBell} />;
+}
+
+export function MinuteTicks({ minutes }: { minutes: ReplayMinute[] }) {
+  const isTick = ({ minute, addedMinute }: ReplayMinute) =>
+    minute % TICK_INTERVAL_MINUTES === 0 && addedMinute === 0;
+  const renderTick = ({ minute }: ReplayMinute) => (
+    <AppText variant="micro" weight="regular" color="textMuted" allowFontScaling={false}>
+      {formatMinute(minute)}
+    </AppText>
+  );
+  return <MarkRow minutes={minutes} isMarked={isTick} renderMark={renderTick} />;
 }
 
 const styles = StyleSheet.create({

@@ -20,7 +20,7 @@ import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
 import { spacing } from '@ui/shared/theme';
-import { ReplayMarks, ReplayTicks } from './ReplayAxis';
+import { GoalMarks, MinuteTicks, TriggerMarks } from './ReplayAxis';
 import { ReplayStrip, STATUS_STYLES } from './ReplayStrip';
 
 const STATUSES = ['met', 'notMet', 'noData'] as const;
@@ -114,7 +114,7 @@ function Strips({ replay, selectedIndex }: { replay: Replay; selectedIndex: numb
   );
 }
 
-function MinutesCard({ replay }: { replay: Replay }) {
+function StripsCard({ replay }: { replay: Replay }) {
   const { t } = useTranslation();
   const { minutes } = replay;
   const lastIndex = minutes.length - 1;
@@ -145,8 +145,9 @@ function MinutesCard({ replay }: { replay: Replay }) {
         <View onLayout={onLayout} style={styles.strips}>
           <Strips replay={replay} selectedIndex={selectedIndex} />
           <View style={styles.axis}>
-            <ReplayMarks minutes={minutes} />
-            <ReplayTicks minutes={minutes} />
+            <TriggerMarks minutes={minutes} />
+            <GoalMarks minutes={minutes} />
+            <MinuteTicks minutes={minutes} />
           </View>
         </View>
       </GestureDetector>
@@ -175,7 +176,7 @@ export function ReplayView({ replay }: { replay: Replay }) {
     <>
       <MatchCard replay={replay} />
       {!replay.isLeagueInScope && <Banner tone="warning" message={t('backtests.replay.outOfScope')} />}
-      <MinutesCard replay={replay} />
+      <StripsCard replay={replay} />
     </>
   );
 }

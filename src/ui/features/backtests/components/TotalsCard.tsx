@@ -12,8 +12,8 @@ export function TotalsCard({ backtest }: { backtest: Backtest }) {
   const { matchesScanned, matchesSkipped, triggers, rate, triggeredMatchCount, triggeredMatchShare } =
     backtest;
   const totals = [
-    { label: t('backtests.totals.scanned'), value: matchesScanned.toLocaleString('en-GB') },
-    { label: t('backtests.totals.triggers'), value: triggers.toLocaleString('en-GB') },
+    { label: t('backtests.totals.scanned'), value: matchesScanned.toLocaleString('en') },
+    { label: t('backtests.totals.triggers'), value: triggers.toLocaleString('en') },
     { label: t('backtests.totals.rate'), value: formatPercent(rate, 1) },
   ];
   const share = formatPercent(triggeredMatchShare);
