@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from '../src/app.js';
+import { createCaches } from '../src/caches.js';
 import { systemClock } from '../src/clock.js';
 import { runCommand } from '../src/commands/runCommand.js';
 import { createDatabase } from '../src/database/database.js';
@@ -29,6 +30,7 @@ await runCommand(async () => {
   const accountStandIns = await startAccountStandIns(config.PUBLIC_URL ?? `http://localhost:${config.PORT}`);
   const services = {
     ...accountStandIns.services,
+    ...createCaches(),
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     logger,

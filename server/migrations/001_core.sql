@@ -144,7 +144,7 @@ create table pushes (
 );
 create index on pushes (user_id);
 create index on pushes (match_id);
-create index pushes_pending_index on pushes (next_attempt_at) where state = 'pending';
+create index pushes_pending_index on pushes (match_id, next_attempt_at) where state = 'pending';
 
 create table triggers (
   id uuid primary key default gen_random_uuid(),

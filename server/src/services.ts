@@ -1,4 +1,5 @@
 import { createAccountServices, type AccountServices } from './account/services.js';
+import { createCaches, type Caches } from './caches.js';
 import { systemClock, type Clock } from './clock.js';
 import type { ServerConfig } from './config.js';
 import { createDatabase, type Database } from './database/database.js';
@@ -7,7 +8,7 @@ import { createPushSender } from './push/createPushSender.js';
 import type { PushSender } from './push/pushSender.js';
 
 /** Everything that differs between production, development and tests. The entry point passes it in. */
-export interface Services extends AccountServices {
+export interface Services extends AccountServices, Caches {
   database: Database;
   clock: Clock;
   logger: Logger;
@@ -19,6 +20,7 @@ export function createServices(config: ServerConfig): Services {
   const logger = createLogger(config.LOG_LEVEL);
   return {
     ...createAccountServices(config, systemClock),
+    ...createCaches(),
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     logger,

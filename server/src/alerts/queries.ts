@@ -119,20 +119,3 @@ export async function deleteAlert(database: Queryable, lookup: AlertLookup): Pro
   ]);
   if (rowCount === 0) throw createNotFoundError(lookup);
 }
-
-export interface ActiveAlert {
-  id: string;
-  userId: string;
-  rule: AlertRule;
-}
-
-/** Oldest first. */
-export async function listActiveAlerts(database: Queryable, leagueId: string): Promise<ActiveAlert[]> {
-  const { rows } = await database.query<ActiveAlert>(
-    `select id, user_id as "userId", rule from alerts
-      where active and (rule -> 'leagueIds' = '[]' or rule -> 'leagueIds' ? $1)
-      order by sequence_number`,
-    [leagueId],
-  );
-  return rows;
-}

@@ -4,13 +4,14 @@ import type { RegisterRoutes } from '../http/api.js';
 import { describeFields, getIssueFields } from '../http/errors.js';
 import { errorResponses } from '../http/schemas.js';
 import { toMarket } from '../matches/market.js';
-import { ingestMatch } from './ingestMatch.js';
-import { feedMatchSchema } from './schemas.js';
+import { ingestMatches } from './ingestMatch.js';
+import { feedMatchSchema, type FeedMatch } from './schemas.js';
 
 const MAX_BATCH_SIZE = 1000;
 const BODY_LIMIT_BYTES = 32 * 1024 * 1024;
 
 const problemsSchema = z.array(z.object({ index: z.int(), message: z.string() }));
+type Problems = z.output<typeof problemsSchema>;
 
 const ingestResultSchema = z.object({
   acceptedCount: z.int().describe('Valid updates, those that changed nothing included.'),
@@ -19,6 +20,9 @@ const ingestResultSchema = z.object({
 });
 
 export const registerFeedRoutes: RegisterRoutes = (api, services) => {
+  // Loading every active alert takes seconds, which the first update should not wait for.
+  api.addHook('onListen', () => services.activeAlertCache.refresh(services.database));
+
   api.post(
     '/ingest/matches',
     {
@@ -32,27 +36,25 @@ export const registerFeedRoutes: RegisterRoutes = (api, services) => {
       },
     },
     async ({ body }) => {
-      const result: z.output<typeof ingestResultSchema> = {
-        acceptedCount: 0,
-        rejectedMatches: [],
-        warnings: [],
-      };
+      const validMatches: FeedMatch[] = [];
+      const rejectedMatches: Problems = [];
+      const warnings: Problems = [];
       for (const [index, input] of body.matches.entries()) {
         const { data: match, error } = feedMatchSchema.safeParse(input);
         if (error) {
-          result.rejectedMatches.push({ index, message: describeFields(getIssueFields(error)) });
+          rejectedMatches.push({ index, message: describeFields(getIssueFields(error)) });
           continue;
         }
         if (match.market && !toMarket(match.market)) {
-          result.warnings.push({
+          warnings.push({
             index,
             message: 'market was ignored: home, draw and away must all be above 1',
           });
         }
-        await ingestMatch(services, match);
-        result.acceptedCount++;
+        validMatches.push(match);
       }
-      return result;
+      await ingestMatches(services, validMatches);
+      return { acceptedCount: validMatches.length, rejectedMatches, warnings };
     },
   );
 };

@@ -9,6 +9,7 @@ import {
 } from '../http/schemas.js';
 import { findTimeline } from '../timeline/queries.js';
 import { getLocalDay } from './days.js';
+import { sendEncodedBody } from './matchListCache.js';
 import { buildMatchStats } from './matchStats.js';
 import { getMatchRecord, listDayMatches } from './queries.js';
 import { matchSchema, matchStatsSchema, matchStatusSchema, type Match } from './schemas.js';
@@ -31,7 +32,7 @@ function filterMatches(matches: Match[], { league, status }: z.output<typeof mat
   );
 }
 
-export const registerMatchRoutes: RegisterRoutes = (api, { database, clock }) => {
+export const registerMatchRoutes: RegisterRoutes = (api, { database, clock, matchListCache }) => {
   api.get(
     '/matches',
     {
@@ -41,10 +42,13 @@ export const registerMatchRoutes: RegisterRoutes = (api, { database, clock }) =>
         response: { 200: z.object({ matches: z.array(matchSchema) }), ...errorResponses },
       },
     },
-    async ({ query }) => {
+    async ({ query }, reply) => {
       const now = clock.now();
-      const day = query.date ?? getLocalDay(now, query.timeZone);
-      return { matches: filterMatches(await listDayMatches(database, day, query.timeZone, now), query) };
+      const body = await matchListCache.getBody(JSON.stringify(query), now, async () => {
+        const day = query.date ?? getLocalDay(now, query.timeZone);
+        return { matches: filterMatches(await listDayMatches(database, day, query.timeZone, now), query) };
+      });
+      return sendEncodedBody(reply, body);
     },
   );
 

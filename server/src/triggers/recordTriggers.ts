@@ -7,50 +7,80 @@ import type { TriggerSnapshot } from './schemas.js';
 
 export interface NewTrigger extends MatchTime {
   alertId: string;
-  userId: string;
   cooldownMin: number;
   snapshot: TriggerSnapshot;
 }
 
-/**
- * Stores the triggers of one match update, with one push per user, and enqueues one job for them.
- * The row locks make a concurrent deletion of a user or an alert drop its trigger, not fail the update.
- */
+interface AlertOwner extends QuietHours {
+  alertId: string;
+  userId: string;
+}
+
+interface NewPush {
+  id: string;
+  userId: string;
+  state: 'pending' | 'quietHours';
+}
+
+/** Oldest alert first. The locks make a concurrent deletion of a user or an alert drop its trigger, not fail the update. */
+async function lockAlertOwners(transaction: Transaction, alertIds: string[]): Promise<AlertOwner[]> {
+  const { rows } = await transaction.query<AlertOwner>(
+    `select alerts.id as "alertId", user_id as "userId",
+            quiet_start as "quietStart", quiet_end as "quietEnd", time_zone as "timeZone"
+       from users join alerts on user_id = users.id
+      where alerts.id = any($1)
+      order by sequence_number
+        for key share of users, alerts`,
+    [alertIds],
+  );
+  return rows;
+}
+
+function createPushesByUserId(owners: AlertOwner[], now: Date): Map<string, NewPush> {
+  const isQuiet = createQuietHoursCheck(now);
+  return new Map(
+    owners.map(owner => [
+      owner.userId,
+      { id: randomUUID(), userId: owner.userId, state: isQuiet(owner) ? 'quietHours' : 'pending' },
+    ]),
+  );
+}
+
+const INSERT_PUSHES_AND_TRIGGERS_SQL = `
+  with inserted_pushes as (
+    insert into pushes (id, user_id, state, match_id, next_attempt_at, created_at)
+    select *, $3, $4, $4 from jsonb_to_recordset($1) as input (id uuid, "userId" uuid, state text)
+  )
+  insert into triggers (alert_id, user_id, push_id, minute, added_minute, cooldown_min, snapshot, match_id, created_at)
+  select *, $3, $4
+    from jsonb_to_recordset($2) as input ("alertId" uuid, "userId" uuid, "pushId" uuid, minute smallint,
+                                          "addedMinute" smallint, "cooldownMin" smallint, snapshot jsonb)`;
+
+/** Stores the triggers of one match update, with one push per user, and enqueues one job for them. */
 export async function recordTriggers(
   transaction: Transaction,
   matchId: string,
   triggers: NewTrigger[],
   now: Date,
-): Promise<void> {
-  if (triggers.length === 0) return;
-  const { rows: users } = await transaction.query<QuietHours & { id: string }>(
-    `select id, quiet_start as "quietStart", quiet_end as "quietEnd", time_zone as "timeZone"
-       from users where id = any($1) for key share`,
-    [triggers.map(trigger => trigger.userId)],
-  );
-  const isQuiet = createQuietHoursCheck(now);
-  const pushes = users.map(user => ({
-    id: randomUUID(),
-    userId: user.id,
-    state: isQuiet(user) ? 'quietHours' : 'pending',
+): Promise<{ deletedAlertIds: string[] }> {
+  if (triggers.length === 0) return { deletedAlertIds: [] };
+  const triggersByAlertId = new Map(triggers.map(trigger => [trigger.alertId, trigger]));
+  const owners = await lockAlertOwners(transaction, [...triggersByAlertId.keys()]);
+  const pushesByUserId = createPushesByUserId(owners, now);
+  const pushes = [...pushesByUserId.values()];
+  const rows = owners.map(({ alertId, userId }) => ({
+    userId,
+    pushId: pushesByUserId.get(userId)?.id,
+    ...triggersByAlertId.get(alertId),
   }));
-  await transaction.query(
-    `insert into pushes (id, user_id, state, match_id, next_attempt_at, created_at)
-     select *, $2, $3, $3 from json_to_recordset($1) as input (id uuid, "userId" uuid, state text)`,
-    [JSON.stringify(pushes), matchId, now],
-  );
-
-  const pushIdsByUserId = new Map(pushes.map(push => [push.userId, push.id]));
-  const rows = triggers.map(trigger => ({ ...trigger, pushId: pushIdsByUserId.get(trigger.userId) }));
-  await transaction.query(
-    `insert into triggers (alert_id, user_id, push_id, minute, added_minute, cooldown_min, snapshot, match_id, created_at)
-     select input.*, $2, $3
-       from json_to_recordset($1) as input ("alertId" uuid, "userId" uuid, "pushId" uuid, minute smallint,
-                                            "addedMinute" smallint, "cooldownMin" smallint, snapshot jsonb)
-       join alerts on alerts.id = input."alertId"
-      order by alerts.sequence_number
-        for key share of alerts`,
-    [JSON.stringify(rows), matchId, now],
-  );
+  await transaction.query(INSERT_PUSHES_AND_TRIGGERS_SQL, [
+    JSON.stringify(pushes),
+    JSON.stringify(rows),
+    matchId,
+    now,
+  ]);
   if (pushes.some(push => push.state === 'pending')) await enqueuePushJob(transaction, matchId);
+
+  const storedAlertIds = new Set(owners.map(owner => owner.alertId));
+  return { deletedAlertIds: [...triggersByAlertId.keys()].filter(alertId => !storedAlertIds.has(alertId)) };
 }

@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { onTestFinished } from 'vitest';
 import { buildApp } from '../../src/app.js';
+import { createCaches } from '../../src/caches.js';
 import { createRunnerOptions } from '../../src/jobs/startWorker.js';
 import { taskDefinitions } from '../../src/jobs/taskList.js';
 import { createLogger } from '../../src/logger.js';
@@ -23,6 +24,7 @@ export async function buildTestApp(overrides = {}) {
   const sentPushes = [];
   const sentMails = [];
   const services = {
+    ...createCaches(),
     database,
     clock: createTestClock(),
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
