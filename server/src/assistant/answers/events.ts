@@ -144,6 +144,11 @@ function answerEvents(context: AnswerContext, kind: EventKind, knownCount = 0): 
     return createAnswer([`No ${kind.noun}s ${scope}.`, ...describeEvents(context, spanEvents)]);
 
   const selectedEvents = selectByOrder(context, events);
+  if (side && selectedEvents.length > 1) {
+    return createAnswer([
+      `${formatBold(formatQuantity(events.length, kind.noun))} ${scope}: ${formatEventList(events)}.`,
+    ]);
+  }
   const hasCount = selectedEvents.length > 1 || mentions(context, 'quantity');
   return createAnswer([
     hasCount && `${formatBold(formatQuantity(events.length, kind.noun))} ${scope}.`,

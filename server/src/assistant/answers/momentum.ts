@@ -21,7 +21,7 @@ function findSideOnTop(pressure: Score, margins: typeof CURRENT_MARGINS): TeamSi
   return Math.abs(pressure.home - pressure.away) >= margins.edge ? findLeader(pressure) : undefined;
 }
 
-function describeCurrentBalance({ names }: AnswerContext, pressure: Score): string {
+function describeCurrentBalance({ names, question }: AnswerContext, pressure: Score): string {
   const side = findSideOnTop(pressure, CURRENT_MARGINS);
   if (!side) {
     const mood =
@@ -33,7 +33,9 @@ function describeCurrentBalance({ names }: AnswerContext, pressure: Score): stri
   const opponent = getOpponent(side);
   const verdict =
     pressure[side] - pressure[opponent] >= CURRENT_MARGINS.dominant ? 'are well on top' : 'have the edge';
-  return `${formatBold(names[side])} ${verdict} right now, with pressure of ${pressure[side]} to ${formatPossessive(names[opponent])} ${pressure[opponent]}.`;
+  const subject =
+    question.side === opponent ? `It’s ${formatBold(names[side])} who` : formatBold(names[side]);
+  return `${subject} ${verdict} right now, with pressure of ${pressure[side]} to ${formatPossessive(names[opponent])} ${pressure[opponent]}.`;
 }
 
 function describeSpanBalance(context: AnswerContext, pressure: Score, span: Span): string {

@@ -53,7 +53,9 @@ function listFactorPhrases(factors: Factor[], side: TeamSide, namesUnit: boolean
     .slice(0, MAX_REASON_COUNT)
     .map(({ key, effectPoints }, index) => {
       const effect =
-        namesUnit && index === 0 ? `worth ${formatQuantity(effectPoints, 'percentage point')}` : effectPoints;
+        namesUnit && index === 0
+          ? `worth ${formatQuantity(effectPoints, 'percentage point')}`
+          : formatQuantity(effectPoints, 'point');
       return `${FACTOR_PHRASES[key]} (${effect})`;
     });
 }
@@ -76,9 +78,13 @@ function answerFactors(context: AnswerContext): Answer {
   const isLevel = state !== null && state.score.home === state.score.away;
   const drawReason =
     outcome === 'draw' && isLevel ? ', because it’s level and every goalless minute helps it' : '';
+  const qualifier =
+    outcome === prediction.likeliestOutcome
+      ? drawReason
+      : `, so ${describeOutcome(context, prediction.likeliestOutcome)} ${isPast ? 'was' : 'is'} likelier`;
   return createAnswer(
     [
-      `${isPast ? 'Before kick-off I had' : 'I have'} ${describeOutcome(context, outcome)} at ${formatBold(formatPercent(probabilities[outcome]))}${drawReason}.`,
+      `${isPast ? 'Before kick-off I had' : 'I have'} ${describeOutcome(context, outcome)} at ${formatBold(formatPercent(probabilities[outcome]))}${qualifier}.`,
       strongerReasons.length > 0 && `${names[strongerSide]} ${have} ${formatList(strongerReasons)}.`,
       weakerReasons.length > 0 &&
         `Against that, ${names[getOpponent(strongerSide)]} ${have} ${formatList(weakerReasons)}.`,

@@ -1,4 +1,10 @@
-import { formatBold, formatPercent, formatQuantity, formatScore } from '../../language/phrases.js';
+import {
+  capitalize,
+  formatBold,
+  formatPercent,
+  formatQuantity,
+  formatScore,
+} from '../../language/phrases.js';
 import { createPrediction, getDistribution } from '../../predictions/createPrediction.js';
 import { describeTimeLeft } from '../../predictions/factors.js';
 import { KICKOFF_STATE } from '../../predictions/model/matchState.js';
@@ -51,7 +57,7 @@ function findThreshold(text: string): { minCount: number; isUnder: boolean } | u
 function describeGoalRate({ state, names }: AnswerContext, { rates }: ScoreDistribution): string {
   const split = `${rates.home.toFixed(1)} for ${names.home} and ${rates.away.toFixed(1)} for ${names.away}`;
   if (!state) return `I expect about ${getSum(rates).toFixed(1)} goals: ${split}.`;
-  return `I expect about ${getSum(rates).toFixed(1)} more goals ${describeTimeLeft(state)}: ${split}.`;
+  return `${capitalize(describeTimeLeft(state))}, I expect ${getSum(rates).toFixed(1)} more goals: ${split}.`;
 }
 
 /** The goals expected between two minutes are the difference between those remaining at each. */

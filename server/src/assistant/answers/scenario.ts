@@ -124,5 +124,8 @@ export function answerScenario(context: AnswerContext): Answer {
     const others = hypotheses.length === 1 ? [describeOtherOutcomes(context, probabilities, outcome)] : [];
     return [`${condition}, ${subject} ${change}.`, ...others];
   });
-  return createAnswer(sentences, { source: describeSource(context) });
+  const isAlreadyLevel = state !== null && mentions(context, 'equalise') && !findLeader(context.score);
+  return createAnswer([isAlreadyLevel && 'It’s already level.', ...sentences], {
+    source: describeSource(context),
+  });
 }

@@ -88,10 +88,16 @@ function answerOverview(context: AnswerContext, span?: Span): Answer {
   });
   if (sentences.length === 0)
     return createFreeReply(`I don’t have stats ${span?.label ?? 'for this match'}.`);
-  return createAnswer(sentences.slice(0, 2), {
-    comparisons: listComparisons(context, OVERVIEW_STATS, span),
-    source: describeSource(context),
-  });
+  const [firstSentence = '', secondSentence] = sentences;
+  const subject = Object.values(context.names).find(name => firstSentence.startsWith(`${name} `));
+  const isSameSubject = subject !== undefined && secondSentence?.startsWith(`${subject} `);
+  return createAnswer(
+    [firstSentence, isSameSubject ? secondSentence?.replace(subject, 'They') : secondSentence],
+    {
+      comparisons: listComparisons(context, OVERVIEW_STATS, span),
+      source: describeSource(context),
+    },
+  );
 }
 
 export function answerStatistic(context: AnswerContext): Answer {
