@@ -13,6 +13,8 @@ export const queryKeys = {
   matchTriggers: (matchId: string) => ['matchTriggers', matchId],
   triggerGroup: (matchId: string, triggerId: string | undefined) => ['matchTriggers', matchId, triggerId],
   matchFilters: ['matchFilters'],
+  matchPredictions: (matchId: string) => ['matchPredictions', matchId],
+  guruRecord: ['guruRecord'],
 
   alerts: ['alerts'],
   alertPreview: (rule: object | undefined) => ['alertPreview', rule],

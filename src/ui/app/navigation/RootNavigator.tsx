@@ -10,6 +10,7 @@ import { BacktestScreen, ReplayScreen } from '@ui/features/backtests';
 import { FollowLeaguesScreen } from '@ui/features/leagues';
 import { MatchScreen } from '@ui/features/matchDetail';
 import { PlansScreen } from '@ui/features/plans';
+import { GuruRecordScreen } from '@ui/features/predictions';
 import {
   CheckEmailScreen,
   NotificationPromptScreen,
@@ -47,6 +48,7 @@ const mainScreens = (
     <Stack.Screen name="Triggers" component={TriggersScreen} />
     <Stack.Screen name="Backtest" component={BacktestScreen} />
     <Stack.Screen name="Replay" component={ReplayScreen} />
+    <Stack.Screen name="GuruRecord" component={GuruRecordScreen} />
     <Stack.Screen name="FollowLeagues" component={FollowLeaguesScreen} />
     <Stack.Screen name="Plans" component={PlansScreen} options={{ animation: 'slide_from_bottom' }} />
   </>

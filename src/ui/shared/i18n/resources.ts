@@ -8,6 +8,7 @@ export { errors } from './en/errors';
 export { matchDetail } from './en/matchDetail';
 export { matches } from './en/matches';
 export { plans } from './en/plans';
+export { predictions } from './en/predictions';
 export { signIn } from './en/signIn';
 export { headToHead } from './en/headToHead';
 export { leagues } from './en/leagues';

@@ -1,6 +1,7 @@
 import type { Match } from '@data/api/generated/types.gen';
 import { AskGuruTab } from '@ui/features/assistant';
 import { HeadToHeadTab } from '@ui/features/headToHead';
+import { GuruVisionTab } from '@ui/features/predictions';
 import type { MatchScreenState } from '../hooks/useMatchScreen';
 import { StatsTab } from './StatsTab';
 
@@ -16,6 +17,8 @@ export function MatchTabContent({ match, screen }: { match: Match; screen: Match
           onSelectTab={screen.selectTab}
         />
       );
+    case 'guruVision':
+      return <GuruVisionTab match={match} onAskGuru={screen.askGuru} />;
     case 'headToHead':
       return <HeadToHeadTab match={match} />;
     case 'askGuru':

@@ -1,0 +1,2 @@
+export { GuruVisionTab } from './components/GuruVisionTab';
+export { GuruRecordScreen } from './screens/GuruRecordScreen';
