@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeSearchText } from './searchText';
 
 export const MATCH_GROUPS = ['live', 'upcoming', 'finished'] as const;
 export const MARKET_FILTERS = ['any', 'agrees', 'disagrees', 'value'] as const;
@@ -100,15 +101,6 @@ export function filterMatches<Match extends FilterableMatch>(
       passesMarketFilter(match, filters) &&
       isInMarketRange(match, filters),
   );
-}
-
-/** Lower-cases `text` and removes its accents. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
 }
 
 export function searchMatches<Match extends FilterableMatch>(matches: Match[], searchText: string): Match[] {

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
-import { addDaysToIsoDay, formatDate, toIsoDay } from '../format/dates';
-import { fonts, useTheme } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import { formatDate, toIsoDay } from '../format/dates';
+import { COMPACT_FONT_SCALE, fonts, radii, toneColors, useTheme, type ColorName } from '../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -26,17 +29,60 @@ interface MonthViewProps extends Pick<CalendarSheetProps, 'minDay' | 'maxDay'> {
   onSelectDay: (isoDay: string) => void;
 }
 
+interface DayCellProps extends Pick<MonthViewProps, 'range' | 'onSelectDay'> {
+  isoDay: string;
+  isDisabled: boolean;
+}
+
+function getDayColors({ isoDay, range, isDisabled }: DayCellProps): {
+  foreground: ColorName;
+  background: ColorName;
+} {
+  if (isoDay === range.from || isoDay === range.to) return { foreground: 'onPrimary', background: 'primary' };
+  if (isoDay > range.from && isoDay < range.to) return toneColors.primary;
+  if (isDisabled) return { foreground: 'outline', background: 'transparent' };
+  return { foreground: isoDay === toIsoDay(new Date()) ? 'primaryText' : 'text', background: 'transparent' };
+}
+
+/** Replaces the library's day, whose touch target is 32 pt. */
+function DayCell(props: DayCellProps) {
+  const { isoDay, range, isDisabled, onSelectDay } = props;
+  const { colors } = useTheme();
+  const { foreground, background } = getDayColors(props);
+  return (
+    <AppPressable
+      role="button"
+      label={formatDate(isoDay, 'spoken')}
+      selected={isoDay >= range.from && isoDay <= range.to}
+      disabled={isDisabled}
+      onPress={() => onSelectDay(isoDay)}
+    >
+      <View style={[styles.day, { backgroundColor: colors[background] }]}>
+        <AppText
+          variant="subheading"
+          weight="medium"
+          color={foreground}
+          tabular
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {formatDate(isoDay, 'dayOfMonth')}
+        </AppText>
+      </View>
+    </AppPressable>
+  );
+}
+
 function MonthView({ range, minDay, maxDay, onSelectDay }: MonthViewProps) {
   const { colors, isDark } = useTheme();
-  const markedDates: CalendarProps['markedDates'] = {};
-  for (let day = range.from; day <= range.to; day = addDaysToIsoDay(day, 1)) {
-    const isBoundary = day === range.from || day === range.to;
-    markedDates[day] = {
-      selected: true,
-      selectedColor: isBoundary ? colors.primary : colors.primaryTint,
-      selectedTextColor: isBoundary ? colors.onPrimary : colors.primaryText,
-    };
-  }
+  const renderDay = ({ date, state }: { date?: DateData; state?: string }) =>
+    date && (
+      <DayCell
+        isoDay={date.dateString}
+        isDisabled={state === 'disabled'}
+        range={range}
+        onSelectDay={onSelectDay}
+      />
+    );
   return (
     <Calendar
       // Calendar reads its theme on mount only.
@@ -45,23 +91,19 @@ function MonthView({ range, minDay, maxDay, onSelectDay }: MonthViewProps) {
       minDate={minDay}
       maxDate={maxDay}
       firstDay={1}
-      showSixWeeks
+      hideExtraDays
       enableSwipeMonths
-      disableAllTouchEventsForDisabledDays
-      markedDates={markedDates}
-      onDayPress={day => onSelectDay(day.dateString)}
+      dayComponent={renderDay}
       renderArrow={direction => <Icon name={`chevron-${direction}`} size={24} color="primaryText" />}
       theme={{
         calendarBackground: colors.surface,
         monthTextColor: colors.text,
-        dayTextColor: colors.text,
-        todayTextColor: colors.primaryText,
-        textDisabledColor: colors.outline,
+
         textSectionTitleColor: colors.textMuted,
         textMonthFontFamily: fonts.semibold,
-        textDayFontFamily: fonts.medium,
+
         textDayHeaderFontFamily: fonts.medium,
-        textDayFontSize: 15,
+        weekVerticalMargin: 0,
       }}
     />
   );
@@ -136,3 +178,14 @@ function OpenDateRangeSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  day: {
+    width: 38,
+    height: 38,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+  },
+});

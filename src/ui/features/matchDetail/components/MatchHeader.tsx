@@ -10,7 +10,7 @@ import { IconButton } from '@ui/shared/components/IconButton';
 import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
 import { StackHeader } from '@ui/shared/components/StackHeader';
 import { TITLE_BAR_HEIGHT } from '@ui/shared/components/TitleBar';
-import { COMPACT_FONT_SCALE, spacing } from '@ui/shared/theme';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
 import { DETAIL_TABS_HEIGHT, DetailTabs } from './DetailTabs';
 import { HeaderGradient } from './HeaderGradient';
 import { CompactScoreboard, Scoreboard } from './Scoreboard';
@@ -41,10 +41,14 @@ export function MatchHeader(props: MatchHeaderProps) {
 
   const title = (
     <>
+      {hasReplay && <View style={styles.replayButtonBalance} />}
       <Animated.View style={[styles.league, expandedStyle]}>
         <LeagueTitle match={match} />
       </Animated.View>
-      <Animated.View aria-hidden style={[styles.compactScoreboard, collapsedStyle]}>
+      <Animated.View
+        aria-hidden
+        style={[styles.compactScoreboard, { left: hasReplay ? MIN_TOUCH_SIZE : 0 }, collapsedStyle]}
+      >
         <CompactScoreboard match={match} />
       </Animated.View>
     </>
@@ -54,7 +58,7 @@ export function MatchHeader(props: MatchHeaderProps) {
       <View style={{ height: insets.top + TITLE_BAR_HEIGHT + DETAIL_TABS_HEIGHT }} />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <HeaderGradient homeColor={match.homeTeam.primaryColor} awayColor={match.awayTeam.primaryColor} />
-        <StackHeader title={title} trailing={<HeaderAction match={match} hasReplay={hasReplay} />} />
+        <StackHeader title={title} trailing={<HeaderActions match={match} hasReplay={hasReplay} />} />
         <Animated.View style={[styles.scoreboardClip, heightStyle, expandedStyle]}>
           <View
             style={styles.scoreboard}
@@ -99,15 +103,25 @@ function LeagueTitle({ match: { league, round } }: { match: Match }) {
   );
 }
 
-function HeaderAction({ match, hasReplay }: Pick<MatchHeaderProps, 'match' | 'hasReplay'>) {
+function HeaderActions({ match, hasReplay }: Pick<MatchHeaderProps, 'match' | 'hasReplay'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (match.status === 'finished' && hasReplay) {
-    const openReplay = () => navigation.navigate('Replay', { matchId: match.id });
-    return <IconButton icon="motion-play-outline" label={t('matchDetail.replay')} onPress={openReplay} />;
-  }
-  const openBuilder = () => navigation.navigate('AlertBuilder', { leagueId: match.leagueId });
-  return <IconButton icon="bell-plus-outline" label={t('matchDetail.newAlert')} onPress={openBuilder} />;
+  return (
+    <>
+      {hasReplay && (
+        <IconButton
+          icon="motion-play-outline"
+          label={t('matchDetail.replay')}
+          onPress={() => navigation.navigate('Replay', { matchId: match.id })}
+        />
+      )}
+      <IconButton
+        icon="bell-plus-outline"
+        label={t('matchDetail.newAlert')}
+        onPress={() => navigation.navigate('AlertBuilder', { leagueId: match.leagueId })}
+      />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -115,7 +129,9 @@ const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   league: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   leagueName: { flexShrink: 1 },
-  compactScoreboard: { position: 'absolute' },
+  // Centres the title against the second button, and shrinks before the title does.
+  replayButtonBalance: { width: MIN_TOUCH_SIZE, flexShrink: 1000 },
+  compactScoreboard: { position: 'absolute', right: 0, alignItems: 'center' },
   scoreboardClip: { overflow: 'hidden', pointerEvents: 'none' },
   scoreboard: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

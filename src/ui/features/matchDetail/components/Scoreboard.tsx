@@ -162,6 +162,6 @@ const styles = StyleSheet.create({
   scorer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   scorerMinute: { flexShrink: 0 },
   scorerName: { flexShrink: 1 },
-  compact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  compact: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   compactCenter: { alignItems: 'center' },
 });

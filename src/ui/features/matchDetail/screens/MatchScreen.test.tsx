@@ -6,7 +6,6 @@ import {
   buildMatch,
   buildMatchStats,
   buildSideStats,
-  FINISHED_FIELDS,
   respondWithMatches,
   respondWithMatchStats,
   SCHEDULED_FIELDS,
@@ -113,8 +112,8 @@ test('a postponed match says so', async () => {
   expect(screen.getByText('Match postponed')).toBeOnTheScreen();
 });
 
-test('a finished match with a timeline offers its replay', async () => {
-  await renderMatch({ match: buildMatch(FINISHED_FIELDS), momentum });
+test('a match with snapshots offers its replay', async () => {
+  await renderMatch({ momentum });
 
   expect(screen.getByRole('button', { name: 'Replay this match' })).toBeOnTheScreen();
 });

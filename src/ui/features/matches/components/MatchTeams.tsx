@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   half: { flex: 1, flexDirection: 'row' },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1 },
   mirrored: { flexDirection: 'row-reverse' },
-  name: { flexShrink: 1, letterSpacing: -0.1 },
+  name: { minWidth: 0, flexShrink: 1, letterSpacing: -0.1 },
   score: {
     minWidth: 50,
     flexDirection: 'row',
