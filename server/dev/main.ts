@@ -5,6 +5,7 @@ import { systemClock } from '../src/clock.js';
 import { runCommand } from '../src/commands/runCommand.js';
 import { createDatabase } from '../src/database/database.js';
 import { migrateDatabase } from '../src/database/migrate.js';
+import { getHttpSettings } from '../src/http/config.js';
 import { startWorker } from '../src/jobs/startWorker.js';
 import { createLogger } from '../src/logger.js';
 import { DEFAULT_INGEST_TOKEN, readDevConfig } from './config.js';
@@ -36,6 +37,8 @@ await runCommand(async () => {
     logger,
     ingestToken: config.INGEST_TOKEN,
     pushSender: new RecordingPushSender(),
+    httpSettings: getHttpSettings(config),
+    metricsToken: config.METRICS_TOKEN,
   };
   const feed = await createFeed(services, feedOptions);
   await createTestLogins(services);

@@ -1,48 +1,33 @@
-import { randomUUID } from 'node:crypto';
-import compress from '@fastify/compress';
-import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  jsonSchemaTransformObject,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
-import { registerBacktestRoutes } from './backtests/routes.js';
+import type { FastifyInstance } from 'fastify';
 import { registerAccountRoutes } from './account/routes.js';
 import { registerAlertRoutes } from './alerts/routes.js';
 import { registerAssistantRoutes } from './assistant/routes.js';
 import { registerSignInRoutes, registerSignOutRoutes } from './auth/routes.js';
 import { authenticateRequest } from './auth/sessions.js';
+import { registerBacktestRoutes } from './backtests/routes.js';
 import { registerBillingRoutes, registerStoreNotificationRoutes } from './billing/routes.js';
 import { registerDraftRoutes } from './drafts/routes.js';
 import { registerFeedRoutes } from './feed/routes.js';
 import { registerHeadToHeadRoutes } from './headToHead/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import type { RegisterRoutes } from './http/api.js';
-import { handleError } from './http/errorHandler.js';
-import { NotFoundError } from './http/errors.js';
-import { MAX_ID_LENGTH } from './http/schemas.js';
+import { createServer } from './http/createServer.js';
+import { declareSecurityScheme, registerOpenApi } from './http/openApi.js';
+import { createRequestLimitHook } from './http/requestLimit.js';
 import { registerLeagueRoutes } from './leagues/routes.js';
 import { registerMatchRoutes } from './matches/routes.js';
+import { registerMetricsRoutes } from './metrics/routes.js';
 import { registerPageRoutes } from './pages/routes.js';
 import { registerPredictionRoutes } from './predictions/routes.js';
 import type { Services } from './services.js';
 import { registerSummaryRoutes } from './summary/routes.js';
 import { registerTriggerRoutes } from './triggers/routes.js';
 
-const BODY_LIMIT_BYTES = 64 * 1024;
-const REQUEST_TIMEOUT_MS = 60_000;
-
 /** Routes that are open, or that check a credential of their own. */
 const publicRoutes: RegisterRoutes[] = [
   registerSignInRoutes,
   registerPageRoutes,
   registerStoreNotificationRoutes,
-  registerHealthRoutes,
-  registerFeedRoutes,
 ];
 
 /** Routes that need a session; `request.userId` is set in their handlers. */
@@ -64,41 +49,32 @@ const sessionRoutes: RegisterRoutes[] = [
 
 /** Builds the API without starting it, so that the caller can add routes and hooks. */
 export async function buildApp(services: Services): Promise<FastifyInstance> {
-  const loggerInstance: FastifyBaseLogger = services.logger;
-  const app = Fastify({
-    loggerInstance,
-    genReqId: () => randomUUID(),
-    bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    routerOptions: { maxParamLength: MAX_ID_LENGTH },
-    frameworkErrors: handleError,
-  });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler(request => {
-    throw new NotFoundError(`No route for ${request.method} at this path`);
-  });
+  const app = await createServer(services.logger, services.httpSettings);
+  await registerOpenApi(app);
+  const enforceRequestLimit = await createRequestLimitHook(app, services.httpSettings.requestsPerMinute);
+  app.decorateRequest('userId', '');
+  app.decorateRequest('sessionId', '');
 
-  await app.register(helmet);
-  await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['gzip'] });
-  await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Pitchwire API', version: '1.0.0' } },
-    transform: jsonSchemaTransform,
-    transformObject: jsonSchemaTransformObject,
-  });
+  function registerScope(routes: RegisterRoutes[], addHooks?: (scope: FastifyInstance) => void): void {
+    app.register((scope, _options, done) => {
+      addHooks?.(scope);
+      for (const registerRoutes of routes) registerRoutes(scope, services);
+      done();
+    });
+  }
 
-  app.register((api, _options, done) => {
-    for (const registerRoutes of publicRoutes) registerRoutes(api, services);
-    done();
-  });
-  app.register((api, _options, done) => {
-    api.decorateRequest('userId', '');
-    api.decorateRequest('sessionId', '');
-    api.addHook('onRequest', request => authenticateRequest(services.database, request));
-    for (const registerRoutes of sessionRoutes) registerRoutes(api, services);
-    done();
+  // The operator's own systems call these three, so they have no request limit.
+  registerScope([registerHealthRoutes]);
+  registerScope([registerFeedRoutes], scope => declareSecurityScheme(scope, 'ingestToken'));
+  registerScope([registerMetricsRoutes], scope => declareSecurityScheme(scope, 'metricsToken'));
+
+  registerScope(publicRoutes, scope => scope.addHook('onRequest', enforceRequestLimit));
+  registerScope(sessionRoutes, scope => {
+    declareSecurityScheme(scope, 'sessionToken');
+    // A request that fails authentication counts too, against its address.
+    scope.addHook('onRequest', request =>
+      authenticateRequest(services.database, request).finally(() => enforceRequestLimit(request)),
+    );
   });
   return app;
 }

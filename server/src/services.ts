@@ -3,6 +3,7 @@ import { createCaches, type Caches } from './caches.js';
 import { systemClock, type Clock } from './clock.js';
 import type { ServerConfig } from './config.js';
 import { createDatabase, type Database } from './database/database.js';
+import { getHttpSettings, type HttpSettings } from './http/config.js';
 import { createLogger, type Logger } from './logger.js';
 import { createPushSender } from './push/createPushSender.js';
 import type { PushSender } from './push/pushSender.js';
@@ -14,6 +15,9 @@ export interface Services extends AccountServices, Caches {
   logger: Logger;
   ingestToken: string;
   pushSender: PushSender;
+  httpSettings: HttpSettings;
+  /** Without it, the metrics route is off. */
+  metricsToken?: string;
 }
 
 export function createServices(config: ServerConfig): Services {
@@ -26,5 +30,7 @@ export function createServices(config: ServerConfig): Services {
     logger,
     ingestToken: config.INGEST_TOKEN,
     pushSender: createPushSender(config, systemClock),
+    httpSettings: getHttpSettings(config),
+    metricsToken: config.METRICS_TOKEN,
   };
 }

@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { serviceAccountSettingSchema } from '../google/accessToken.js';
-
-const privateKeySchema = z
-  .string()
-  .includes('-----BEGIN PRIVATE KEY-----', 'must be the text of a .p8 key file');
-
-const listSchema = z.string().transform(text => text.split(',').map(item => item.trim()));
+import { listSchema, privateKeySchema } from '../settingSchemas.js';
 
 export const accountConfigSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be the public http(s) address of this server' }),

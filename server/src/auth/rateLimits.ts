@@ -10,8 +10,8 @@ const DAY_SECONDS = 24 * 60 * 60;
 export const RATE_LIMITS = {
   linksPerEmail: { maxCount: 5, windowSeconds: QUARTER_HOUR_SECONDS },
   dailyLinksPerEmail: { maxCount: 20, windowSeconds: DAY_SECONDS },
-  linksPerAddress: { maxCount: 100, windowSeconds: QUARTER_HOUR_SECONDS },
-  signInsPerAddress: { maxCount: 300, windowSeconds: QUARTER_HOUR_SECONDS },
+  linksPerAddress: { maxCount: 500, windowSeconds: QUARTER_HOUR_SECONDS },
+  signInsPerAddress: { maxCount: 1500, windowSeconds: QUARTER_HOUR_SECONDS },
   discountCodesPerUser: { maxCount: 10, windowSeconds: QUARTER_HOUR_SECONDS },
   purchasesPerUser: { maxCount: 60, windowSeconds: QUARTER_HOUR_SECONDS },
 };

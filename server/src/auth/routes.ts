@@ -1,5 +1,7 @@
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { RegisterRoutes } from '../http/api.js';
+import { getClientAddress } from '../http/requestLimit.js';
 import { errorResponses, timestampSchema } from '../http/schemas.js';
 import { createNonce, signInWithApple, signInWithGoogle } from './identitySignIn.js';
 import { sendMagicLink, signInWithCode, signInWithLink } from './magicLinks.js';
@@ -17,15 +19,17 @@ import { deleteSession } from './sessions.js';
 const sessionResponses = { 200: sessionSchema, ...errorResponses };
 
 export const registerSignInRoutes: RegisterRoutes = (api, services) => {
-  const preHandler = (request: { ip: string }) => enforceRateLimit(services, 'signInsPerAddress', request.ip);
+  const preHandler = (request: FastifyRequest) =>
+    enforceRateLimit(services, 'signInsPerAddress', getClientAddress(request));
 
   const magicLinkSchema = {
     operationId: 'requestMagicLink',
     body: magicLinkRequestSchema,
     response: { 202: z.object({ expiresAt: timestampSchema }), ...errorResponses },
   };
-  api.post('/auth/magic', { schema: magicLinkSchema }, async ({ body, ip }, reply) => {
-    await enforceRateLimit(services, 'linksPerAddress', ip);
+  api.post('/auth/magic', { schema: magicLinkSchema }, async (request, reply) => {
+    const { body } = request;
+    await enforceRateLimit(services, 'linksPerAddress', getClientAddress(request));
     await enforceRateLimit(services, 'linksPerEmail', body.email);
     await enforceRateLimit(services, 'dailyLinksPerEmail', body.email);
     const expiresAt = await sendMagicLink(services, body.email);

@@ -1,4 +1,13 @@
-const SOCKET_ERROR_CODES = new Set(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'ENOTFOUND']);
+const SOCKET_ERROR_CODES = new Set([
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+]);
 // SQLSTATE class 08 (connection exception), 57P01 to 57P03 (shutdown, start-up) and 53300 (too many clients).
 const UNAVAILABLE_SQL_STATE = /^(08...|57P0[123]|53300)$/;
 // pg raises these without a code.

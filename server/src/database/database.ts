@@ -8,12 +8,16 @@ export type Queryable = Pick<Database | Transaction, 'query'>;
 
 const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a server that went away without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // Without these listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (err: Error) => logger.warn({ err }, 'PostgreSQL connection failed');

@@ -1,10 +1,20 @@
-import { parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import { pushTasks } from '../push/tasks.js';
 import type { Services } from '../services.js';
 import { createJobLogger } from './jobLogger.js';
 import { taskDefinitions } from './taskList.js';
 
-const SHORT_JOB_CONCURRENCY = 8;
-const LONG_JOB_CONCURRENCY = 1;
+const shortTasks = taskDefinitions.filter(task => !task.isLongRunning && !pushTasks.includes(task));
+
+/** Each group has its own job slots, so that a slow gateway, store or backtest delays no other group. */
+const TASK_GROUPS = [
+  { tasks: pushTasks, concurrency: 24 },
+  { tasks: shortTasks, concurrency: 6 },
+  { tasks: taskDefinitions.filter(task => task.isLongRunning), concurrency: 1 },
+];
+
+// Only the batched form retries recording a job's result; the default one crashes the process when PostgreSQL is down.
+const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 export interface Worker {
   /** Resolves once the jobs in flight have finished. */
@@ -28,14 +38,11 @@ export function createRunnerOptions(services: Services, definitions = taskDefini
   };
 }
 
-/** Long jobs have a runner of their own, so that they never occupy the slots that pushes need. */
 export async function startWorker(services: Services): Promise<Worker> {
-  const shortTasks = taskDefinitions.filter(task => !task.isLongRunning);
-  const longTasks = taskDefinitions.filter(task => task.isLongRunning);
-  const runners = [
-    await run({ ...createRunnerOptions(services, shortTasks), concurrency: SHORT_JOB_CONCURRENCY }),
-    await run({ ...createRunnerOptions(services, longTasks), concurrency: LONG_JOB_CONCURRENCY }),
-  ];
+  const runners: Runner[] = [];
+  for (const { tasks, concurrency } of TASK_GROUPS) {
+    runners.push(await run({ ...createRunnerOptions(services, tasks), concurrency, preset }));
+  }
   return {
     async stop() {
       await Promise.all(runners.map(runner => runner.stop()));

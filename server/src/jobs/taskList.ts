@@ -1,12 +1,13 @@
-import { deleteExpiredCredentialsTask, revokeAppleTokenTask } from '../auth/tasks.js';
+import { revokeAppleTokenTask } from '../auth/tasks.js';
 import { backtestTasks } from '../backtests/tasks.js';
 import { checkSubscriptionsTask, sendDowngradeMailsTask } from '../billing/tasks.js';
 import { refreshPredictionsTask } from '../predictions/tasks.js';
 import { pushTasks } from '../push/tasks.js';
+import { deleteExpiredDataTask } from '../retention/tasks.js';
 import type { TaskDefinition } from './taskDefinition.js';
 
 export const taskDefinitions: TaskDefinition[] = [
-  deleteExpiredCredentialsTask,
+  deleteExpiredDataTask,
   revokeAppleTokenTask,
   checkSubscriptionsTask,
   sendDowngradeMailsTask,

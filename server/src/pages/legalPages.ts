@@ -15,7 +15,7 @@ export function buildPrivacyPage(contactEmail: string): Page {
       <h2>What we keep</h2>
       <ul>
         <li>Your e-mail address, and your Apple or Google account id if you sign in that way.</li>
-        <li>Your alerts, their triggers, your backtests and your questions to Guru.</li>
+        <li>Your alerts and, for 90 days, their triggers, your backtests and your questions to Guru.</li>
         <li>The leagues you follow, your time zone and your quiet hours.</li>
         <li>A notification id for each phone that you are signed in on.</li>
         <li>

@@ -34,8 +34,8 @@ function buildLinkPage(token: string): Page {
 }
 
 export const registerPageRoutes: RegisterRoutes = (api, { site }) => {
-  // Mail scanners fetch this page, so it never consumes the token. The log level keeps the URL out of the log.
-  api.get(LINK_PATH, { schema, logLevel: 'warn' }, (request, reply) => {
+  // Mail scanners fetch this page, so it never consumes the token.
+  api.get(LINK_PATH, { schema }, (request, reply) => {
     const query = linkQuerySchema.safeParse(request.query);
     reply.header('cache-control', 'no-store');
     return query.success

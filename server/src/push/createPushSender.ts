@@ -2,19 +2,19 @@ import { z } from 'zod';
 import type { AccountConfig } from '../account/config.js';
 import type { Clock } from '../clock.js';
 import { createAccessTokenProvider, serviceAccountSettingSchema } from '../google/accessToken.js';
+import { privateKeySchema } from '../settingSchemas.js';
 import { APNS_PRODUCTION_ORIGIN, APNS_SANDBOX_ORIGIN, createApnsChannel } from './apnsChannel.js';
 import { createChannelRouter } from './channelRouter.js';
+import { addCircuitBreaker } from './circuitBreaker.js';
 import { createFcmChannel, FCM_SCOPE } from './fcmChannel.js';
 import type { PushChannel } from './pushChannel.js';
 import type { PushSender } from './pushSender.js';
 
-const pemKeySchema = z.string().includes('-----BEGIN PRIVATE KEY-----', 'must be the text of a .p8 key file');
-
 export const pushConfigSchema = z.object({
   APNS_KEY_ID: z.string().optional(),
-  APNS_PRIVATE_KEY: pemKeySchema.optional(),
+  APNS_PRIVATE_KEY: privateKeySchema.optional(),
   APNS_SANDBOX_KEY_ID: z.string().optional(),
-  APNS_SANDBOX_PRIVATE_KEY: pemKeySchema.optional(),
+  APNS_SANDBOX_PRIVATE_KEY: privateKeySchema.optional(),
   FCM_SERVICE_ACCOUNT: serviceAccountSettingSchema.optional(),
 });
 
@@ -29,6 +29,8 @@ const APNS_ENVIRONMENTS = [
 /** A channel is off until its credentials are set. Throws when they are incomplete. */
 export function createPushSender(config: PushConfig, clock: Clock): PushSender {
   const channels = new Map<string, PushChannel>();
+  const addChannel = (name: string, channel: PushChannel) =>
+    channels.set(name, addCircuitBreaker(channel, clock));
 
   for (const { channelName, settingPrefix, origin } of APNS_ENVIRONMENTS) {
     const teamId = config.APPLE_TEAM_ID;
@@ -41,13 +43,13 @@ export function createPushSender(config: PushConfig, clock: Clock): PushSender {
       );
     }
     const bundleId = config.APPLICATION_ID;
-    channels.set(channelName, createApnsChannel({ origin, teamId, bundleId, keyId, privateKey, clock }));
+    addChannel(channelName, createApnsChannel({ origin, teamId, bundleId, keyId, privateKey, clock }));
   }
 
   const serviceAccount = config.FCM_SERVICE_ACCOUNT;
   if (serviceAccount) {
     const getAccessToken = createAccessTokenProvider({ serviceAccount, scope: FCM_SCOPE, clock });
-    channels.set('fcm', createFcmChannel({ projectId: serviceAccount.project_id, getAccessToken, clock }));
+    addChannel('fcm', createFcmChannel({ projectId: serviceAccount.project_id, getAccessToken, clock }));
   }
 
   return createChannelRouter(channels);

@@ -74,7 +74,7 @@ async function deleteWhileAppleIsDown() {
 test('a failed revocation stays queued for a retry', async () => {
   const context = await deleteWhileAppleIsDown();
 
-  await context.runTask('deleteExpiredCredentials');
+  await context.runTask('deleteExpiredData');
 
   expect(await listRevocationJobs(context.database)).toHaveLength(1);
 });
@@ -85,7 +85,7 @@ test('a revocation that has used all its attempts is deleted', async () => {
     `select from graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs))`,
   );
 
-  await context.runTask('deleteExpiredCredentials');
+  await context.runTask('deleteExpiredData');
 
   expect(await listRevocationJobs(context.database)).toEqual([]);
 });

@@ -45,7 +45,7 @@ test('retention deletes a session that was unused for a year, and keeps one in u
   await activeUser.request('GET', '/account');
   context.clock.advanceSeconds(200 * DAY_SECONDS);
 
-  await context.runTask('deleteExpiredCredentials');
+  await context.runTask('deleteExpiredData');
 
   expect((await idleUser.request('GET', '/account')).statusCode).toBe(401);
   expect((await activeUser.request('GET', '/account')).statusCode).toBe(200);
@@ -56,7 +56,7 @@ test('retention deletes the address of a link that was never used', async () => 
   await requestMagicLink(context, 'fan@example.com');
   context.clock.advanceSeconds(15 * 60);
 
-  await context.runTask('deleteExpiredCredentials');
+  await context.runTask('deleteExpiredData');
 
   expect(await findTablesContaining(context.database, ['fan@example.com'])).toEqual([]);
 });

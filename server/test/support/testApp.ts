@@ -2,6 +2,7 @@ import { runOnce } from 'graphile-worker';
 import { onTestFinished } from 'vitest';
 import { buildApp } from '../../src/app.js';
 import { createCaches } from '../../src/caches.js';
+import { getHttpSettings, httpConfigSchema } from '../../src/http/config.js';
 import { createRunnerOptions } from '../../src/jobs/startWorker.js';
 import { taskDefinitions } from '../../src/jobs/taskList.js';
 import { createLogger } from '../../src/logger.js';
@@ -38,6 +39,8 @@ export async function buildTestApp(overrides = {}) {
     identityProviders: {},
     storeClients: {},
     ingestToken: 'test-ingest-token',
+    metricsToken: 'test-metrics-token',
+    httpSettings: getHttpSettings(httpConfigSchema.parse({})),
     pushSender: {
       async send(message) {
         sentPushes.push(message);

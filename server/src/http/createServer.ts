@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { HttpSettings } from './config.js';
+import { handleError } from './errorHandler.js';
+import { NotFoundError } from './errors.js';
+import { RequestLogController } from './requestLog.js';
+import { MAX_ID_LENGTH } from './schemas.js';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+const IDLE_CONNECTION_CHECK_MS = 100;
+
+/** Many clients send a JSON content type on every POST, also on one without a body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** Node closes only the connections that are idle when shutdown starts; the others would last until their timeout. */
+function closeConnectionsAfterLastResponse(app: FastifyInstance): void {
+  app.addHook('preClose', done => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_MS).unref();
+    app.server.once('close', () => clearInterval(timer));
+    done();
+  });
+}
+
+/** A Fastify instance with the behaviour that every route shares, and no route. */
+export async function createServer(
+  loggerInstance: FastifyBaseLogger,
+  { trustedProxies }: HttpSettings,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance,
+    logController: new RequestLogController({ requestIdLogLabel: 'requestId' }),
+    genReqId: () => randomUUID(),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: MAX_ID_LENGTH },
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(request => {
+    throw new NotFoundError(`No route for ${request.method} at this path`);
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+  acceptEmptyJsonBodies(app);
+  closeConnectionsAfterLastResponse(app);
+
+  await app.register(helmet);
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ['gzip'] });
+  return app;
+}
