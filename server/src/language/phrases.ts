@@ -1,4 +1,5 @@
 import type { MatchTime } from '../timeline/matchClock.js';
+import { NUMBER_BY_WORD } from './words.js';
 
 const listFormat = new Intl.ListFormat('en-GB');
 const ordinalRules = new Intl.PluralRules('en-GB', { type: 'ordinal' });
@@ -33,6 +34,12 @@ export function formatPercent(probability: number): string {
 
 export function formatQuantity(count: number, singular: string, plural = `${singular}s`): string {
   return `${count === 0 ? 'no' : count} ${count === 1 ? singular : plural}`;
+}
+
+/** Writes a number up to ten as a word. */
+export function spellNumber(value: number): string {
+  const word = [...NUMBER_BY_WORD.keys()].find(candidate => NUMBER_BY_WORD.get(candidate) === value);
+  return value <= 10 && word ? word : String(value);
 }
 
 export function formatScore(first: number, second: number): string {

@@ -1,5 +1,5 @@
 import { getPlayerName, isOwnGoal } from '../language/eventDetails.js';
-import { describeMinute, formatScore } from '../language/phrases.js';
+import { describeMinute, formatScore, spellNumber } from '../language/phrases.js';
 import type { MatchEvent } from '../matches/schemas.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
 import type { TeamSide } from '../timeline/timeline.js';
@@ -53,5 +53,5 @@ export function describeGoal(goal: MatchEvent): string {
 }
 
 export function describeDeficit(goalCount: number): string {
-  return goalCount === 1 ? 'a goal' : `${goalCount} goals`;
+  return goalCount === 1 ? 'a goal' : `${spellNumber(goalCount)} goals`;
 }

@@ -1,4 +1,4 @@
-import { capitalize, formatList, formatQuantity, joinSentences } from '../language/phrases.js';
+import { capitalize, formatList, joinSentences, spellNumber } from '../language/phrases.js';
 import type { Match } from '../matches/schemas.js';
 import type { Angle } from './angle.js';
 import { FIXTURE_ANGLE_FINDERS } from './fixtureAngles.js';
@@ -71,6 +71,10 @@ function composeSection(
   return { group, stories, otherMatches };
 }
 
+function spellQuantity(count: number, singular: string, plural: string): string {
+  return `${spellNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
 function describeLiveMatches(liveMatches: Match[]): string | undefined {
   if (liveMatches.length === 0) return undefined;
   if (liveMatches.length === 1) return 'One match is live.';
@@ -82,8 +86,8 @@ function describeLiveMatches(liveMatches: Match[]): string | undefined {
   const level =
     levelCount === liveMatches.length
       ? 'all are level'
-      : `${levelCount || 'none'} ${levelCount === 1 ? 'is' : 'are'} level`;
-  return `${liveMatches.length} matches are live and ${level}${redCardCount > 0 ? `, with ${formatQuantity(redCardCount, 'red card')} shown` : ''}.`;
+      : `${levelCount === 0 ? 'none' : spellNumber(levelCount)} ${levelCount === 1 ? 'is' : 'are'} level`;
+  return `${capitalize(spellNumber(liveMatches.length))} matches are live and ${level}${redCardCount > 0 ? `, with ${spellQuantity(redCardCount, 'red card', 'red cards')} shown` : ''}.`;
 }
 
 function composeOverview({ matches, createdAt }: DaySnapshot, followedLeagueIds: Set<string>): string {
@@ -96,7 +100,7 @@ function composeOverview({ matches, createdAt }: DaySnapshot, followedLeagueIds:
   const next = fixtures.find(({ match }) => followedLeagueIds.has(match.leagueId)) ?? fixtures[0];
   const interruptions = (['postponed', 'abandoned'] as const).flatMap(status => {
     const count = matches.filter(({ match }) => match.status === status).length;
-    return count > 0 ? [`${formatQuantity(count, 'match has', 'matches have')} been ${status}`] : [];
+    return count > 0 ? [`${spellQuantity(count, 'match has', 'matches have')} been ${status}`] : [];
   });
   const isDayOver = liveMatches.length === 0 && !matches.some(({ match }) => match.status === 'scheduled');
   return joinSentences([

@@ -5,6 +5,7 @@ import {
   formatPercent,
   formatPossessive,
   formatQuantity,
+  spellNumber,
 } from '../language/phrases.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
 import {
@@ -54,7 +55,7 @@ const findRedCardAngle: AngleFinder = facts => {
     interest: 45,
     wordings: [
       [
-        `${playerCount === 10 ? 'Ten' : playerCount}-man ${team} are ${lead >= 0 ? 'holding on' : 'up against it'}`,
+        `${capitalize(spellNumber(playerCount))}-man ${team} are ${lead >= 0 ? 'holding on' : 'up against it'}`,
         `${dismissal}, and ${team} ${standing} against ${opponent} ${describeMoment(facts)}.`,
       ],
       [
@@ -62,7 +63,7 @@ const findRedCardAngle: AngleFinder = facts => {
         `${opponent} have the extra man and ${describeStanding(facts, getOpponent(side))}. ${dismissal}.`,
       ],
       [
-        `${team} are down to ${playerCount}`,
+        `${team} are down to ${spellNumber(playerCount)}`,
         `They ${standing} ${describeMoment(facts)}, short-handed against ${opponent}.`,
       ],
     ],
@@ -185,7 +186,7 @@ const findHighScoringAngle: AngleFinder = facts => {
     interest: 20 + 4 * goalCount,
     wordings: [
       [
-        `${goalCount} goals and counting`,
+        `${capitalize(spellNumber(goalCount))} goals and counting`,
         `${team} ${describeStanding(facts, side)} against ${opponent} ${describeMoment(facts)}.`,
       ],
       [

@@ -4,6 +4,7 @@ import type { ReportReason } from '@data/endpoints/chat';
 import { Banner } from '@ui/shared/components/Banner';
 import { BottomSheet } from '@ui/shared/components/BottomSheet';
 import { Button } from '@ui/shared/components/Button';
+import { Card } from '@ui/shared/components/Card';
 import { RadioRow } from '@ui/shared/components/RadioRow';
 import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
 import type { ReportState } from '../hooks/useReportAnswer';
@@ -23,16 +24,18 @@ export function ReportSheet({ report }: { report: ReportState }) {
         <Button label={t('assistant.report.submit')} loading={report.isSubmitting} onPress={report.submit} />
       }
     >
-      <View role="radiogroup">
-        {REASONS.map(reason => (
-          <RadioRow
-            key={reason}
-            label={t(`assistant.report.reasons.${reason}`)}
-            selected={reason === report.reason}
-            onPress={() => report.setReason(reason)}
-          />
-        ))}
-      </View>
+      <Card tone="inset" padded={false}>
+        <View role="radiogroup">
+          {REASONS.map(reason => (
+            <RadioRow
+              key={reason}
+              label={t(`assistant.report.reasons.${reason}`)}
+              selected={reason === report.reason}
+              onPress={() => report.setReason(reason)}
+            />
+          ))}
+        </View>
+      </Card>
       {report.error && <Banner tone="danger" message={getErrorMessage(report.error)} />}
     </BottomSheet>
   );

@@ -43,7 +43,7 @@ export function OverviewCard({ summary }: { summary: Summary }) {
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
+const createStyles = ({ colors, isDark }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.md },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
@@ -53,6 +53,6 @@ const createStyles = ({ colors }: Theme) =>
       flexGrow: 1,
       padding: spacing.sm,
       borderRadius: radii.small,
-      backgroundColor: `${colors.background}80`,
+      backgroundColor: `${isDark ? colors.background : colors.surface}99`,
     },
   });
