@@ -10,7 +10,7 @@ import {
 } from './grammar/amountRules.js';
 import { COOLDOWN_RULES } from './grammar/cooldownRules.js';
 import { LEAGUE_RULES } from './grammar/leagueRules.js';
-import { MARGIN_RULES, STANDING_RULES } from './grammar/marginRules.js';
+import { LEAD_RULES, MARGIN_RULES, STANDING_RULES } from './grammar/marginRules.js';
 import { RISE_RULES } from './grammar/riseRules.js';
 import { applyRules } from './grammar/rules.js';
 import { SUBJECT_RULES } from './grammar/subjectRules.js';
@@ -36,6 +36,7 @@ const GRAMMAR = [
   ...COOLDOWN_RULES,
   ...SCORELINE_RULES,
   ...EXPLICIT_TIME_RULES,
+  ...LEAD_RULES,
   ...SUBJECT_RULES,
   ...RISE_RULES,
   ...MARGIN_RULES,

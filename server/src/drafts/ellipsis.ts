@@ -22,7 +22,7 @@ function lacksNumber(claim: Claim): boolean {
 /** "home has 5 corners and away has 3", "at least 2 goals but no more than 4" */
 const inheritMetric: Completion = (claim, previous) => {
   if (claim.metric || !claim.amount || claim.isUnsupported || claim.unreadSpans.length > 0) return undefined;
-  if (claim.subject) return { metric: previous.metric };
+  if (claim.subject) return { metric: previous.metric, windowMin: claim.windowMin ?? previous.windowMin };
   const isBound = ['atMost', 'lessThan', 'moreThan'].includes(claim.amount.comparator);
   const isOwnStatement = isBound || claim.windowMin !== undefined || claim.comparison !== undefined;
   return isOwnStatement ? { metric: previous.metric, hasVerb: previous.subject !== undefined } : undefined;

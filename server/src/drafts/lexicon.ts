@@ -66,8 +66,7 @@ function buildLexicon(definitions: Definition[]): Lexicon {
       for (const word of words) if (word.length > 2 && !word.endsWith('s')) lexicon.words.add(`${word}s`);
     }
   }
-  // Spelling correction takes the first of two equally close words, and a dropped letter is the likeliest typo.
-  return { ...lexicon, words: new Set([...lexicon.words].sort((a, b) => b.length - a.length)) };
+  return lexicon;
 }
 
 export const BASE_LEXICON = buildLexicon([

@@ -5,6 +5,8 @@ import { TRAITS_BY_METRIC } from './vocabulary/metricTraits.js';
 
 const LATE_FROM_MINUTE = 60;
 const EARLY_TO_MINUTE = 30;
+/** Keeps a name within one line of the builder's field. */
+const MAX_STATS_LENGTH = 27;
 const GOAL_MARGIN_LABEL = 'goal margin';
 
 const LABEL_BY_SIDE: Partial<Record<Side, string>> = {
@@ -52,7 +54,8 @@ function describeSubject({ conditions, scoreState, logic }: AlertRule): string {
   if (scoreStateLabel)
     return [scoreStateLabel, ...labels.filter(label => label !== GOAL_MARGIN_LABEL).slice(0, 1)].join(', ');
 
-  const stats = labels.slice(0, 2).join(logic === 'all' ? ' and ' : ' or ');
+  const firstTwoStats = labels.slice(0, 2).join(logic === 'all' ? ' and ' : ' or ');
+  const stats = firstTwoStats.length <= MAX_STATS_LENGTH ? firstTwoStats : (labels[0] ?? '');
   const [side, ...otherSides] = new Set(conditions.map(condition => condition.side));
   const owner = side && otherSides.length === 0 ? LABEL_BY_SIDE[side] : undefined;
   return owner && !stats.startsWith('no ') ? `${owner} ${stats}` : stats;

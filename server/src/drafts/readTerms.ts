@@ -1,18 +1,9 @@
-import { correctSpelling } from '../language/spelling.js';
+import { correctWord } from './correctWord.js';
 import { BASE_LEXICON, toLexiconKey, type Lexicon, type LexiconEntry } from './lexicon.js';
 import { mergeSpans, type Meaning, type Term } from './terms.js';
 import { tokenize, type Token } from './tokenize.js';
-import { WORD_BY_MISSPELLING } from './vocabulary/misspellings.js';
 
 const MAX_PHRASE_TOKEN_COUNT = 6;
-
-function correctToken(token: Token, lexicons: Lexicon[]): Token {
-  const listedCorrection = WORD_BY_MISSPELLING.get(token.text);
-  if (listedCorrection) return { ...token, text: listedCorrection };
-  if (lexicons.some(lexicon => lexicon.words.has(token.text))) return token;
-  const corrections = lexicons.map(lexicon => correctSpelling(token.text, lexicon.words));
-  return { ...token, text: corrections.find(correction => correction !== token.text) ?? token.text };
-}
 
 function readUnlistedToken(text: string): Meaning[] {
   if (/^\d+[a-z]{2}$/.test(text)) return [{ kind: 'ordinal', value: parseInt(text, 10) }];
@@ -33,7 +24,7 @@ function findLongestPhrase(tokens: Token[], lexicons: Lexicon[]): { length: numb
 /** Looks up each phrase of `text`, longest first. Fillers are dropped; any other word becomes a term. */
 export function readTerms(text: string, leagueLexicon: Lexicon): Term[] {
   const lexicons = [BASE_LEXICON, leagueLexicon];
-  const tokens = tokenize(text).map(token => correctToken(token, lexicons));
+  const tokens = tokenize(text).map(token => ({ ...token, text: correctWord(token.text, lexicons) }));
   const terms: Term[] = [];
   for (let index = 0; index < tokens.length;) {
     const { length, entry } = findLongestPhrase(

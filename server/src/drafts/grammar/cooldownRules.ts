@@ -15,7 +15,10 @@ export const COOLDOWN_RULES: Rule[] = [
   // "wait 10 minutes between alerts", "20 minute cooldown"
   defineRule('cooldown|with? comparator? number minutes margin|spell? cooldown', readCooldown),
   // "cooldown: 10"
-  defineRule('with? cooldown spell? colon|for|to|at? comparator? number minutes? cooldown?', readCooldown),
+  defineRule(
+    'with? cooldown spell? colon|for|to|at? comparator? number minutes? cooldown|margin?',
+    readCooldown,
+  ),
   // "don't repeat for 30 minutes"
   defineRule('negation? repeat for|in|inside|after|before? comparator? number minutes?', readCooldown),
   defineRule('with? number cooldown', readCooldown),

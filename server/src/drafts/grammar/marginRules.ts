@@ -64,6 +64,12 @@ function readComparatorAsDifference({ terms }: RuleMatch): Meaning[] | null {
   ];
 }
 
+/** "Lead" is a margin in "a 3 goal lead" and otherwise a verb. */
+export const LEAD_RULES: Rule[] = [
+  defineRule('number plus? metric lead', ({ terms }) => [...terms.slice(0, -1), { kind: 'margin' }]),
+  defineRule('lead', () => [{ kind: 'winning' }]),
+];
+
 export const MARGIN_RULES: Rule[] = [
   // "leads the corner count by 6"
   defineRule(`${AHEAD_OR_BEHIND} at|in? metric by ${NUMBER}`, readMargin),
@@ -82,10 +88,6 @@ export const MARGIN_RULES: Rule[] = [
       ? readDifference(match.terms)
       : readMargin(match),
   ),
-  // "a 3 goal lead"
-  defineRule(`${NUMBER} metric winning`, match =>
-    isKind(match.following[0], 'number', 'scoreline', 'subject') ? null : readMargin(match),
-  ),
   // "down 2", "a lead of 3 goals"
   defineRule(`up|down|margin|deficit ${NUMBER} metric? postfixComparator?`, readMargin),
   defineRule(`winning ${NUMBER} metric postfixComparator?`, readGoalMargin),
@@ -102,6 +104,18 @@ export const MARGIN_RULES: Rule[] = [
   ]),
   defineRule(`more|fewer metric than subject? by ${NUMBER}`, readMargin),
   defineRule('more|fewer metric', readMargin),
+  // "the same number of shots as the away team"
+  defineRule('subject metric subject', ({ terms: [same, metric, opponent], previous }) => {
+    if (
+      !isKind(same, 'subject') ||
+      same.subject !== 'same' ||
+      !isKind(previous, 'has') ||
+      !metric ||
+      !opponent
+    )
+      return null;
+    return [toAmountTerm({ comparator: 'exactly', value: 0 }), metric, { kind: 'than' }, opponent];
+  }),
   defineRule(`${NUMBER} metric? comparator subject`, readComparatorAsDifference),
 ];
 

@@ -71,6 +71,10 @@ export const SUBJECT_RULES: Rule[] = [
   defineRule('and metric subject', ({ terms, previous }) =>
     listSubjects(terms) === 'both' && isKind(previous, 'metric') ? terms.slice(0, 2) : null,
   ),
+  // "has neither a shot nor a corner"
+  defineRule('has subject metric', ({ terms }) =>
+    listSubjects(terms) === 'neither' ? [{ kind: 'has' }, { kind: 'negation' }, ...terms.slice(2)] : null,
+  ),
   // "Home goalless" is one team's goals; "goalless" alone is the score.
   defineRule('subject? goalless', ({ terms }) => {
     const subject = findTerm(terms, 'subject');

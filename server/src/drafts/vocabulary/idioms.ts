@@ -36,6 +36,7 @@ export const PARAPHRASE_BY_PHRASES: Record<string, string> = {
   'half hour|half an hour|the half hour|half hour mark|the half hour mark': '30 minutes',
   'first half hour|first half an hour|opening half hour': 'first 30 minutes',
   'in the last minute|in the past minute|within a minute|in a minute': 'in 1 minute',
+  nor: 'and no',
   'quarter of an hour|quarter hour': '15 minutes',
   'opener|open the scoring|opened the scoring|deadlock is broken|deadlock broken': '1 goal',
   'top 5 leagues|top five leagues|big 5|big five|top 5|top five|top 5 european leagues|top five european leagues':

@@ -12,18 +12,19 @@ export const PHRASES_BY_KEYWORD = {
   dash: '-',
 
   // Verbs
-  has: 'has|have|had|having|hav|got|get|gets|getting|gotten|reach|reaches|reached|reaching|hit|hitting|take|took|taken|taking|make|made|making|commit|committed|committing|win|won|earn|earned|force|forced|pick up|picked up|picking up|rack up|racked up|racking up|notch|notched|notch up|register|registered|record|recorded|manage|managed|collect|collected|receive|received|shown|given|awarded|enjoy|enjoying|hold|holding|create|created|fire|fired|fire off|fired off|attempt|attempted|put|putting|produce|produced|see|seen|accumulate|accumulated|pull off|pulled off|clock|clocked|clock up|clocked up|muster|mustered|tally|tallied|keep|keeping|kept|gave away|give away|given away|theyve|controls|boasts|launched|mounted|pile up|piled up|piling up',
+  has: 'has|have|had|having|hav|got|get|gets|getting|gotten|reach|reaches|reached|reaching|hit|hitting|take|took|taken|taking|make|made|making|commit|committed|committing|win|won|earn|earned|force|forced|pick up|picked up|picking up|rack up|racked up|racking up|notch|notched|notch up|register|registered|record|recorded|manage|managed|collect|collected|receive|received|shown|given|awarded|enjoy|enjoyed|enjoying|hold|holding|create|created|fire|fired|fire off|fired off|attempt|attempted|put|putting|produce|produced|see|seen|accumulate|accumulated|pull off|pulled off|clock|clocked|clock up|clocked up|muster|mustered|tally|tallied|keep|keeping|kept|gave away|give away|given away|theyve|controls|boasts|launched|mounted|pile up|piled up|piling up',
   score: 'score|scored|scoring|scoreline|net|netted|find the net|found the net|bag|bagged',
   concede:
     'concede|conceded|conceding|let in|letting in|ship|shipped|face|faced|facing|allow|allowed|suffer|suffered|give up|given up|gave up',
   rise: 'rise|rose|risen|rising|jump|jumped|jumping|increase|increased|increasing|climb|climbed|climbing|spike|spiked|spiking|surge|surged|surging|grow|grew|grown|growing|gain|gained|gaining|swing|swung|swinging|shift|shifted|shoots up|goes up|go up|gone up|went up|going up|leap|leapt|soar|soared|improve|improved|boost|ramp up|ramped up|ramping up|add|added|raise|raised',
   fall: 'fall|fell|fallen|falling|drop|dropped|dropping|dip|dipped|decrease|decreased|decline|declined|sink|sank|slip|slipped|plummet|collapse|goes down|gone down|went down',
   negation:
-    'no|not|nor|without|w/o|never|hasnt|havent|hadnt|isnt|arent|doesnt|dont|didnt|cant|cannot|wont|aint|yet to|fail to|failed to|failing to|not a single|without a single|not one|not even|still waiting for|no sign of',
+    'no|not|without|w/o|never|hasnt|havent|hadnt|isnt|arent|doesnt|dont|didnt|cant|cannot|wont|aint|yet to|fail to|failed to|failing to|not a single|without a single|not one|not even|still waiting for|no sign of',
 
   // The score
   winning:
-    'winning|leading|lead|led|beating|take the lead|took the lead|taken the lead|have the lead|has the lead|hold the lead',
+    'winning|leading|led|beating|take the lead|took the lead|taken the lead|have the lead|has the lead|hold the lead',
+  lead: 'lead',
   losing:
     'losing|trailing|trail|trailed|lose|chasing|chasing the game|getting beat|getting beaten|being beaten',
   ahead: 'ahead|in front|infront|in the lead|clear|to the good|goes ahead|go ahead',
@@ -47,7 +48,8 @@ export const PHRASES_BY_KEYWORD = {
   keeper: 'keeper|goalkeeper|goalie|gk|goal keeper|shot stopper|goaltender',
   either: 'either',
   each: 'each|per team|per side|a piece|a side each',
-  match: 'match|matches|game|fixture|contest|affair|encounter|theres|there|ref|referee',
+  match:
+    'match|matches|game|fixture|contest|affair|encounter|theres|there|ref|referee|the two teams|the two sides',
   total:
     'total|totalling|totaling|combined|overall|altogether|in all|aggregate|all together|tot|match total|game total|both teams combined|both sides combined|between both teams|between both sides|between the two teams|between the two sides|across both teams|across both sides|together|teams combine for|sides combine for|both teams combine for|both teams together',
 
@@ -96,7 +98,7 @@ export const PHRASES_BY_KEYWORD = {
 
   // Repetition
   cooldown:
-    'cooldown|cool down|cool off|cooling off|cooloff|cd|snooze|mute|wait|pause|throttle|stay quiet|go quiet|keep quiet|silence|leave me alone|between alerts|between notifications|between pings|between triggers|between repeats|between each alert|between pushes|between messages',
+    'cooldown|cool down|cool off|cooling off|cooloff|cd|alerts at least|alerts spaced|space alerts|notifications at least|snooze|mute|wait|pause|throttle|stay quiet|go quiet|keep quiet|silence|leave me alone|between alerts|between notifications|between pings|between triggers|between repeats|between each alert|between pushes|between messages',
   repeat:
     'repeat|repeating|repeated|again|re alert|realert|retrigger|re trigger|renotify|re notify|refire|rearm|re arm|remind me again|spam me|spam|repeats',
   every:

@@ -47,7 +47,7 @@ export const PHRASES_BY_SUBJECT: Record<Exclude<Subject, 'unsupported'>, string>
     one of the sides|one of them|either of the teams|either of them|a single team|single team|a single side|a club|
     at least one team|at least one side|one of the two teams`,
   both: 'both|each team|each side|both of them|both of the teams|both ends|the two teams each',
-  neither: 'neither|nobody|no one|noone|no team|no side',
+  neither: 'neither|nobody|no one|noone|no team|no side|neither home nor away',
   same: 'same|that team|that side|this team|said team',
   pronoun: 'they|their|them|theyre|theyve|he|his|hes',
   opponent: `opponent|opposition|opposing|opp|opps|oppo|other team|other side|the other|other lot|rival|

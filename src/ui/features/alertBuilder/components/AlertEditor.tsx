@@ -10,6 +10,7 @@ import { StackHeader } from '@ui/shared/components/StackHeader';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { spacing } from '@ui/shared/theme';
 import { useAlertEditor } from '../hooks/useAlertEditor';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { ConditionList } from './ConditionList';
 import { ConditionSummaryCard } from './ConditionSummaryCard';
 import { LivePreviewBar } from './LivePreviewBar';
@@ -25,6 +26,7 @@ interface AlertEditorProps {
 export function AlertEditor({ initialDraft, alertId }: AlertEditorProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const editor = useAlertEditor(initialDraft, alertId);
   const { previewQuery, discardWarning, submitError } = editor;
 
@@ -32,7 +34,8 @@ export function AlertEditor({ initialDraft, alertId }: AlertEditorProps) {
     if (isOffline)
       return <Banner tone="warning" icon="cloud-off-outline" message={t('alertBuilder.offline')} />;
     if (submitError) return <Banner tone="danger" message={submitError} />;
-    const preview = editor.isValid ? previewQuery.data : undefined;
+    // Above a keyboard, a small phone needs the space for the field being typed in.
+    const preview = editor.isValid && !isKeyboardVisible ? previewQuery.data : undefined;
     return preview && <LivePreviewBar preview={preview} onOpenMatch={editor.openMatch} />;
   };
 

@@ -12,15 +12,25 @@ import { useConditionFields } from '../hooks/useConditionFields';
 import { METRIC_ICONS } from '../metricIcons';
 import { NumberField } from './NumberField';
 
-/** Below this width, at the default text size, the four fields take two rows. */
+/** Below this width, at the default text size, the four fields take two rows and the chip a third. */
 const MIN_SINGLE_ROW_WIDTH = 375;
 
 export function ConditionCard({ index, onRemove }: { index: number; onRemove?: () => void }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { condition, options, errors, change, valueRef, changeValue } = useConditionFields(index);
-  const twoRowStyle = width / fontScale < MIN_SINGLE_ROW_WIDTH && styles.halfWidth;
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const twoRowStyle = isNarrow && styles.halfWidth;
   const position = index + 1;
+
+  const relativeChip = condition.side !== 'total' && (
+    <Chip
+      label={t('alertBuilder.conditions.relative')}
+      color="textMuted"
+      selected={condition.relativeToOpponent}
+      onPress={() => change({ relativeToOpponent: !condition.relativeToOpponent })}
+    />
+  );
 
   return (
     <View role="group" aria-label={t('alertBuilder.conditions.group', { position })}>
@@ -41,14 +51,7 @@ export function ConditionCard({ index, onRemove }: { index: number; onRemove?: (
               <Icon name="chevron-down" size={16} color="textMuted" />
             </View>
           </Select>
-          {condition.side !== 'total' && (
-            <Chip
-              label={t('alertBuilder.conditions.relative')}
-              color="textMuted"
-              selected={condition.relativeToOpponent}
-              onPress={() => change({ relativeToOpponent: !condition.relativeToOpponent })}
-            />
-          )}
+          {!isNarrow && relativeChip}
           {onRemove && (
             <IconButton
               icon="close"
@@ -100,6 +103,7 @@ export function ConditionCard({ index, onRemove }: { index: number; onRemove?: (
             style={[styles.window, twoRowStyle]}
           />
         </View>
+        {isNarrow && relativeChip && <View style={styles.chipRow}>{relativeChip}</View>}
         {errors && (
           <View style={styles.errors}>
             <FieldError message={errors.value?.message} />
@@ -129,5 +133,6 @@ const styles = StyleSheet.create({
   value: { flexGrow: 1, flexBasis: 52 },
   window: { flexGrow: 1, flexBasis: 78 },
   halfWidth: { flexBasis: '45%' },
+  chipRow: { flexDirection: 'row', marginTop: spacing.xxs, marginBottom: -spacing.xs },
   errors: { gap: spacing.xs, marginTop: spacing.md },
 });

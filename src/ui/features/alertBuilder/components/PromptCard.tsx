@@ -81,7 +81,7 @@ export function PromptCard({ prompt, isOffline }: { prompt: DraftPrompt; isOffli
           variant="guruFilled"
           size="small"
           loading={prompt.isPending}
-          disabled={isOffline || prompt.text.trim() === ''}
+          disabled={isOffline}
           onPress={prompt.submit}
         />
       </View>

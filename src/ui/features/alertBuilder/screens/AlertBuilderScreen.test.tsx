@@ -168,6 +168,16 @@ describe('describing an alert', () => {
     expect(await saveAndGetBody()).toEqual(buildAlertDraft());
   });
 
+  test('with nothing typed, drafts the example on show', async () => {
+    const { pressButton, fakeApi } = await renderBuilder({ handlers: [drafted] });
+
+    await pressButton('Draft it');
+    await screen.findByText(/Guru drafted/);
+
+    const [{ body }] = fakeApi.getRequests('POST', '/ai/alert-draft');
+    expect(body.prompt).toBe(screen.getByLabelText('Describe your alert').props.placeholder);
+  });
+
   test('keeps a name that the user typed', async () => {
     const { describeAlert } = await renderBuilder({ handlers: [drafted] });
 

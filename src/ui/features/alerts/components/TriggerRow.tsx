@@ -36,7 +36,7 @@ export function TriggerRow({ trigger, time }: { trigger: Trigger; time: string }
         <AppText
           variant="label"
           color={isRetracted ? 'textMuted' : 'text'}
-          numberOfLines={2}
+          numberOfLines={3}
           style={isRetracted && styles.retracted}
         >
           {scoreline}

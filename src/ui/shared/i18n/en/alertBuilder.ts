@@ -18,7 +18,7 @@ export const alertBuilder = {
     drafted_one: 'Guru drafted 1 condition. Check it before you save.',
     drafted_other: 'Guru drafted {{count}} conditions. Check them before you save.',
     notDrafted: 'Your alert is unchanged.',
-    unsupported: 'Guru couldn’t express {{phrases}}. Check the draft without it.',
+    unsupported: 'Guru couldn’t express {{phrases}}. Check the rest below.',
     nothingUnderstood:
       'Guru couldn’t express {{phrases}}. Try a stat and a number, like “8 corners after 60”.',
     quotedPhrase: '“{{phrase}}”',
