@@ -41,12 +41,10 @@ export function FigureHeader({ title, infoButton, trailing }: HeaderProps & { in
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
+    gap: spacing.xs,
   },
-  titleGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, flexShrink: 1 },
+  titleGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
   title: { flexShrink: 1 },
 });

@@ -76,7 +76,7 @@ export const predictions = {
       drawCount_other: '{{count}} draws',
       inputsTitle: 'What goes in',
       inputs: {
-        live: 'Score, time left, red cards, live stats and team strength.',
+        live: 'Score, time left, live stats and team strength.',
         pre: 'Team strength, home advantage, form and head-to-head.',
       },
       limitsTitle: 'What it can’t see',
