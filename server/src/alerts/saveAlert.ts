@@ -13,7 +13,7 @@ import {
 } from './queries.js';
 import { MAX_NAME_LENGTH, ruleInputSchema, type Alert, type AlertChanges } from './schemas.js';
 
-const MAX_STORED_ALERT_COUNT = 200;
+const MAX_STORED_ALERT_COUNT = 500;
 const COPY_SUFFIX = ' (copy)';
 
 function describeActiveLimit(tier: Tier): string {

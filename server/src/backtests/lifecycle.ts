@@ -10,6 +10,7 @@ import {
   getBacktest,
   insertBacktest,
   listUnfinishedBacktestIds,
+  requeueBacktests,
   saveFailure,
   saveProgress,
   saveResult,
@@ -19,6 +20,7 @@ import type { Backtest } from './schemas.js';
 
 export const RUN_BACKTEST_TASK = 'run_backtest';
 const TIMEOUT_MS = 5 * 60_000;
+const HEARTBEAT_TIMEOUT_MS = 25_000;
 const MAX_UNFINISHED_COUNT = 30;
 const BUSY_RETRY_SECONDS = 10;
 
@@ -54,7 +56,7 @@ function failBacktest(
 }
 
 export async function runBacktest({ database, clock, logger }: Services, backtestId: string): Promise<void> {
-  const request = await claimBacktest(database, backtestId);
+  const request = await claimBacktest(database, backtestId, clock.now());
   if (!request) return;
   try {
     const result = await computeBacktest(
@@ -64,7 +66,7 @@ export async function runBacktest({ database, clock, logger }: Services, backtes
       async (processedCount, matchCount) => {
         if (isOverdue(request.createdAt, clock.now()))
           throw new Error(`The backtest exceeded ${TIMEOUT_MS} ms`);
-        await saveProgress(database, backtestId, processedCount, matchCount);
+        await saveProgress(database, backtestId, processedCount, matchCount, clock.now());
       },
     );
     await saveResult(database, backtestId, result);
@@ -74,7 +76,17 @@ export async function runBacktest({ database, clock, logger }: Services, backtes
   }
 }
 
-/** Ends the runs whose worker died or never started them. */
+/** Restarts the runs whose worker died. Should that worker only be slow, both compute the same result. */
+export function restartStalledBacktests({ database, clock }: Services): Promise<void> {
+  const lastHeartbeatBefore = new Date(clock.now().getTime() - HEARTBEAT_TIMEOUT_MS);
+  return runInTransaction(database, async transaction => {
+    for (const backtestId of await requeueBacktests(transaction, lastHeartbeatBefore)) {
+      await enqueueJob(transaction, RUN_BACKTEST_TASK, { backtestId });
+    }
+  });
+}
+
+/** Ends the runs that no worker finished in time. */
 export async function failOverdueBacktests({ database, clock }: Services): Promise<void> {
   const createdBefore = new Date(clock.now().getTime() - TIMEOUT_MS);
   for (const backtestId of await listUnfinishedBacktestIds(database, createdBefore)) {

@@ -57,11 +57,12 @@ export async function insertBacktest(database: Queryable, backtest: NewBacktest,
 export async function claimBacktest(
   database: Queryable,
   backtestId: string,
+  now: Date,
 ): Promise<(BacktestRequest & { createdAt: Date }) | undefined> {
   const { rows } = await database.query<BacktestRequest & { createdAt: Date }>(
-    `update backtests set status = 'running' where id = $1 and status = 'queued'
+    `update backtests set status = 'running', heartbeat_at = $2 where id = $1 and status = 'queued'
      returning ${REQUEST_SELECT_LIST}, created_at as "createdAt"`,
-    [backtestId],
+    [backtestId, now],
   );
   return rows[0];
 }
@@ -71,12 +72,22 @@ export async function saveProgress(
   backtestId: string,
   processedCount: number,
   matchCount: number,
+  now: Date,
 ): Promise<void> {
-  await database.query('update backtests set processed_count = $2, match_count = $3 where id = $1', [
-    backtestId,
-    processedCount,
-    matchCount,
-  ]);
+  await database.query(
+    'update backtests set processed_count = $2, match_count = $3, heartbeat_at = $4 where id = $1',
+    [backtestId, processedCount, matchCount, now],
+  );
+}
+
+/** Returns the ids of the running backtests that it set back to `queued`. */
+export async function requeueBacktests(database: Queryable, lastHeartbeatBefore: Date): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `update backtests set status = 'queued', processed_count = 0
+      where status = 'running' and heartbeat_at <= $1 returning id`,
+    [lastHeartbeatBefore],
+  );
+  return rows.map(row => row.id);
 }
 
 export async function saveResult(

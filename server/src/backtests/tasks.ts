@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import type { TaskDefinition } from '../jobs/taskDefinition.js';
-import { failOverdueBacktests, RUN_BACKTEST_TASK, runBacktest } from './lifecycle.js';
+import {
+  failOverdueBacktests,
+  restartStalledBacktests,
+  RUN_BACKTEST_TASK,
+  runBacktest,
+} from './lifecycle.js';
 
 const payloadSchema = z.object({ backtestId: z.uuid() });
 
@@ -10,5 +15,6 @@ export const backtestTasks: TaskDefinition[] = [
     isLongRunning: true,
     run: (services, payload) => runBacktest(services, payloadSchema.parse(payload).backtestId),
   },
+  { name: 'restart_stalled_backtests', schedule: '* * * * *', run: restartStalledBacktests },
   { name: 'fail_overdue_backtests', schedule: '* * * * *', run: failOverdueBacktests },
 ];

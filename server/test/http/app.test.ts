@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { expect, test } from 'vitest';
 import { createDatabase } from '../../src/database/database.js';
 import { createLogger } from '../../src/logger.js';
+import { findFreePort } from '../support/ports.js';
 import { getDatabaseUrl } from '../support/postgres.js';
 import { buildTestApp } from '../support/testApp.js';
 
@@ -16,7 +15,7 @@ test('GET /health returns 200 when the database answers', async () => {
 
 test('GET /health returns 503 when the database refuses connections', async () => {
   const closedPortUrl = new URL(getDatabaseUrl('postgres'));
-  closedPortUrl.host = `127.0.0.1:${await findClosedPort()}`;
+  closedPortUrl.host = `127.0.0.1:${await findFreePort()}`;
   const database = createDatabase(closedPortUrl.toString(), createLogger('silent'));
   const { app } = await buildTestApp({ database });
 
@@ -32,11 +31,3 @@ test('an unknown route returns the standard error body', async () => {
 
   expect(response.json()).toEqual({ code: 'not_found', message: 'No route for GET at this path' });
 });
-
-async function findClosedPort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}

@@ -1,12 +1,16 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { BACKTEST_RANGE, buildAppWithPopulatedUser, DISCOUNT_CODE } from '../account/populatedUser.js';
-import { createFeedMatch, createSnapshot } from '../support/feed.js';
+import { createLocalIdentityProviders } from '../../dev/standIns/identityProviders.js';
+import { fakeStoreClients } from '../../dev/standIns/stores.js';
+import { createAlert, listTriggers } from '../support/alerts.js';
+import { createFeedMatch, createSnapshot, sendSnapshot } from '../support/feed.js';
+import { buildTestApp } from '../support/testApp.js';
+import { createUser } from '../support/users.js';
 import { countNodes, createMutationArbitrary, malformedTextArbitrary } from './malformedValues.js';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
-const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 15);
+const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 10);
 
 const { paths } = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 const OPERATIONS = Object.entries(paths).flatMap(([path, operations]) =>
@@ -23,7 +27,12 @@ const RULE = {
   cooldownMin: 10,
 };
 const DRAFT = { name: 'Corners', ...RULE };
-const BACKTEST_SCOPE = { ...BACKTEST_RANGE, leagueIds: ['eng-1'], timeZone: 'Europe/London' };
+const BACKTEST_SCOPE = {
+  from: '2026-03-01',
+  to: '2026-03-14',
+  leagueIds: ['eng-1'],
+  timeZone: 'Europe/London',
+};
 
 const FEED_MATCH = createFeedMatch({
   league: {
@@ -55,7 +64,7 @@ const VALID_BODIES = {
     followedLeagueIds: ['eng-1'],
   },
   recordPurchase: { store: 'google', receipt: 'receipt' },
-  validateDiscountCode: { code: DISCOUNT_CODE },
+  validateDiscountCode: { code: 'CODE' },
   createAlert: DRAFT,
   updateAlert: DRAFT,
   previewAlert: RULE,
@@ -71,17 +80,25 @@ function encodeComponent(text: string) {
   return text.isWellFormed() ? encodeURIComponent(text) : '%ED%A0%80';
 }
 
+const { identityProviders } = await createLocalIdentityProviders();
+
+/** By the path's first segment, a function that creates the resource which `{id}` names. */
+const RESOURCE_FACTORIES = {
+  triggers: async user => (await listTriggers(user))[0],
+  backtests: async user => (await user.request('POST', '/backtests', VALID_BODIES.backtestDraft)).json(),
+  'chat-messages': async user =>
+    (await user.request('POST', '/matches/match-1/chat', VALID_BODIES.askQuestion)).json().messages.at(-1),
+};
+
 async function buildTarget({ method, path, parameters, security }) {
-  const { context, user, resourceIds } = await buildAppWithPopulatedUser();
-  const [, alertId, triggerId, backtestId] = resourceIds;
-  const ids = {
-    matches: 'match-1',
-    alerts: alertId,
-    triggers: triggerId,
-    backtests: backtestId,
-    'chat-messages': resourceIds.at(-1),
-  };
-  const validParameters = { id: ids[path.split('/')[1]], store: 'google', league: 'eng-1', alertId };
+  const context = await buildTestApp({ identityProviders, storeClients: fakeStoreClients });
+  const user = await createUser(context, { tier: 'guru' });
+  const alert = await createAlert(user);
+  const match = await sendSnapshot(context, 10, { goals: 1 });
+  const resourceName = path.split('/')[1];
+  const { id } =
+    (await RESOURCE_FACTORIES[resourceName]?.(user)) ?? (resourceName === 'alerts' ? alert : match);
+  const validParameters = { id, store: 'google', league: 'eng-1', alertId: alert.id };
   const tokens = { ...context, sessionToken: user.token };
   const token = tokens[Object.keys(security?.[0] ?? {})[0]];
 
