@@ -1,4 +1,9 @@
-import { buildMatchDay, respondWithMatches } from '../dev/fakeApi/handlers/matches';
+import {
+  buildMatchDay,
+  buildMatchStats,
+  respondWithMatches,
+  respondWithMatchStats,
+} from '../dev/fakeApi/handlers/matches';
 import { buildMatch, postFeedUpdate } from './support/feed';
 import { expect, test } from './support/test';
 
@@ -61,6 +66,15 @@ test.describe('with 1,000 matches', () => {
     await expect(page.getByText('Home 999')).toBeVisible();
 
     expect(await page.getByTestId('match-row').count()).toBeLessThanOrEqual(40);
+  });
+
+  test('the list keeps its position after a match is opened and closed', async ({ page, fakeApi }) => {
+    fakeApi.addHandlers(respondWithMatchStats(buildMatchStats()));
+    await page.getByText('Home 999').click();
+
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+    await expect(page.getByText('Home 999')).toBeInViewport();
   });
 
   test('Back to top returns to the first match', async ({ page }) => {

@@ -33,6 +33,10 @@ scene('matches', async ({ page, capture }) => {
   await capture('matches-filters', { fullHeight: 1150 });
   await page.getByRole('button', { name: /^(Show \d|No matches)/ }).click();
   await capture('matches-filtered');
+});
+
+scene('calendar and search', async ({ page, capture }) => {
+  await page.goto('/');
 
   await page.getByRole('button', { name: 'Choose a date' }).click();
   await capture('matches-calendar');

@@ -8,13 +8,14 @@ const HEIGHT = 5;
 /** Decorative: state "<used> of <limit>" in text beside it. */
 export function QuotaMeter({ used, limit }: { used: number; limit: number }) {
   const { colors } = useTheme();
-  if (limit > MAX_SEGMENT_COUNT) return <ProgressBar progress={used / limit} height={HEIGHT} />;
+  if (limit > MAX_SEGMENT_COUNT)
+    return <ProgressBar progress={used / limit} height={HEIGHT} trackColor="border" />;
   return (
     <View aria-hidden style={styles.meter}>
       {Array.from({ length: limit }, (_, index) => (
         <View
           key={index}
-          style={[styles.segment, { backgroundColor: index < used ? colors.primary : colors.surfaceRaised }]}
+          style={[styles.segment, { backgroundColor: index < used ? colors.primary : colors.border }]}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,6 +55,8 @@ export function MatchList(props: MatchListProps) {
   const [contentHeight, setContentHeight] = useState(0);
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  // In a hidden container without a height, FlashList measures every row as 0 and mounts all of them.
+  const isListMounted = useIsFocused() || viewportHeight > 0;
 
   const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
@@ -86,26 +88,29 @@ export function MatchList(props: MatchListProps) {
   return (
     <View style={styles.fill} onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
       <View style={styles.fill} {...touchHandlers}>
-        <AnimatedFlashList
-          ref={listRef}
-          testID="match-list"
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={getItemKey}
-          getItemType={getItemType}
-          stickyHeaderIndices={groupIndices}
-          stickyHeaderConfig={STICKY_HEADER_CONFIG}
-          maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-          showsVerticalScrollIndicator={false}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          refreshControl={<RefreshControl {...refreshProps} progressViewOffset={TITLE_BAR_HEIGHT} />}
-          contentContainerStyle={styles.content}
-          {...dragHandlers}
-        />
+        {isListMounted && (
+          <AnimatedFlashList
+            ref={listRef}
+            testID="match-list"
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            stickyHeaderIndices={groupIndices}
+            stickyHeaderConfig={STICKY_HEADER_CONFIG}
+            maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            showsVerticalScrollIndicator={false}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={<RefreshControl {...refreshProps} progressViewOffset={TITLE_BAR_HEIGHT} />}
+            contentContainerStyle={styles.content}
+            onLoad={() => scrollTo(scrollOffset.get())}
+            {...dragHandlers}
+          />
+        )}
       </View>
       {contentHeight > 1.5 * viewportHeight && viewportHeight > 0 && (
         <>
