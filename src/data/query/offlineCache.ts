@@ -9,7 +9,14 @@ const FORMAT_VERSION = '1';
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** The queries that are stored, by the first element of their key, and how many of the newest are kept. */
-export const OFFLINE_QUERY_LIMITS = { matches: 7, matchStats: 10, alerts: 1, leagues: 1, account: 1 };
+export const OFFLINE_QUERY_LIMITS = {
+  matches: 7,
+  matchStats: 10,
+  matchPredictions: 10,
+  alerts: 1,
+  leagues: 1,
+  account: 1,
+};
 
 type StoredQuery = DehydratedState['queries'][number];
 
