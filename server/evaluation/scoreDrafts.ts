@@ -15,7 +15,7 @@ export const EXAMPLE_LEAGUES = [
 
 const exampleSchema = z.object({ prompt: z.string(), expected: ruleInputSchema.nullable() });
 
-export interface DraftOutcome extends z.output<typeof exampleSchema>, DraftResult {
+interface DraftOutcome extends z.output<typeof exampleSchema>, DraftResult {
   isExact: boolean;
   durationMs: number;
 }

@@ -102,7 +102,9 @@ export function resolveSubjects(claims: Claim[]): ResolvedClaim[] {
     const isContinued = !claim.subject && topic !== undefined && continuesTopic(claim, topic, namesEachSide);
     const namedSubject = claim.subject && resolveReference(claim.subject, topic);
     const subject = inferFromScore(claim, isContinued ? topic?.subject : namedSubject);
-    if (subject && (!isContinued || claim.hasVerb || claim.connector === 'with')) {
+    // "A tight game" bounds both teams' leads without being about either.
+    const namesTeam = subject !== undefined && !(subject === 'both' && isGoalMargin(claim));
+    if (namesTeam && (!isContinued || claim.hasVerb || claim.connector === 'with')) {
       topic = { subject, source: claim, coversList: getListCoverage(claim) };
     } else if (topic && !subject && hasStat(claim)) {
       topic = { ...topic, coversList: 'never' };

@@ -1,5 +1,6 @@
 import { isEnglishWord } from '../language/spelling.js';
 import { filterTerms, findTerm, isKind, type Span, type Term, type TermKind } from './terms.js';
+import { TRAITS_BY_METRIC } from './vocabulary/metricTraits.js';
 
 /** Kinds that change a statement's meaning, so one that no rule consumed is reported. */
 const UNREAD_KINDS: TermKind[] = [
@@ -26,6 +27,8 @@ const UNREAD_KINDS: TermKind[] = [
   'kickoff',
   'cooldown',
   'repeat',
+  'every',
+  'spell',
   'except',
 ];
 
@@ -58,7 +61,7 @@ export function hasUnknownSubject(terms: Term[], prompt: string): boolean {
   });
 }
 
-/** True for a stat narrower than any metric: "3 long shots", "a goal from a corner", "the keeper scores". */
+/** True for a stat narrower than any metric: "3 long shots", "a goal from a corner", "60% of the shots". */
 export function hasUnsupportedStat(terms: Term[]): boolean {
   const isNarrowed = terms.some((term, index) => {
     const [beforePrevious, previous] = [terms[index - 2], terms[index - 1]];
@@ -66,9 +69,18 @@ export function hasUnsupportedStat(terms: Term[]): boolean {
     const isOrigin = isKind(beforePrevious, 'metric', 'score') && isKind(previous, 'from', 'by', 'inside');
     return term.kind === 'unknown' && (isAdjective || isOrigin);
   });
-  const isAboutSaves =
-    findTerm(terms, 'metric')?.metric === 'saves' || findTerm(terms, 'concede') !== undefined;
+  const metric = findTerm(terms, 'metric')?.metric;
+  const isShareOfCount =
+    metric !== undefined &&
+    TRAITS_BY_METRIC[metric].scale === 'count' &&
+    findTerm(terms, 'percent') !== undefined;
+  const isAboutSaves = metric === 'saves' || findTerm(terms, 'concede') !== undefined;
   const isKeeperStat =
     findTerm(terms, 'keeper') !== undefined && findTerm(terms, 'metric', 'score') !== undefined;
-  return isNarrowed || (isKeeperStat && !isAboutSaves) || findTerm(terms, 'unsupported') !== undefined;
+  return (
+    isNarrowed ||
+    isShareOfCount ||
+    (isKeeperStat && !isAboutSaves) ||
+    findTerm(terms, 'unsupported') !== undefined
+  );
 }

@@ -92,16 +92,14 @@ export const AMOUNT_RULES: Rule[] = [
   }),
   defineRule('comparator|only? at? number plus? percent? points? plus|postfixComparator?', ({ terms }) => [
     readAmount(terms),
-    ...terms.filter(term => term.kind === 'points'),
+    ...filterTerms(terms, 'percent', 'points'),
   ]),
-  defineRule('amount comparator', ({ terms: [amount, comparator], following }) =>
-    isKind(amount, 'amount') &&
-    'value' in amount.amount &&
-    comparator &&
-    !isKind(following[0], 'subject', 'metric')
-      ? [readAmount([comparator], amount.amount.value)]
-      : null,
-  ),
+  // "pressure 70 max"
+  defineRule('amount percent? comparator', ({ terms, following }) => {
+    const amount = findTerm(terms, 'amount')?.amount;
+    const opensNextStatement = isKind(following[0], 'subject', 'metric');
+    return amount && 'value' in amount && !opensNextStatement ? [readAmount(terms, amount.value)] : null;
+  }),
   defineRule('ordinal', ({ terms, following }) =>
     isKind(following[0], 'metric') ? [readAmount(terms)] : null,
   ),
@@ -116,6 +114,8 @@ export const AMOUNT_RULES: Rule[] = [
       ? null
       : [{ kind: 'unsupported' }],
   ),
+  // "more corners than shots"
+  defineRule('than metric', () => [{ kind: 'unsupported' }]),
   defineRule('many many?', () => [toAmountTerm({ comparator: 'high' })]),
   defineRule('few', () => [toAmountTerm({ comparator: 'low' })]),
   // "Dominating" means high pressure, unless the prompt goes on to say what it means.

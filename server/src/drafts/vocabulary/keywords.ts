@@ -61,7 +61,7 @@ export const PHRASES_BY_KEYWORD = {
   many: 'lots|a lot|loads|plenty|tons|tonnes|heaps|many|high|heavy|heavily|big|huge|massive|strong|intense|serious|relentless|sustained|constant|real|great|good|hot|excellent|sharply|sharp|sudden|suddenly|most|bags of|a bunch|a ton|a load|numerous|busy|building|mounting|piling|pile|piling on|pile on|turning up|turn up|cranking up|crank up|all the|major|insane|crazy|red hot|flying',
   few: 'few|very few|hardly any|barely any|little|low|poor|bad|weak|terrible|awful|not many|not much|next to no|almost no',
   dominant:
-    'dominate|dominating|dominated|dominant|dominance|on top|bossing|bossing it|in control|pushing|pushing hard|pressing|pressing hard|battering|hammering|laying siege|siege|knocking on the door|going for it|throwing everything|throwing everything at it|throwing the kitchen sink|turning the screw|attacking|hogging|controlling|all over',
+    'dominate|dominating|dominated|dominant|dominance|on top|bossing|bossing it|in control|pushing|pushing hard|pressing|pressing hard|battering|hammering|laying siege|siege|knocking on the door|going for it|throwing everything|throwing everything at it|throwing the kitchen sink|turning the screw|attacking|hogging|controlling|all over|on the front foot',
 
   // Time
   minutes:
@@ -135,4 +135,4 @@ export const FILLER_PHRASES = `
   any competition|all games|all matches|every game|every match|league|competition|anywhere|worldwide|
   condition|true|met|following|these|those|thing|something|situation|scenario|type|kind|sort|to their name|
   on the board|to show for it|according to guru|according to the model|model|pre match|prematch|pregame|
-  pre game|before kickoff|before kick off|limit to|limited to|restrict to|restricted to|stick to|average|avg|mean|sometime|somewhere|im after|enough|is fine|is enough|give|leave|says|thinks|reckons|held|turn into|x|lol|asap`;
+  pre game|before kickoff|before kick off|limit to|limited to|restrict to|restricted to|stick to|average|avg|mean|sometime|somewhere|im after|enough|is fine|is enough|give|leave|says|thinks|reckons|held|turn into|by full time|by the end|by the final whistle|x|lol|asap`;

@@ -118,5 +118,5 @@ export const UNSUPPORTED_PHRASES = `
   the box|long range|counter attack|set piece|equaliser|equalizer|equalise|equalize|twice as many|twice as much|
   double the|times as many|times more|half as many|ratio|per minute|accuracy|conversion|draw probability|
   draw chance|chance of a draw|probability of a draw|chance of a goal|chance of scoring|probability of a goal|
-  score first|scored first|my team|my club|table|relegation|unbeaten|streak|season|derby|touches|
+  lose the lead|lost the lead|lead change|score first|scored first|my team|my club|table|relegation|unbeaten|streak|season|derby|touches|
   arsenal|city|united|villa|palace|forest|wolves|spurs|leeds|real madrid|inter`;

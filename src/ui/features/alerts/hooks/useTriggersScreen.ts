@@ -10,7 +10,7 @@ import { toIsoDay } from '@ui/shared/format/dates';
 
 const PAGE_SIZE = 30;
 
-export type TriggerListItem =
+type TriggerListItem =
   { type: 'day'; key: string; isoDay: string } | { type: 'trigger'; key: string; trigger: Trigger };
 
 /** Flattens the pages, with a heading before each day's first trigger. */
