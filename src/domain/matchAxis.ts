@@ -1,5 +1,5 @@
 export const HALF_TIME_MINUTE = 45;
-const FULL_TIME_MINUTE = 90;
+export const FULL_TIME_MINUTE = 90;
 const EXTRA_TIME_END_MINUTE = 120;
 
 export interface MatchClock {

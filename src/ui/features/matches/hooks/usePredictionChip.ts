@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Match } from '@data/api/generated/types.gen';
-import { getOutcomeProbability, type Outcome } from '@domain/matchFilters';
-import { formatPercent } from '@ui/shared/format/numbers';
+import { FULL_TIME_MINUTE } from '@domain/matchAxis';
+import { getScoreOutcome, toOutcomePercents } from '@domain/predictions';
 
 export type PredictionState = 'open' | 'value' | 'right' | 'wrong';
 
@@ -12,27 +12,25 @@ export interface PredictionChipContent {
   spokenLabel: string;
 }
 
-function getResult({ homeScore, awayScore }: Match): Outcome {
-  if (homeScore === awayScore) return 'draw';
-  return homeScore > awayScore ? 'home' : 'away';
-}
-
 function selectPrediction(match: Match, alwaysShowsValue: boolean) {
   const { prediction, marketComparison, status } = match;
   if (!prediction) return undefined;
+  const percents = toOutcomePercents(prediction);
   if (marketComparison?.valueOutcome && (alwaysShowsValue || status === 'scheduled')) {
     const { valueOutcome: outcome, valueEdgePoints } = marketComparison;
     // A live match carries only its live prediction, and value is about the pre-match one.
-    const probability =
+    const percent =
       prediction.kind === 'pre'
-        ? getOutcomeProbability(prediction, outcome)
-        : getOutcomeProbability(marketComparison, outcome) + (valueEdgePoints ?? 0) / 100;
-    return { state: 'value', outcome, probability } as const;
+        ? percents[outcome]
+        : toOutcomePercents(marketComparison)[outcome] + (valueEdgePoints ?? 0);
+    return { state: 'value', outcome, percent } as const;
   }
   const outcome = prediction.likeliestOutcome;
-  const probability = getOutcomeProbability(prediction, outcome);
-  if (status !== 'finished') return { state: 'open', outcome, probability } as const;
-  return { state: outcome === getResult(match) ? 'right' : 'wrong', outcome, probability } as const;
+  const percent = percents[outcome];
+  // Predictions cover regulation time, which a score after extra time does not reveal.
+  const isSettled = status === 'finished' && (match.minute ?? 0) <= FULL_TIME_MINUTE;
+  if (!isSettled) return { state: 'open', outcome, percent } as const;
+  return { state: outcome === getScoreOutcome(match) ? 'right' : 'wrong', outcome, percent } as const;
 }
 
 /** A value outcome is shown until kickoff, or throughout with `alwaysShowsValue`. */
@@ -45,7 +43,7 @@ export function usePredictionChip(
   if (!prediction) return undefined;
   const draw = { code: t('matches.prediction.draw'), name: t('matches.prediction.draw') };
   const { code, name } = { home: match.homeTeam, draw, away: match.awayTeam }[prediction.outcome];
-  const percent = formatPercent(prediction.probability);
+  const percent = `${prediction.percent}%`;
   const { state } = prediction;
   return { state, code, percent, spokenLabel: t(`matches.prediction.${state}`, { outcome: name, percent }) };
 }

@@ -50,6 +50,7 @@ describe('rows', () => {
       /Value: Draw 30%/,
     ],
     ['a right prediction', { ...FINISHED_FIELDS, homeScore: 2, prediction }, /Guru was right/],
+    ['no verdict after extra time', { ...FINISHED_FIELDS, minute: 120, prediction }, /Guru: Arsenal 50%/],
     ['a wrong prediction', { ...FINISHED_FIELDS, prediction }, /Guru was wrong/],
   ])('a row states %s', async (_description, fields, expectedName) => {
     await renderMatches([buildMatch(fields)]);
