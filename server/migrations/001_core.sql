@@ -82,9 +82,11 @@ create index on matches (away_id, kickoff);
 create index matches_in_play_index on matches (kickoff) where status in ('live', 'ht');
 
 -- Points from a team's last 5 finished matches in a league before a kickoff; null with fewer.
+-- PL/pgSQL keeps the query's plan between calls, which a SQL function does not.
 create function get_form_points(form_league_id text, team_id text, before_kickoff timestamptz)
-returns integer language sql stable parallel safe as $$
-  select case when count(*) = 5 then sum(case sign(margin) when 1 then 3 when 0 then 1 else 0 end) end
+returns integer language plpgsql stable parallel safe as $$
+begin
+  return (select case when count(*) = 5 then sum(case sign(margin) when 1 then 3 when 0 then 1 else 0 end) end
     from (
       (select kickoff, home_score - away_score as margin from matches
         where home_id = team_id and league_id = form_league_id and status = 'finished' and kickoff < before_kickoff
@@ -94,7 +96,8 @@ returns integer language sql stable parallel safe as $$
         where away_id = team_id and league_id = form_league_id and status = 'finished' and kickoff < before_kickoff
         order by kickoff desc limit 5)
       order by kickoff desc limit 5
-    ) as recent_matches
+    ) as recent_matches);
+end
 $$;
 
 -- Each bytea holds two runs of little-endian Int16 values, one value per snapshot (src/timeline/packing.ts).

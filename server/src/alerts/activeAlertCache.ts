@@ -18,15 +18,38 @@ interface AlertRow {
 /** No league has an empty id. */
 const ALL_LEAGUES_KEY = '';
 
-// Timestamps and sequences are assigned before the commit, so polling by them misses concurrent edits.
-// The upper bound skips rows restored from another server, whose ids can be ahead of this one's.
-const CHANGED_SINCE_SNAPSHOT_SQL = `
-  change_xid >= pg_snapshot_xmax($1) and change_xid < pg_snapshot_xmax(pg_current_snapshot())
-  or change_xid = any(array(select pg_snapshot_xip($1)))`;
+/** The transactions whose changes a PostgreSQL snapshot does not see. */
+interface UnseenTransactions {
+  firstUnassignedXid: string;
+  runningXids: string[];
+}
 
-async function getCurrentSnapshot(database: Queryable): Promise<string> {
-  return getOnlyRow(await database.query<{ snapshot: string }>('select pg_current_snapshot() as snapshot'))
-    .snapshot;
+async function getUnseenTransactions(database: Queryable): Promise<UnseenTransactions> {
+  return getOnlyRow(
+    await database.query<UnseenTransactions>({
+      name: 'get-unseen-transactions',
+      text: `select pg_snapshot_xmax(snapshot) as "firstUnassignedXid",
+                    array(select pg_snapshot_xip(snapshot)::text) as "runningXids"
+               from pg_current_snapshot() as snapshot`,
+    }),
+  );
+}
+
+// Timestamps and sequences are assigned before the commit, so polling by them misses concurrent edits.
+// The upper bound skips rows restored from another server, whose transaction ids can be ahead of this one's.
+const SELECT_CHANGED_ALERTS_SQL = `
+  select id, rule, active from alerts
+   where change_xid >= $1 and change_xid < pg_snapshot_xmax(pg_current_snapshot()) or change_xid = any($2)`;
+
+/** Without `unseen`, every active alert is new. */
+async function listChangedAlerts(
+  database: Queryable,
+  unseen: UnseenTransactions | undefined,
+): Promise<AlertRow[]> {
+  const { rows } = await (unseen
+    ? database.query<AlertRow>(SELECT_CHANGED_ALERTS_SQL, [unseen.firstUnassignedXid, unseen.runningXids])
+    : database.query<AlertRow>('select id, rule, active from alerts where active'));
+  return rows;
 }
 
 function listIndexKeys({ leagueIds }: AlertRule): string[] {
@@ -40,8 +63,7 @@ function listIndexKeys({ leagueIds }: AlertRule): string[] {
 export class ActiveAlertCache {
   private readonly alertsById = new Map<string, ActiveAlert>();
   private readonly alertsByLeagueId = new Map<string, Set<ActiveAlert>>();
-  /** The PostgreSQL snapshot up to which changes have been applied. */
-  private snapshot: string | undefined;
+  private unseenTransactions: UnseenTransactions | undefined;
   private lastRefresh: Promise<unknown> = Promise.resolve();
 
   /** Applies every change that any process committed before the call. Refreshes run one at a time. */
@@ -79,17 +101,12 @@ export class ActiveAlertCache {
   }
 
   private async applyChanges(database: Queryable): Promise<void> {
-    // The snapshot is taken first, so a change that commits between the two queries is read twice, never missed.
-    const snapshot = await getCurrentSnapshot(database);
-    const { rows } = await (this.snapshot === undefined
-      ? database.query<AlertRow>('select id, rule, active from alerts where active')
-      : database.query<AlertRow>(`select id, rule, active from alerts where ${CHANGED_SINCE_SNAPSHOT_SQL}`, [
-          this.snapshot,
-        ]));
-    for (const row of rows) {
+    // In this order, a change that commits between the two queries is read twice, never missed.
+    const unseenTransactions = await getUnseenTransactions(database);
+    for (const row of await listChangedAlerts(database, this.unseenTransactions)) {
       this.removeAlert(row.id);
       if (row.active) this.addAlert(row);
     }
-    this.snapshot = snapshot;
+    this.unseenTransactions = unseenTransactions;
   }
 }

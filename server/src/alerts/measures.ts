@@ -1,4 +1,10 @@
-import { readValue, type StatSeries, type TeamSide, type Timeline } from '../timeline/timeline.js';
+import {
+  readValue,
+  type StatName,
+  type StatSeries,
+  type TeamSide,
+  type Timeline,
+} from '../timeline/timeline.js';
 import { AT_KICKOFF, findWindowStart, IN_FEED_GAP } from '../timeline/windows.js';
 import { METRICS, type Metric } from './metrics.js';
 import type { Condition } from './schemas.js';
@@ -16,7 +22,10 @@ export type MeasureSide = Exclude<Condition['side'], 'either'>;
 /** The number that a condition compares with its value. Equal measures are one shared object. */
 export interface Measure {
   metric: Metric;
-  definition: (typeof METRICS)[Metric];
+  isCount: boolean;
+  /** The metric is the sum of these stats; form has none. */
+  statName: StatName | undefined;
+  extraStatName: StatName | undefined;
   side: MeasureSide;
   /** 0 is no window. */
   windowMin: number;
@@ -45,9 +54,23 @@ export function getMeasure(condition: Condition, side: MeasureSide): Measure {
   const key = `${metric} ${side} ${windowMin} ${aggregate} ${relativeToOpponent}`;
   let measure = measuresByKey.get(key);
   if (!measure) {
-    const definition = METRICS[metric];
+    const {
+      kind,
+      stats: [statName, extraStatName],
+    } = METRICS[metric];
+    const isCount = kind === 'count';
     const memo = { snapshotId: 0, value: NaN };
-    measure = { metric, definition, side, windowMin, aggregate, relativeToOpponent, memo };
+    measure = {
+      metric,
+      isCount,
+      statName,
+      extraStatName,
+      side,
+      windowMin,
+      aggregate,
+      relativeToOpponent,
+      memo,
+    };
     measuresByKey.set(key, measure);
   }
   return measure;
@@ -107,11 +130,9 @@ function readFormPoints({ formPoints }: EvaluatedMatch, subject: Subject): numbe
 }
 
 function aggregateValue(match: EvaluatedMatch, measure: Measure, subject: Subject, index: number): number {
-  const { metric, aggregate, windowMin, definition } = measure;
+  const { metric, aggregate, windowMin, statName, extraStatName } = measure;
   const { playingMinutes, stats } = match.timeline;
-  const statName = definition.stats[0];
   if (!statName) return readFormPoints(match, subject);
-  const extraStatName = definition.stats.at(1);
   const series = stats[statName];
   const extraSeries = extraStatName && stats[extraStatName];
 
@@ -131,7 +152,7 @@ function aggregateValue(match: EvaluatedMatch, measure: Measure, subject: Subjec
     return sum / (index - startIndex);
   }
 
-  const kickoffValue = definition.kind === 'count' ? 0 : NaN;
+  const kickoffValue = measure.isCount ? 0 : NaN;
   const startValue =
     startIndex === AT_KICKOFF ? kickoffValue : readMetric(metric, series, extraSeries, subject, startIndex);
   // A correction can lower a count, but a window never holds fewer than 0 events.

@@ -14,10 +14,8 @@ export function createPerOutcome<Value>(create: (outcome: OutcomeName) => Value)
 }
 
 export function toScannedMatch(match: HistoricalMatch): ScannedMatch {
-  return {
-    ...match,
-    outcomeFlags: createPerOutcome(outcome => computeOutcomeFlags(match.timeline, outcome)),
-  };
+  const outcomeFlags = createPerOutcome(outcome => computeOutcomeFlags(match.timeline, outcome));
+  return { outcomeFlags, ...match };
 }
 
 /** A small integer that is equal for equal match times. */

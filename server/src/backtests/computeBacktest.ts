@@ -71,23 +71,25 @@ async function scanMatches(
   const latestMatches: ScannedMatch[] = [];
   const latestTriggers: ExampleTrigger[] = [];
 
-  for await (const { matches, processedCount } of streamMatches(database, matchIds, rule, OUTCOME_STATS)) {
+  // Newest first, so that the matches to keep come first and every other one is short-lived garbage.
+  const batches = streamMatches(database, matchIds.toReversed(), rule, OUTCOME_STATS);
+  for await (const { matches, processedCount } of batches) {
     for (const match of matches.filter(match => hasRuleData(rule, match)).map(toScannedMatch)) {
       const triggerIndexes = findTriggerIndexes(compiledRule, match);
       tally.addMatch(compiledRule, match, triggerIndexes);
       triggerLog.addMatch(match, triggerIndexes);
       for (const outcome of OUTCOME_NAMES) baselines[outcome].addMatch(match);
-      latestMatches.push(match);
-      if (triggerIndexes[0] !== undefined) latestTriggers.push({ match, index: triggerIndexes[0] });
+      if (latestMatches.length < TIP_MATCH_COUNT) latestMatches.push(match);
+      if (latestTriggers.length < EXAMPLE_COUNT && triggerIndexes[0] !== undefined) {
+        latestTriggers.push({ match, index: triggerIndexes[0] });
+      }
     }
-    latestMatches.splice(0, latestMatches.length - TIP_MATCH_COUNT);
-    latestTriggers.splice(0, latestTriggers.length - EXAMPLE_COUNT);
     await reportProgress(processedCount, matchIds.length);
   }
   const outcomes = createPerOutcome(outcome =>
     toOutcomeReport(estimateLift(triggerLog, outcome, baselines[outcome])),
   );
-  return { tally, outcomes, latestMatches, latestTriggers };
+  return { tally, outcomes, latestMatches: latestMatches.reverse(), latestTriggers };
 }
 
 async function loadExamples(
@@ -100,7 +102,7 @@ async function loadExamples(
     triggers.map(({ match }) => match.id),
     now,
   );
-  return triggers.toReversed().flatMap(({ match: { id, timeline }, index }) => {
+  return triggers.flatMap(({ match: { id, timeline }, index }) => {
     const listedMatch = listedMatches.find(candidate => candidate.id === id);
     if (!listedMatch) return [];
     return {

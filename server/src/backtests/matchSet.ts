@@ -21,6 +21,8 @@ export interface Trial {
 /** Matches in memory, with their baselines, on which many rules are tried. */
 export class MatchSet {
   private readonly baselines: Record<OutcomeName, Baseline>;
+  /** The search for tips asks for many rules more than once. */
+  private readonly trialsByRuleJson = new Map<string, Trial>();
 
   constructor(readonly matches: ScannedMatch[]) {
     this.baselines = createPerOutcome(outcome => {
@@ -31,24 +33,35 @@ export class MatchSet {
   }
 
   async runTrial(rule: AlertRule): Promise<Trial> {
-    const triggers = new TriggerLog();
-    await this.logTriggers([{ rule, triggers }]);
-    return this.toTrial(triggers);
+    await this.runMissingTrials([rule]);
+    return this.getTrial(rule);
   }
 
   async runEditTrials(rule: AlertRule, edits: Edit[]): Promise<{ edit: Edit; trial: Trial }[]> {
-    const runs = edits.map(edit => ({ edit, rule: applyEdit(rule, edit), triggers: new TriggerLog() }));
-    await this.logTriggers(runs);
-    return runs.map(({ edit, triggers }) => ({ edit, trial: this.toTrial(triggers) }));
+    await this.runMissingTrials(edits.map(edit => applyEdit(rule, edit)));
+    return edits.map(edit => ({ edit, trial: this.getTrial(applyEdit(rule, edit)) }));
   }
 
-  private async logTriggers(runs: { rule: AlertRule; triggers: TriggerLog }[]): Promise<void> {
-    const rules = runs.map(run => compileRule(run.rule));
+  private getTrial(rule: AlertRule): Trial {
+    const ruleJson = JSON.stringify(rule);
+    const trial = this.trialsByRuleJson.get(ruleJson);
+    if (!trial) throw new Error(`No trial has run for rule=${ruleJson}`);
+    return trial;
+  }
+
+  private async runMissingTrials(rules: AlertRule[]): Promise<void> {
+    const runs = rules
+      .filter(rule => !this.trialsByRuleJson.has(JSON.stringify(rule)))
+      .map(rule => ({ rule, triggers: new TriggerLog() }));
+    if (runs.length === 0) return;
+    const compiledRules = runs.map(run => compileRule(run.rule));
     for (const [matchNumber, match] of this.matches.entries()) {
       if (matchNumber % SLICE_MATCH_COUNT === 0) await setImmediate();
-      const indexesPerRule = findTriggerIndexesPerRule(rules, match);
+      const indexesPerRule = findTriggerIndexesPerRule(compiledRules, match);
       runs.forEach((run, index) => run.triggers.addMatch(match, indexesPerRule[index] ?? []));
     }
+    for (const { rule, triggers } of runs)
+      this.trialsByRuleJson.set(JSON.stringify(rule), this.toTrial(triggers));
   }
 
   private toTrial(triggers: TriggerLog): Trial {

@@ -58,12 +58,16 @@ export async function saveParticipants(transaction: Transaction, updates: MatchU
   const teams = updates.flatMap(({ source, record }) =>
     [record.home, record.away].map(team => ({ ...team, isFromFeed: source === 'feed' })),
   );
-  await transaction.query(UPSERT_LEAGUES_SQL, [serializeDistinctRows(leagues, league => league.id)]);
-  await transaction.query(UPSERT_TEAMS_SQL, [serializeDistinctRows(teams, team => team.id)]);
+  await transaction.query({ name: 'upsert-leagues', text: UPSERT_LEAGUES_SQL }, [
+    serializeDistinctRows(leagues, league => league.id),
+  ]);
+  await transaction.query({ name: 'upsert-teams', text: UPSERT_TEAMS_SQL }, [
+    serializeDistinctRows(teams, team => team.id),
+  ]);
 
   const seasons = leagues.filter(league => league.pointsAdjustments ?? league.zones);
   if (seasons.length === 0) return;
-  await transaction.query(UPSERT_SEASONS_SQL, [
+  await transaction.query({ name: 'upsert-seasons', text: UPSERT_SEASONS_SQL }, [
     serializeDistinctRows(seasons, ({ id, season }) => `${id}\n${season}`),
   ]);
 }

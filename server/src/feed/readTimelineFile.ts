@@ -6,6 +6,7 @@ import { describeFields, getIssueFields } from '../http/errors.js';
 import { feedMatchSchema, type FeedMatch } from './schemas.js';
 
 const MAX_LINE_LENGTH = 1_000_000;
+const GUNZIP_CHUNK_BYTES = 256 * 1024;
 
 /** A record read from a file, or the reason for skipping its line. */
 export type FileRow<Record> = { lineNumber: number } & ({ record: Record } | { skipReason: string });
@@ -24,7 +25,9 @@ function parseLine(line: string, lineNumber: number): FileRow<FeedMatch> {
 /** Streams an `.ndjson` or `.ndjson.gz` file, one FeedMatch per line. */
 export async function* readTimelineFile(path: string): AsyncGenerator<FileRow<FeedMatch>> {
   const lines = split({ maxLength: MAX_LINE_LENGTH });
-  const decoders = path.toLowerCase().endsWith('.gz') ? [createGunzip()] : [];
+  const decoders = path.toLowerCase().endsWith('.gz')
+    ? [createGunzip({ chunkSize: GUNZIP_CHUNK_BYTES })]
+    : [];
   // A failure destroys `lines` with the error, which the loop below then throws.
   pipeline([createReadStream(path), ...decoders, lines], () => undefined);
 

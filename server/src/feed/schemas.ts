@@ -82,7 +82,7 @@ export type FeedLeague = z.output<typeof feedLeagueSchema>;
 
 const priceSchema = z.number().nullish();
 
-export const feedMatchSchema = z
+const uncompiledMatchSchema = z
   .object({
     id: feedIdSchema,
     league: feedLeagueSchema,
@@ -104,4 +104,7 @@ export const feedMatchSchema = z
     path: ['away', 'id'],
     message: 'Must differ from home.id',
   });
+
+/** A timeline holds some 2,000 numbers, which zod's compiled form checks several times faster. */
+export const feedMatchSchema = z.compile(uncompiledMatchSchema, { strict: true });
 export type FeedMatch = z.output<typeof feedMatchSchema>;

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
@@ -26,10 +27,16 @@ export const inputTimestampSchema = z.iso.datetime({ offset: true }).refine(hasS
 /** For responses: the result of `Date.toISOString()`. */
 export const timestampSchema = z.iso.datetime();
 
+/** Checking a name builds an Intl formatter, which costs as much as a whole cached request. */
+const validTimeZones = new LRUCache<string, boolean>({
+  max: 1000,
+  memoMethod: name => IANAZone.isValidZone(name),
+});
+
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(name => IANAZone.isValidZone(name), 'Expected an IANA time zone, such as Europe/London');
+  .refine(name => validTimeZones.memo(name), 'Expected an IANA time zone, such as Europe/London');
 
 export const matchParamsSchema = z.object({ id: feedIdSchema });
 export const uuidParamsSchema = z.object({ id: z.uuid() });

@@ -83,5 +83,5 @@ export async function findStoredMatches(database: Queryable, matchIds: string[])
 }
 
 export async function saveStoredMatches(database: Queryable, matches: StoredMatch[]): Promise<void> {
-  await database.query(UPSERT_MATCHES_SQL, [JSON.stringify(matches)]);
+  await database.query({ name: 'upsert-matches', text: UPSERT_MATCHES_SQL }, [JSON.stringify(matches)]);
 }

@@ -39,7 +39,7 @@ export async function saveTimelines(
 ): Promise<void> {
   if (timelinesByMatchId.size === 0) return;
   const timelines = [...timelinesByMatchId.values()];
-  await database.query(UPSERT_TIMELINES_SQL, [
+  await database.query({ name: 'upsert-timelines', text: UPSERT_TIMELINES_SQL }, [
     [...timelinesByMatchId.keys()],
     timelines.map(packClock),
     ...STAT_NAMES.map(name => timelines.map(timeline => packSeries(timeline.stats[name]))),

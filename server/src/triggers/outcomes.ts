@@ -1,6 +1,5 @@
 import { METRICS, type Metric } from '../alerts/metrics.js';
-import { getLastIndex, type StatName, type Timeline } from '../timeline/timeline.js';
-import { countSince } from '../timeline/windows.js';
+import { getLastIndex, readValue, type StatName, type Timeline } from '../timeline/timeline.js';
 import type { TriggerOutcomes } from './schemas.js';
 
 const OUTCOME_HORIZON_MINUTES = 15;
@@ -16,18 +15,29 @@ const OUTCOME_METRICS: Record<OutcomeName, Metric> = {
 };
 export const OUTCOME_STATS: StatName[] = OUTCOME_NAMES.flatMap(name => METRICS[OUTCOME_METRICS[name]].stats);
 
+/** Both sides' count at each snapshot; NaN when unknown. */
+function computeTotals({ minutes, stats }: Timeline, outcome: OutcomeName): number[] {
+  const totals = new Array<number>(minutes.length).fill(0);
+  for (const name of METRICS[OUTCOME_METRICS[outcome]].stats) {
+    const { home, away } = stats[name];
+    for (let index = 0; index < totals.length; index++) {
+      totals[index] = (totals[index] ?? 0) + readValue(home, index) + readValue(away, index);
+    }
+  }
+  return totals;
+}
+
 /** For each snapshot: 1 when the outcome followed within the horizon, 0 when it did not, else OUTCOME_UNKNOWN. */
-export function computeOutcomeFlags({ playingMinutes, stats }: Timeline, outcome: OutcomeName): Int8Array {
-  const flags = new Int8Array(playingMinutes.length);
-  const series = METRICS[OUTCOME_METRICS[outcome]].stats.map(name => stats[name]);
+export function computeOutcomeFlags(timeline: Timeline, outcome: OutcomeName): Int8Array {
+  const { playingMinutes } = timeline;
+  const totals = computeTotals(timeline, outcome);
+  const flags = new Int8Array(totals.length);
   let endIndex = 0;
   for (let index = 0; index < flags.length; index++) {
     const endMinute = (playingMinutes[index] ?? 0) + OUTCOME_HORIZON_MINUTES;
     while (endIndex < flags.length - 1 && (playingMinutes[endIndex + 1] ?? 0) <= endMinute) endIndex++;
-    let increase = 0;
-    for (const { home, away } of series)
-      increase += countSince(home, index, endIndex) + countSince(away, index, endIndex);
-    flags[index] = Number.isNaN(increase) ? OUTCOME_UNKNOWN : Number(increase > 0);
+    const increase = (totals[endIndex] ?? NaN) - (totals[index] ?? NaN);
+    flags[index] = Number.isNaN(increase) ? OUTCOME_UNKNOWN : increase > 0 ? 1 : 0;
   }
   return flags;
 }

@@ -73,7 +73,7 @@ export async function recordTriggers(
     pushId: pushesByUserId.get(userId)?.id,
     ...triggersByAlertId.get(alertId),
   }));
-  await transaction.query(INSERT_PUSHES_AND_TRIGGERS_SQL, [
+  await transaction.query({ name: 'insert-triggers', text: INSERT_PUSHES_AND_TRIGGERS_SQL }, [
     JSON.stringify(pushes),
     JSON.stringify(rows),
     matchId,
