@@ -6,7 +6,7 @@ export type Database = pg.Pool;
 export type Transaction = pg.PoolClient;
 export type Queryable = Pick<Database | Transaction, 'query'>;
 
-const POOL_SIZE = 12;
+export const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 

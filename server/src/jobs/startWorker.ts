@@ -1,25 +1,19 @@
-import { parseCronItems, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import { parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
+import { POOL_SIZE } from '../database/database.js';
 import { pushTasks } from '../push/tasks.js';
 import type { Services } from '../services.js';
 import { createJobLogger } from './jobLogger.js';
+import { superviseRunner, type Worker } from './superviseRunner.js';
 import { taskDefinitions } from './taskList.js';
 
 const shortTasks = taskDefinitions.filter(task => !task.isLongRunning && !pushTasks.includes(task));
 
 /** Each group has its own job slots, so that a slow gateway, store or backtest delays no other group. */
 const TASK_GROUPS = [
-  { tasks: pushTasks, concurrency: 24 },
+  { tasks: pushTasks, concurrency: POOL_SIZE },
   { tasks: shortTasks, concurrency: 6 },
   { tasks: taskDefinitions.filter(task => task.isLongRunning), concurrency: 1 },
 ];
-
-// Only the batched form retries recording a job's result; the default one crashes the process when PostgreSQL is down.
-const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-
-export interface Worker {
-  /** Resolves once the jobs in flight have finished. */
-  stop(): Promise<void>;
-}
 
 export function createRunnerOptions(services: Services, definitions = taskDefinitions): RunnerOptions {
   const tasks = definitions.map((task): [string, Task] => [
@@ -39,9 +33,11 @@ export function createRunnerOptions(services: Services, definitions = taskDefini
 }
 
 export async function startWorker(services: Services): Promise<Worker> {
-  const runners: Runner[] = [];
+  const runners: Worker[] = [];
   for (const { tasks, concurrency } of TASK_GROUPS) {
-    runners.push(await run({ ...createRunnerOptions(services, tasks), concurrency, preset }));
+    runners.push(
+      await superviseRunner({ ...createRunnerOptions(services, tasks), concurrency }, services.logger),
+    );
   }
   return {
     async stop() {

@@ -14,6 +14,8 @@ import {
 } from './support/actions.js';
 import { startDeployment } from './support/deployment.js';
 
+/** More than one worker has push slots, so that both are interrupted. */
+const PUSH_COUNT = 20;
 const OUTAGE_MS = 5_000;
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
 
@@ -40,8 +42,10 @@ test.each(['fast', 'immediate'])('requests get 503 after a shutdown in %s mode, 
   await cluster.start();
 
   expect(responses).toMatchObject([UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]);
-  await reportDuration(`API healthy after a ${mode} restart`, () => Promise.all(apis.map(waitUntilHealthy)));
-  await reportDuration(`New push sent after a ${mode} restart`, async () => {
+  await reportDuration(`API healthy after a restart in ${mode} mode`, () =>
+    Promise.all(apis.map(waitUntilHealthy)),
+  );
+  await reportDuration(`New push sent after a restart in ${mode} mode`, async () => {
     await ingestUpdates(apis[1], createGoalUpdates(createMatchIds(1), 10));
     await waitForPushState(deployment, 'sent', 1);
   });
@@ -50,8 +54,8 @@ test.each(['fast', 'immediate'])('requests get 503 after a shutdown in %s mode, 
 test('workers outlive a restart during their jobs, and complete the pushes', async () => {
   await createSubscriber(deployment, 'faulty');
   faultyGateway.mode = 'silent';
-  await ingestUpdates(apis[0], createGoalUpdates(createMatchIds(10), 10));
-  await waitUntil('the pushes to be in flight', () => faultyGateway.requestBodies.length >= 10);
+  await ingestUpdates(apis[0], createGoalUpdates(createMatchIds(PUSH_COUNT), 10));
+  await waitUntil('the pushes to be in flight', () => faultyGateway.requestBodies.length >= PUSH_COUNT);
 
   await cluster.stop('immediate');
   faultyGateway.mode = 'healthy';
@@ -59,6 +63,8 @@ test('workers outlive a restart during their jobs, and complete the pushes', asy
   await setTimeout(OUTAGE_MS);
   await cluster.start();
 
-  await reportDuration('Interrupted pushes completed', () => waitForPushState(deployment, 'sent', 10));
+  await reportDuration('Interrupted pushes completed', () =>
+    waitForPushState(deployment, 'sent', PUSH_COUNT),
+  );
   expect(workers.map(worker => worker.isRunning())).toEqual([true, true]);
 });
