@@ -1,6 +1,8 @@
 import { findOrCreateUser } from '../src/auth/users.js';
+import { setTier } from '../src/billing/subscriptions.js';
+import { runInTransaction } from '../src/database/database.js';
 import type { Services } from '../src/services.js';
-import { tierSchema, type Tier } from '../src/usage/tiers.js';
+import { lockUserTier, tierSchema, type Tier } from '../src/usage/tiers.js';
 import { issueTestDiscountCode } from './standIns/accountServices.js';
 
 export const TEST_LOGINS = tierSchema.options.map(tier => ({ email: `${tier}@pitchwire.test`, tier }));
@@ -14,7 +16,10 @@ export async function saveTestUser(
   tier: Tier,
 ): Promise<string> {
   const userId = await findOrCreateUser(database, email, clock.now());
-  await database.query('update users set tier = $2 where id = $1', [userId, tier]);
+  await runInTransaction(database, async transaction => {
+    await lockUserTier(transaction, userId);
+    await setTier(transaction, userId, tier, clock.now());
+  });
   await issueTestDiscountCode(database, userId);
   return userId;
 }

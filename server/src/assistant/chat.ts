@@ -4,6 +4,7 @@ import { getPlayerName } from '../language/eventDetails.js';
 import { getMatchRecord, type MatchRecord } from '../matches/queries.js';
 import { chargeDailyQuota, getDailyUsage, getQuotaResetTime } from '../usage/dailyQuotas.js';
 import { getUserTier, TIER_LIMITS } from '../usage/tiers.js';
+import type { Answer } from './answers/answer.js';
 import { composeAnswer } from './answers/composeAnswer.js';
 import { loadAnswerContext } from './answers/context.js';
 import { type ChatKey, type Exchange, insertExchange, listExchanges } from './queries.js';
@@ -95,12 +96,14 @@ export async function askQuestion(
     getMatchRecord(database, key.matchId, now),
     listExchanges(database, key, RECENT_EXCHANGE_COUNT),
   ]);
-  const question = readQuestion(text, record, exchanges);
-  const answer = await loadAnswerContext(database, record, { question, timeZone, now })
-    .then(composeAnswer)
-    .catch((error: unknown) => {
-      throw new GuruBusyError(error);
-    });
+  let question: Question;
+  let answer: Answer;
+  try {
+    question = readQuestion(text, record, exchanges);
+    answer = await composeAnswer(await loadAnswerContext(database, record, { question, timeZone, now }));
+  } catch (error) {
+    throw new GuruBusyError(error);
+  }
 
   const exchange = await runInTransaction(database, async transaction => {
     if (answer.isCharged) await chargeDailyQuota(transaction, key.userId, 'questions', now);

@@ -3,7 +3,7 @@ import { runInTransaction, type Transaction } from '../database/database.js';
 import { lockKey } from '../database/lockKey.js';
 import { ApiError } from '../http/errors.js';
 import type { Services } from '../services.js';
-import { lockUserTier } from '../usage/tiers.js';
+import { lockUserTier, type Tier } from '../usage/tiers.js';
 import { deleteRedeemedCodes } from './discountCodes.js';
 import { saveDowngradeNotice } from './downgradeNotices.js';
 import {
@@ -33,12 +33,22 @@ export function getStoreClient({ storeClients }: Services, store: Store): StoreC
   return client;
 }
 
-/** Sets the user's tier from their subscriptions. The caller holds `lockUserTier`. */
-export async function applyTier(transaction: Transaction, userId: string, now: Date): Promise<void> {
-  const tier = (await findBestSubscription(transaction, userId))?.tier ?? 'free';
+/** Also switches off the alerts beyond the tier's limit. The caller holds `lockUserTier`. */
+export async function setTier(
+  transaction: Transaction,
+  userId: string,
+  tier: Tier,
+  now: Date,
+): Promise<void> {
   await transaction.query('update users set tier = $2 where id = $1', [userId, tier]);
   const alertNames = await deactivateExcessAlerts(transaction, userId, tier, now);
   if (alertNames.length > 0) await saveDowngradeNotice(transaction, userId, alertNames, now);
+}
+
+/** Sets the user's tier from their subscriptions. The caller holds `lockUserTier`. */
+export async function applyTier(transaction: Transaction, userId: string, now: Date): Promise<void> {
+  const subscription = await findBestSubscription(transaction, userId);
+  await setTier(transaction, userId, subscription?.tier ?? 'free', now);
 }
 
 function isEntitled({ subscription, checkedAt }: Reading): boolean {

@@ -33,6 +33,7 @@ test.each([
   ['who is on top', '**Arsenal** are well on top'],
   ['what did I miss', 'C. Palmer put Chelsea ahead (20′)'],
   ['why do you favour chelsea', 'Chelsea have the lead'],
+  ['who was the favourite', 'Before kick-off I made'],
   ['why did the prediction change', 'the red card'],
   ['what did the market say about arsenal', 'the market’s **50%**'],
   ['what does pressure mean', 'from 0 to 100'],
@@ -40,6 +41,15 @@ test.each([
   const { ask } = await startChat();
 
   expect((await ask(question)).text).toContain(expectedText);
+});
+
+test('an incomplete event list is not read as no goals', async () => {
+  const { ask } = await startChat({ ...createMatchAt(70), homeScore: 2 });
+
+  expect(await ask('who scored for arsenal')).toMatchObject({
+    text: expect.stringContaining('The stats show 3 goals, but I have details of only 1.'),
+    isCharged: false,
+  });
 });
 
 test('the win probability is the live model’s', async () => {

@@ -6,6 +6,7 @@ import { createFeed } from '../../dev/createFeed.js';
 import { parseFeedOptions } from '../../dev/options.js';
 import { generateMatches } from '../../dev/simulator/simulateMatch.js';
 import { loadSimulatorState, saveSyncedUntil } from '../../dev/simulator/state.js';
+import { importMatches } from '../../src/feed/importMatches.js';
 import { sendUpdate } from '../support/feed.js';
 import { buildTestApp } from '../support/testApp.js';
 import { createUser } from '../support/users.js';
@@ -90,6 +91,16 @@ test('the simulator adds nothing to a database of real matches', async () => {
   await createFeed(services, { mode: 'simulator' });
 
   expect(await listMatches()).toHaveLength(1);
+});
+
+test('imported matches have their predictions once the server has started', async () => {
+  const { services, database, clock, listMatches } = await setUpServer();
+  clock.setTime(playedMatch.kickoff);
+  await importMatches(database, [{ source: 'feed', record: playedMatch }], clock.now());
+
+  await createFeed(services, { mode: 'none' });
+
+  expect(await listMatches()).toMatchObject([{ prediction: { kind: 'pre' } }]);
 });
 
 test('a replay refuses a simulated database', async () => {

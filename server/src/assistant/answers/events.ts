@@ -126,9 +126,11 @@ function answerEvents(context: AnswerContext, kind: EventKind, knownCount = 0): 
   const { question, names, isLive, storedMatch } = context;
   const { side, period, playerName } = question;
   const matchEvents = context.events.filter(kind.isIncluded);
-  if (matchEvents.length === 0 && knownCount > 0) {
+  if (matchEvents.length < knownCount) {
+    const detail = matchEvents.length > 0 ? `details of only ${matchEvents.length}` : 'no names or times';
     return createFreeReply(
-      `The stats show ${formatQuantity(knownCount, kind.noun)}, but I don’t have the names or times.`,
+      `The stats show ${formatQuantity(knownCount, kind.noun)}, but I have ${detail}.`,
+      ...describeEvents(context, matchEvents),
     );
   }
   if (!storedMatch.events) return createFreeReply(`I don’t have a record of ${kind.noun}s for this match.`);

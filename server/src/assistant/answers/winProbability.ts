@@ -82,7 +82,7 @@ function describeSituation(
   const scoreline = formatScore(Math.max(score.home, score.away), Math.min(score.home, score.away));
   const situation = `${leader ? `${context.names[leader]} lead` : 'it’s'} ${scoreline} ${describeTimeLeft(state)}`;
   if (Math.abs(probability - preMatchProbability) < NOTABLE_CHANGE)
-    return `Little has changed since kick-off, as ${situation}.`;
+    return `That’s much as it was at kick-off, and ${situation}.`;
   return `It’s ${probability > preMatchProbability ? 'up' : 'down'} from ${formatPercent(preMatchProbability)} at kick-off, now that ${situation}.`;
 }
 
@@ -136,7 +136,8 @@ function answerPreMatchPrediction(context: AnswerContext): Answer {
 }
 
 export function answerWinProbability(context: AnswerContext): Answer {
-  if (context.match.status === 'finished' || (context.isLive && mentions(context, 'preMatch')))
+  const isAboutPreMatch = mentions(context, 'preMatch') || /\bwho (?:was|were)\b/.test(context.question.text);
+  if (context.match.status === 'finished' || (context.isLive && isAboutPreMatch))
     return answerPreMatchPrediction(context);
   const probabilities = getProbabilities(context, context.state);
   const askedOutcome = findAskedOutcome(context);
