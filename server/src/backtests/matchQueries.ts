@@ -12,7 +12,7 @@ import { getTeamJsonSql, toTeam, type TeamRow } from '../matches/teamIdentity.js
 import type { StatName } from '../timeline/timeline.js';
 import type { DataRange } from './schemas.js';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 export interface HistoricalMatch extends EvaluatedMatch {
   id: string;
@@ -49,7 +49,9 @@ async function loadBatch(
   const rowsById = new Map(rows.map(row => [row.id, row]));
   return matchIds.flatMap(id => {
     const row = rowsById.get(id);
-    return row ? { id, homeId: row.homeId, awayId: row.awayId, ...toEvaluatedMatch(row) } : [];
+    if (!row) return [];
+    const { leagueId, favourite, formPoints, timeline } = toEvaluatedMatch(row);
+    return { id, homeId: row.homeId, awayId: row.awayId, leagueId, favourite, formPoints, timeline };
   });
 }
 

@@ -56,7 +56,6 @@ const feedTeamSchema = z.object({
   primaryColor: colorSchema.nullish(),
   secondaryColor: colorSchema.nullish(),
 });
-export type FeedTeam = z.output<typeof feedTeamSchema>;
 
 const zoneSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH),
@@ -78,7 +77,6 @@ const feedLeagueSchema = z.object({
   /** The table's qualification and relegation ranks, for the match's season. */
   zones: z.array(zoneSchema).max(20).nullish(),
 });
-export type FeedLeague = z.output<typeof feedLeagueSchema>;
 
 const priceSchema = z.number().nullish();
 
