@@ -1,6 +1,7 @@
 import path from 'node:path';
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import { appTest } from './appTest';
+import { findScreenDefects } from './screenAudit';
 
 export { expect } from '@playwright/test';
 
@@ -37,6 +38,7 @@ async function captureScreen(page: Page, session: CDPSession, name: string, opti
       const fileName = `${name}.${colorScheme}.${phone.width}x${phone.height}.png`;
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
     }
+    expect.soft(await findScreenDefects(page), `defects of ${name} at width ${phone.width}`).toEqual([]);
   }
   await emulatePhone(page, session, REGULAR_PHONE);
 }

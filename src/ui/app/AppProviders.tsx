@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import type { Services } from '@data/services';
 import { ToastHost } from '@ui/shared/components/Toast';
 import { i18n } from '@ui/shared/i18n';
+import { ThemeProvider } from '@ui/shared/theme';
 import { createAppServices } from './createAppServices';
 import { ServicesContext } from './ServicesContext';
 
@@ -42,8 +43,10 @@ export function AppProviders({ services, children }: AppProvidersProps) {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              {isSessionRestored && children}
-              <ToastHost />
+              <ThemeProvider>
+                {isSessionRestored && children}
+                <ToastHost />
+              </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

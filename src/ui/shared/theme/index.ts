@@ -1,4 +1,5 @@
 export { toneColors, type ColorName, type Tone } from './colors';
 export { hasTextContrast, useSeriesColors, type SeriesColors } from './seriesColors';
+export { ThemeProvider } from './ThemeProvider';
 export * from './tokens';
 export { useColor, useStyles, useTheme, type ColorValue, type Theme } from './useTheme';

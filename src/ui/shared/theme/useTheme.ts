@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useMemo } from 'react';
 import { darkColors, lightColors, type ColorName, type Colors } from './colors';
 
 export interface Theme {
@@ -10,11 +9,13 @@ export interface Theme {
 /** A token name, or a hex colour that comes from data, such as a club's. */
 export type ColorValue = ColorName | (string & {});
 
-const darkTheme: Theme = { colors: darkColors, isDark: true };
-const lightTheme: Theme = { colors: lightColors, isDark: false };
+export const darkTheme: Theme = { colors: darkColors, isDark: true };
+export const lightTheme: Theme = { colors: lightColors, isDark: false };
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** `createStyles` must be declared at module level, so that its result is memoized. */
