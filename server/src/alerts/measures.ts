@@ -1,3 +1,4 @@
+import { getOpponent } from '../timeline/sides.js';
 import {
   readValue,
   type StatName,
@@ -74,10 +75,6 @@ export function getMeasure(condition: Condition, side: MeasureSide): Measure {
     measuresByKey.set(key, measure);
   }
   return measure;
-}
-
-function getOpponent(side: TeamSide): TeamSide {
-  return side === 'home' ? 'away' : 'home';
 }
 
 /** Home goals minus away goals; NaN when unknown. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { capitalize } from '../language/phrases.js';
 import { LAST_MINUTE } from '../timeline/matchClock.js';
 import { METRICS } from './metrics.js';
 import { ONCE_PER_MATCH_COOLDOWN_MIN, type AlertRule, type Condition } from './schemas.js';
@@ -60,10 +61,6 @@ export function describeCondition(condition: Condition): string {
   if (kind === 'count' || kind === 'form') return `${describeCount(condition)}${window}`;
   const quantity = windowMin ? `average ${label}` : label;
   return `${relativeToOpponent ? `a lead in ${quantity}` : quantity} of ${describeBound(condition)}${window}`;
-}
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function getConditionLabel(condition: Condition): string {

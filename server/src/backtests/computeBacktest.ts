@@ -1,6 +1,7 @@
 import { compileRule } from '../alerts/evaluator.js';
 import type { AlertRule } from '../alerts/schemas.js';
 import type { Queryable } from '../database/database.js';
+import { listTeams } from '../leagues/queries.js';
 import { getDayRange } from '../matches/days.js';
 import { listMatchesById } from '../matches/queries.js';
 import { findStat, getMatchTime } from '../timeline/timeline.js';
@@ -8,13 +9,7 @@ import { getTriggerOutcomes, OUTCOME_NAMES, OUTCOME_STATS } from '../triggers/ou
 import { Baseline, createPerOutcome, toScannedMatch, type ScannedMatch } from './baseline.js';
 import { rankBlockers } from './blockers.js';
 import { findTriggerIndexes, hasRuleData } from './findTriggers.js';
-import {
-  findDataRange,
-  findLeagues,
-  findTeams,
-  listFinishedMatchIds,
-  streamMatches,
-} from './matchQueries.js';
+import { findDataRange, findLeagues, listFinishedMatchIds, streamMatches } from './matchQueries.js';
 import { estimateLift, toOutcomeReport, TriggerLog } from './outcomeStatistics.js';
 import type { Backtest, BacktestExample, BacktestResult } from './schemas.js';
 import { buildTips } from './tips.js';
@@ -154,7 +149,7 @@ export async function computeBacktest(
   if (tally.matchCount === 0) return explainEmptyScan(database, request, matchesSkipped);
 
   const topTeams = rankGroups(tally.byTeamId, TOP_TEAM_COUNT);
-  const teams = await findTeams(
+  const teams = await listTeams(
     database,
     topTeams.map(group => group.id),
   );
@@ -172,7 +167,7 @@ export async function computeBacktest(
       return league ? { league, ...counts } : [];
     }),
     byTeam: topTeams.flatMap(({ id, ...counts }) => {
-      const team = teams.get(id);
+      const team = teams.find(candidate => candidate.id === id);
       return team ? { team, ...counts } : [];
     }),
     byMinute: tally.byMinute,

@@ -60,9 +60,18 @@ function hasStat({ stats }: Timeline, name: StatName): boolean {
   return stats[name].home.some(isKnown) || stats[name].away.some(isKnown);
 }
 
-function hasConditionData({ metric, side }: Condition, { timeline, formPoints }: EvaluatedMatch): boolean {
+function hasFormData(side: Condition['side'], { home, away }: EvaluatedMatch['formPoints']): boolean {
+  if (side === 'home') return home !== null;
+  if (side === 'away') return away !== null;
+  return side === 'total' ? home !== null && away !== null : home !== null || away !== null;
+}
+
+function hasConditionData(
+  { metric, side, relativeToOpponent }: Condition,
+  { timeline, formPoints }: EvaluatedMatch,
+): boolean {
   if ((side === 'leading' || side === 'trailing') && !hasStat(timeline, 'goals')) return false;
-  if (metric === 'formPoints') return formPoints.home !== null || formPoints.away !== null;
+  if (metric === 'formPoints') return hasFormData(relativeToOpponent ? 'total' : side, formPoints);
   return METRICS[metric].stats.every(name => hasStat(timeline, name));
 }
 

@@ -7,8 +7,7 @@ import type { EvaluatedMatch } from '../alerts/measures.js';
 import type { AlertRule } from '../alerts/schemas.js';
 import type { Queryable } from '../database/database.js';
 import { getLocalDay, type TimeRange } from '../matches/days.js';
-import type { League, Team } from '../matches/schemas.js';
-import { getTeamJsonSql, toTeam, type TeamRow } from '../matches/teamIdentity.js';
+import type { League } from '../matches/schemas.js';
 import type { StatName } from '../timeline/timeline.js';
 import type { DataRange } from './schemas.js';
 
@@ -99,12 +98,4 @@ export async function findLeagues(database: Queryable, leagueIds: string[]): Pro
     leagueIds,
   ]);
   return new Map(rows.map(league => [league.id, league]));
-}
-
-export async function findTeams(database: Queryable, teamIds: string[]): Promise<Map<string, Team>> {
-  const { rows } = await database.query<{ team: TeamRow }>(
-    `select ${getTeamJsonSql('teams')} as team from teams where id = any($1)`,
-    [teamIds],
-  );
-  return new Map(rows.map(({ team }) => [team.id, toTeam(team)]));
 }

@@ -3,6 +3,7 @@ import { runInTransaction, type Database } from '../database/database.js';
 import { refreshAfterImport } from '../predictions/matchUpdates.js';
 import type { MatchUpdate } from './matchUpdate.js';
 import { computeMatchChanges, saveChangedMatches, saveChangedTimelines } from './storeMatches.js';
+import { deleteSupersededFixtures } from './supersededFixtures.js';
 
 const BATCH_SIZE = 100;
 
@@ -18,8 +19,10 @@ async function importBatch(database: Database, updates: MatchUpdate[], now: Date
     const changes = await computeMatchChanges(transaction, updates, now);
     await saveChangedMatches(transaction, changes);
     await saveChangedTimelines(transaction, changes);
-    await refreshAfterImport(transaction, changes);
-    return changes.length;
+    const deletedIds = await deleteSupersededFixtures(transaction, changes);
+    const keptChanges = changes.filter(({ current }) => !deletedIds.has(current.match.id));
+    await refreshAfterImport(transaction, keptChanges);
+    return keptChanges.length;
   });
 }
 

@@ -7,6 +7,7 @@ import { fireAlerts } from '../triggers/fireAlerts.js';
 import { retractTriggers } from '../triggers/retractTriggers.js';
 import type { FeedMatch } from './schemas.js';
 import { computeMatchChanges, saveChangedMatches, saveChangedTimelines } from './storeMatches.js';
+import { deleteSupersededFixtures } from './supersededFixtures.js';
 
 /** Leaves most of the pool's connections to other requests. */
 const LEAGUE_CONCURRENCY = 4;
@@ -20,6 +21,7 @@ export async function ingestMatch(services: Services, record: FeedMatch): Promis
     const [change] = await computeMatchChanges(transaction, [{ source: 'feed', record }], now);
     if (!change) return;
     await saveChangedMatches(transaction, [change]);
+    await deleteSupersededFixtures(transaction, [change]);
     await updateMatchPredictions(transaction, change, now);
     await saveChangedTimelines(transaction, [change]);
     await retractTriggers(transaction, change, now);

@@ -36,6 +36,15 @@ test.each([
   expect(parse(text).period).toEqual(period);
 });
 
+test.each([
+  ['posession?', 'statistic'],
+  ['is city under the cosh', 'momentum'],
+  ['is the game over', 'score'],
+  ['is a comeback on the cards', 'winProbability'],
+])('"%s" has the topic %s', (text, topic) => {
+  expect(parse(text).topic).toBe(topic);
+});
+
 test('"shots on target" is one stat', () => {
   expect(parse('shots on traget').stats).toEqual(['shotsOn']);
 });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { importMatches } from '../../src/feed/importMatches.js';
 import { feedMatchSchema } from '../../src/feed/schemas.js';
 import { parseResults } from '../../src/results/parseResults.js';
-import { createFeedMatch, createSnapshot } from '../support/feed.js';
+import { createFeedMatch, createSnapshot, sendUpdate } from '../support/feed.js';
 import { buildTestApp } from '../support/testApp.js';
 import { createUser } from '../support/users.js';
 
@@ -27,7 +27,7 @@ const TIMELINE = {
   ),
 };
 
-/** Imports each update as its own file. Returns the last import's counts and the day's matches. */
+/** Imports each update as its own file. Returns the last import's counts and the matches of 7 March. */
 async function importInOrder(...updates) {
   const context = await buildTestApp();
   let counts;
@@ -36,7 +36,8 @@ async function importInOrder(...updates) {
     await context.runJobs();
   }
   const user = await createUser(context);
-  return { counts, matches: (await user.request('GET', '/matches?date=2026-03-07')).json().matches };
+  const listMatches = async () => (await user.request('GET', '/matches?date=2026-03-07')).json().matches;
+  return { context, counts, listMatches, matches: await listMatches() };
 }
 
 test('importing a result twice changes nothing', async () => {
@@ -61,4 +62,35 @@ test.each([
   expect((await importInOrder(...updates)).matches).toMatchObject([
     { status: 'finished', homeScore: 2, marketHome: 1.9 },
   ]);
+});
+
+const toResultOn = (date: string) => toResultUpdate(`E0,${date},Arsenal,Chelsea,2,1,1.9,3.6,4.2`);
+
+test.each([
+  ['weeks later', '21/04/2026'],
+  ['three days earlier', '04/03/2026'],
+])('a fixture that is played %s leaves its listed day', async (_, date) => {
+  expect((await importInOrder(FIXTURE, toResultOn(date))).matches).toEqual([]);
+});
+
+test('importing a fixture that was played on another date changes nothing', async () => {
+  const { counts, matches } = await importInOrder(toResultOn('21/04/2026'), FIXTURE);
+
+  expect(counts).toEqual({ changedCount: 0, unchangedCount: 1 });
+  expect(matches).toEqual([]);
+});
+
+test('a fixture leaves its listed day when the feed starts it a week later', async () => {
+  const { context, listMatches } = await importInOrder(FIXTURE);
+
+  await sendUpdate(context, { status: 'live', kickoff: '2026-03-14T15:00:00Z' });
+
+  expect(await listMatches()).toEqual([]);
+});
+
+test.each([
+  ['earlier in the season', '18/10/2025'],
+  ['in the next season', '19/09/2026'],
+])('a fixture stays when the same teams meet %s', async (_, date) => {
+  expect((await importInOrder(FIXTURE, toResultOn(date))).matches).toMatchObject([{ status: 'scheduled' }]);
 });

@@ -20,7 +20,7 @@ export const PHRASES_BY_CONCEPT = {
   red: 'red, red card, sent off, send off, sending off, second yellow, dismissed, dismissal, ejected, 10 men, 10 man, 9 men, down to 10, 10 players, man down, a man short, man advantage, marching orders, early bath, lose a player, lose a man, 11 v 11, 11 vs 11, 11 vs 10, 11 against 10, with 10, extra man, a player down, full strength',
   cards: 'card, discipline, disciplinary',
   goals: 'goal',
-  pressure: 'pressure, intensity',
+  pressure: 'pressure, under pressure, intensity',
   allStats: 'stat, statistic, numbers, figures, box score',
   quantity: 'how many, how much, count, tally, number of, total, amount of',
 
@@ -33,7 +33,7 @@ export const PHRASES_BY_CONCEPT = {
   halfTime: 'half time, halftime, ht, the break, interval',
   fullTime: 'full time, fulltime, ft, final whistle',
   status:
-    'postponed, called off, abandoned, cancelled, delayed, it finished, game finished, match finished, ended',
+    'postponed, called off, abandoned, cancelled, delayed, it finished, game finished, match finished, the game over, ended',
   scorer:
     'scorer, goalscorer, scoresheet, netted, bagged, on the scoresheet, brace, hat trick, hattrick, opener, deadlock, who got the goal',
   penalty: 'penalty, pen, spot kick, pk',
@@ -42,14 +42,14 @@ export const PHRASES_BY_CONCEPT = {
   substitution:
     'sub, substitute, substitution, came on, come on, came off, come off, brought on, bring on, taken off, take off, took off, went off, replace, replacement, hooked, withdrawn, swap, made way, off the bench, any changes, made changes, made a change, fresh legs, brought off, come in for, came in for, introduced, still on the pitch, many changes, double change, triple change, his bench, their bench',
   dominance:
-    'on top, dominate, dominant, momentum, control, bossing, upper hand, ascendancy, front foot, back foot, pinned, cosh, siege, battered, outplayed, overrun, better side, better team, better of, pushing, pressing, threatening, in charge, run of play, one way, one sided, all over, on the ropes, tide, initiative, sharper, livelier, dictating, tempo, flow, hammering, steamrolling, penned in, clinging, driving seat, taking over, take over, calling the shots, foothold, grip, camped, sitting back, sitting deep, dropping deep, end to end, back and forth, cagey, looks better, looking better, playing better, playing well, stronger, the screw, the running, spell, swarming, pegged back, bombarding, onslaught, turning up the heat',
+    'on top, dominate, dominant, momentum, control, bossing, upper hand, ascendancy, front foot, back foot, pinned, cosh, under the cosh, siege, under siege, battered, outplayed, overrun, better side, better team, better of, pushing, pressing, threatening, in charge, run of play, one way, one sided, all over, on the ropes, tide, initiative, sharper, livelier, dictating, tempo, flow, hammering, steamrolling, penned in, clinging, driving seat, taking over, take over, calling the shots, foothold, grip, camped, sitting back, sitting deep, dropping deep, end to end, back and forth, cagey, looks better, looking better, playing better, playing well, stronger, the screw, the running, spell, swarming, pegged back, bombarding, onslaught, turning up the heat',
   recap:
     'recap, summary, summarise, summarize, sum up, catch me up, catch up, fill me in, up to speed, up to date, rundown, run down, tldr, highlight, overview, gist, lowdown, did i miss, have i missed, i missed, story, moments, incident, drama, talking points, turning point, update me, brief me, nutshell, caught up, any news, update, situation, run through, headlines, key events, main events, takeaways, miss anything, miss much, the latest, synopsis, digest, roundup, round up, tl dr',
   happen: 'happen, going on, gone on, went on, went down, occurred',
 
   // Predictions
   chance:
-    'chance, probability, prob, likely, likelier, likelihood, odds, percent, percentage, %, hope, prayer',
+    'chance, probability, prob, likely, likelier, likelihood, odds, percent, percentage, %, hope, prayer, on the cards',
   prediction: 'predict, prediction, forecast, model, guru, reckon, fancy, favour, favor, lean',
   favourite: 'favourite, favorite, fav, fave, underdog',
   future:
