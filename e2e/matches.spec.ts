@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import {
   buildMatchDay,
   buildMatchStats,
@@ -8,6 +9,13 @@ import { buildMatch, postFeedUpdate } from './support/feed';
 import { expect, test } from './support/test';
 
 const toTeam = (name: string) => ({ id: name.toLowerCase(), name });
+
+async function dragScrollHandleToEnd(page: Page) {
+  await page.getByRole('slider', { name: 'Fast scroll' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(380, 840, { steps: 20 });
+  await page.mouse.up();
+}
 
 test('acceptance check 12: the value filter keeps only priced matches with an edge of 5 points or more', async ({
   page,
@@ -47,15 +55,24 @@ test('acceptance check 12: the value filter keeps only priced matches with an ed
   await expect(page.getByTestId('match-row')).toHaveAccessibleName(/^Leeds v Leeds Rovers.*Value: Leeds/);
 });
 
+test('the list keeps its position after a match is opened and closed', async ({ page, signIn, fakeApi }) => {
+  await signIn();
+  fakeApi.addHandlers(respondWithMatches(buildMatchDay(60)), respondWithMatchStats(buildMatchStats()));
+  await page.goto('/');
+  await dragScrollHandleToEnd(page);
+  await page.getByText('Home 59').click();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByText('Home 59')).toBeInViewport();
+});
+
 test.describe('with 1,000 matches', () => {
   test.beforeEach(async ({ page, signIn, fakeApi }) => {
     await signIn();
     fakeApi.addHandlers(respondWithMatches(buildMatchDay(1000)));
     await page.goto('/');
-    await page.getByRole('slider', { name: 'Fast scroll' }).hover();
-    await page.mouse.down();
-    await page.mouse.move(380, 840, { steps: 20 });
-    await page.mouse.up();
+    await dragScrollHandleToEnd(page);
   });
 
   test('the fast-scroll handle reaches the last match', async ({ page }) => {
@@ -66,15 +83,6 @@ test.describe('with 1,000 matches', () => {
     await expect(page.getByText('Home 999')).toBeVisible();
 
     expect(await page.getByTestId('match-row').count()).toBeLessThanOrEqual(40);
-  });
-
-  test('the list keeps its position after a match is opened and closed', async ({ page, fakeApi }) => {
-    fakeApi.addHandlers(respondWithMatchStats(buildMatchStats()));
-    await page.getByText('Home 999').click();
-
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
-
-    await expect(page.getByText('Home 999')).toBeInViewport();
   });
 
   test('Back to top returns to the first match', async ({ page }) => {

@@ -57,6 +57,20 @@ export function MatchList(props: MatchListProps) {
   useScrollToTop(listRef);
   // In a hidden container without a height, FlashList measures every row as 0 and mounts all of them.
   const isListMounted = useIsFocused() || viewportHeight > 0;
+  const returnIndex = useRef(0);
+  const openMatch = useCallback(
+    (matchId: string) => {
+      returnIndex.current = listRef.current?.getFirstVisibleIndex() ?? 0;
+      onOpenMatch(matchId);
+    },
+    [onOpenMatch],
+  );
+  const restorePosition = () => {
+    if (returnIndex.current > 0)
+      void listRef.current?.scrollToIndex({ index: returnIndex.current, animated: false });
+    else scrollOffset.set(0);
+    returnIndex.current = 0;
+  };
 
   const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
@@ -71,10 +85,10 @@ export function MatchList(props: MatchListProps) {
         item={item}
         freshnessLabel={freshnessLabel}
         alwaysShowsValue={alwaysShowsValue}
-        onOpenMatch={onOpenMatch}
+        onOpenMatch={openMatch}
       />
     ),
-    [freshnessLabel, alwaysShowsValue, onOpenMatch],
+    [freshnessLabel, alwaysShowsValue, openMatch],
   );
   const scrollTo = useCallback(
     (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
@@ -107,7 +121,7 @@ export function MatchList(props: MatchListProps) {
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refreshProps} progressViewOffset={TITLE_BAR_HEIGHT} />}
             contentContainerStyle={styles.content}
-            onLoad={() => scrollTo(scrollOffset.get())}
+            onLoad={restorePosition}
             {...dragHandlers}
           />
         )}

@@ -14,7 +14,6 @@ import { PREDICTION_CHIP_WIDTH, PredictionChip } from './PredictionChip';
 
 /** Below this window width, divided by the font scale, two team names do not fit on one line. */
 const MIN_SIDE_BY_SIDE_WIDTH = 350;
-const TAG_WIDTH = 76;
 
 interface MatchRowProps {
   match: Match;
@@ -28,7 +27,8 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const status = useMatchStatus(match);
-  const prediction = usePredictionChip(match, alwaysShowsValue);
+  const predictionChip = usePredictionChip(match, alwaysShowsValue);
+  const prediction = status.isInterrupted ? undefined : predictionChip;
   const isDelayed = match.group === 'live' && match.isDataDelayed;
 
   const { home, away, homeScore, awayScore } = match;
@@ -42,7 +42,7 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
     isDelayed && t('matches.dataDelayed'),
     describeRedCards(home, match.homeRedCards),
     describeRedCards(away, match.awayRedCards),
-    !status.isInterrupted && prediction?.spokenLabel,
+    prediction?.spokenLabel,
   ]
     .filter(Boolean)
     .join('. ');
@@ -61,25 +61,15 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
         {isStacked && !hasKickedOff(match) && <KickoffTime match={match} />}
       </View>
       <View style={styles.teams}>
-        {isStacked ? (
-          <StackedTeams match={match} />
-        ) : (
-          <SideBySideTeams
-            match={match}
-            awayInset={status.isInterrupted ? TAG_WIDTH - PREDICTION_CHIP_WIDTH : 0}
-          />
-        )}
+        {isStacked ? <StackedTeams match={match} /> : <SideBySideTeams match={match} />}
         {isDelayed && (
           <AppText variant="micro" color="warning" align="center">
             {t('matches.dataDelayed')}
           </AppText>
         )}
+        {status.isInterrupted && <Tag label={status.label} style={styles.tag} />}
       </View>
-      {status.isInterrupted ? (
-        <Tag label={status.label} style={[styles.tag, !isStacked && styles.overlappingTag]} />
-      ) : (
-        <View style={styles.prediction}>{prediction && <PredictionChip {...prediction} />}</View>
-      )}
+      <View style={styles.prediction}>{prediction && <PredictionChip {...prediction} />}</View>
     </AppPressable>
   );
 });
@@ -120,7 +110,5 @@ const styles = StyleSheet.create({
   },
   teams: { flex: 1, gap: spacing.xxs, paddingHorizontal: spacing.xxs },
   prediction: { width: PREDICTION_CHIP_WIDTH },
-  tag: { minWidth: TAG_WIDTH, paddingHorizontal: spacing.xs },
-  // Keeps the score in the same column as in the other rows.
-  overlappingTag: { marginLeft: PREDICTION_CHIP_WIDTH - TAG_WIDTH },
+  tag: { minHeight: 18, alignSelf: 'center' },
 });

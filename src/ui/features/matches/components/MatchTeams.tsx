@@ -17,7 +17,8 @@ function isMuted(match: Match, side: TeamSide): boolean {
 
 function TeamName({ match, side, isMirrored }: { match: Match; side: TeamSide; isMirrored?: boolean }) {
   const name = match[side];
-  const firstWordLength = name.split(' ')[0]?.length ?? 0;
+  const spaceIndex = name.indexOf(' ');
+  const canWrap = spaceIndex > 0 && spaceIndex <= MAX_WRAPPING_WORD_LENGTH;
   return (
     <View style={[styles.team, isMirrored && styles.mirrored]}>
       <TeamBadge team={match[`${side}Team`]} />
@@ -26,7 +27,7 @@ function TeamName({ match, side, isMirrored }: { match: Match; side: TeamSide; i
         weight={isMuted(match, side) ? 'medium' : 'semibold'}
         color={isMuted(match, side) ? 'textMuted' : 'text'}
         align={isMirrored ? 'right' : 'left'}
-        numberOfLines={firstWordLength > MAX_WRAPPING_WORD_LENGTH ? 1 : 2}
+        numberOfLines={canWrap ? 2 : 1}
         style={styles.name}
       >
         {name}
@@ -59,13 +60,11 @@ function Goals({ count }: { count: number }) {
   );
 }
 
-/** Home and away on either side of the score. `awayInset` leaves room for a tag at the end of the row. */
-export function SideBySideTeams({ match, awayInset }: { match: Match; awayInset: number }) {
+/** Home and away on either side of the score.  */
+export function SideBySideTeams({ match }: { match: Match }) {
   return (
     <View style={styles.line}>
-      <View style={styles.half}>
-        <TeamName match={match} side="home" isMirrored />
-      </View>
+      <TeamName match={match} side="home" isMirrored />
       <View style={styles.score}>
         {hasKickedOff(match) ? (
           <>
@@ -79,10 +78,7 @@ export function SideBySideTeams({ match, awayInset }: { match: Match; awayInset:
           <KickoffTime match={match} />
         )}
       </View>
-      <View style={styles.half}>
-        <TeamName match={match} side="away" />
-        <View style={{ width: awayInset }} />
-      </View>
+      <TeamName match={match} side="away" />
     </View>
   );
 }
@@ -100,7 +96,7 @@ export function StackedTeams({ match }: { match: Match }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   stackedLine: { gap: spacing.md, paddingLeft: spacing.sm, paddingRight: spacing.lg },
-  half: { flex: 1, flexDirection: 'row' },
+
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1 },
   mirrored: { flexDirection: 'row-reverse' },
   name: { minWidth: 0, flexShrink: 1, letterSpacing: -0.1 },
