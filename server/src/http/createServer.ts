@@ -22,6 +22,14 @@ function acceptEmptyJsonBodies(app: FastifyInstance): void {
   );
 }
 
+/** `?league=` means the same as leaving the parameter out. */
+function ignoreEmptyQueryValues(app: FastifyInstance): void {
+  app.addHook<{ Querystring: Record<string, unknown> }>('preValidation', (request, _reply, done) => {
+    request.query = Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''));
+    done();
+  });
+}
+
 /** Node closes only the connections that are idle when shutdown starts; the others would last until their timeout. */
 function closeConnectionsAfterLastResponse(app: FastifyInstance): void {
   app.addHook('preClose', done => {
@@ -58,6 +66,7 @@ export async function createServer(
     done();
   });
   acceptEmptyJsonBodies(app);
+  ignoreEmptyQueryValues(app);
   closeConnectionsAfterLastResponse(app);
 
   await app.register(helmet);

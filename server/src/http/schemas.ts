@@ -22,8 +22,10 @@ function hasSupportedYear(isoText: string): boolean {
 }
 const YEAR_MESSAGE = 'The year must be from 1850 to 2199';
 
-export const daySchema = z.iso.date().refine(hasSupportedYear, YEAR_MESSAGE);
-export const inputTimestampSchema = z.iso.datetime({ offset: true }).refine(hasSupportedYear, YEAR_MESSAGE);
+export const daySchema = z.iso.date({ abort: true }).refine(hasSupportedYear, YEAR_MESSAGE);
+export const inputTimestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(hasSupportedYear, YEAR_MESSAGE);
 /** For responses: the result of `Date.toISOString()`. */
 export const timestampSchema = z.iso.datetime();
 

@@ -34,6 +34,22 @@ test('a POST that needs a body refuses an empty one', async () => {
   expect(response.json().code).toBe('validation_failed');
 });
 
+test('an empty query value counts as omitted', async () => {
+  const user = await createUser(await buildTestApp());
+
+  const response = await user.request('GET', '/matches?date=&timeZone=&league=&status=');
+
+  expect(response.json()).toMatchObject({ matches: [] });
+});
+
+test('text that is not a date is refused for its format, not its year', async () => {
+  const user = await createUser(await buildTestApp());
+
+  const response = await user.request('GET', '/matches?date=abc');
+
+  expect(response.json().fields).toEqual({ date: 'Invalid ISO date' });
+});
+
 test('an oversized body is refused with the limit', async () => {
   const user = await createUser(await buildTestApp());
 
