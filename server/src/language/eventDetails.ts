@@ -9,13 +9,13 @@ export function isOwnGoal({ type, detail }: MatchEvent): boolean {
 }
 
 export function isPenalty({ type, detail }: MatchEvent): boolean {
-  return type === 'goal' && /\(pen/i.test(detail);
+  return type === 'goal' && /\(pen|^penalty$/i.test(detail);
 }
 
 /** Reads the name from "Yellow card: W. Morgan" or "H. Kane (penalty)". Empty when the feed gives none. */
 export function getPlayerName({ detail }: MatchEvent): string {
   return detail
-    .replace(/^(?:(?:yellow|red) card|second yellow|goal$|own goal$):?/i, '')
+    .replace(/^(?:(?:yellow|red) card|second yellow|goal$|own goal$|penalty$):?/i, '')
     .replace(/\((?:penalty|pen|own goal)\)/i, '')
     .trim();
 }
