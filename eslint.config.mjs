@@ -23,6 +23,13 @@ const COLOR_LITERAL = {
   message: 'Take colors from the theme.',
 };
 
+const TEXT_OUTSIDE_APP_TEXT = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!='AppText']) > " +
+    ":matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=' '])",
+  message: 'Put text inside AppText: a phone rejects what the browser preview accepts.',
+};
+
 function restrictImports(files, patterns, paths = []) {
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns, paths }] } };
 }
@@ -59,7 +66,7 @@ export default defineConfig(
   {
     files: ['src/ui/**'],
     ignores: ['src/ui/shared/theme/**', ...TEST_FILES],
-    rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL] },
+    rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL, TEXT_OUTSIDE_APP_TEXT] },
   },
   {
     files: TEST_FILES,

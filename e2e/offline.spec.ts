@@ -3,6 +3,8 @@ import { buildLiveMatch, postFeedUpdate } from './support/feed';
 import { enableAirplaneMode, startServerOutage } from './support/network';
 import { expect, test } from './support/test';
 
+const DAY_MS = 86_400_000;
+
 const getOfflineBanner = (page: Page) => page.getByText(/^Offline — last updated \d\d:\d\d$/);
 
 const getMatchRow = (page: Page) => page.getByRole('button', { name: /Arsenal.*Chelsea/ });
@@ -32,6 +34,21 @@ test('acceptance check 9: cached matches show under the offline banner after reo
   await page.reload();
 
   await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(getMatchRow(page)).toBeVisible();
+});
+
+test('the previous day’s cached matches show after reopening offline past midnight', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  await signIn();
+  await cacheLiveMatch(page);
+
+  await enableAirplaneMode(context);
+  await page.clock.setFixedTime(Date.now() + DAY_MS);
+  await page.reload();
+
   await expect(getMatchRow(page)).toBeVisible();
 });
 

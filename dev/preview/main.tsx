@@ -11,6 +11,7 @@ const services: DevServices = {
   linkOrigin: location.origin,
   fetch: (url, init) => fetch(url, init),
   tokenStore: createPlainTokenStore(browserStorage),
+  revocationStore: createPlainTokenStore(browserStorage, 'dev.revocationToken'),
   settings: browserStorage,
   cache: browserStorage,
   connectivity: browserConnectivity,

@@ -12,10 +12,10 @@ export function createMemoryStorage(entries: Record<string, string> = {}): KeyVa
 }
 
 /** Keeps the token unencrypted, in place of the keychain. */
-export function createPlainTokenStore(storage: KeyValueStorage): TokenStore {
+export function createPlainTokenStore(storage: KeyValueStorage, key = TOKEN_KEY): TokenStore {
   return {
-    read: () => storage.getItem(TOKEN_KEY),
-    write: token => storage.setItem(TOKEN_KEY, token),
-    clear: () => storage.removeItem(TOKEN_KEY),
+    read: () => storage.getItem(key),
+    write: token => storage.setItem(key, token),
+    clear: () => storage.removeItem(key),
   };
 }

@@ -61,6 +61,8 @@ export interface Services {
   linkOrigin: string;
   fetch: Fetch;
   tokenStore: TokenStore;
+  /** The token of a signed-out session that the server has not revoked yet. */
+  revocationStore: TokenStore;
   /** Small preferences, which outlive a sign-out. */
   settings: KeyValueStorage;
   /** The offline copy of server data. */

@@ -32,7 +32,7 @@ export const DEFAULT_FILTERS: MatchFilters = {
   marketPercentRange: [0, 100],
 };
 
-interface Probabilities {
+export interface Probabilities {
   pHome: number;
   pDraw: number;
   pAway: number;

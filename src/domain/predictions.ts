@@ -1,14 +1,9 @@
-import { getOutcomeProbability, OUTCOMES, type Outcome } from './matchFilters';
+import { FULL_TIME_MINUTE } from './matchAxis';
+import { getOutcomeProbability, OUTCOMES, type Outcome, type Probabilities } from './matchFilters';
 
 const MAX_PERCENT = 99;
 
 export type OutcomePercents = Record<Outcome, number>;
-
-interface Probabilities {
-  pHome: number;
-  pDraw: number;
-  pAway: number;
-}
 
 interface Score {
   homeScore: number;
@@ -43,7 +38,7 @@ export function getRegulationScore(
   match: Score & { minute: number | null },
   history: readonly Score[],
 ): Score {
-  const hadExtraTime = (match.minute ?? 0) > 90;
+  const hadExtraTime = (match.minute ?? 0) > FULL_TIME_MINUTE;
   return hadExtraTime ? (history.at(-1) ?? match) : match;
 }
 

@@ -19,7 +19,7 @@ function createEvent() {
 const phone = {
   config: {},
   settings: new Map(),
-  keychainPassword: null,
+  keychain: new Map(),
   authorizationStatus: 1,
   queuedTaps: [],
 };
@@ -90,13 +90,13 @@ function createNativeModules() {
       signOut: jest.fn(async () => null),
     },
     RNKeychainManager: {
-      getGenericPasswordForOptions: async () =>
-        phone.keychainPassword ? { password: phone.keychainPassword } : false,
-      setGenericPasswordForOptions: async (options, _username, password) => {
-        phone.keychainPassword = password;
-        return { service: options.service };
+      getGenericPasswordForOptions: async ({ service }) =>
+        phone.keychain.has(service) && { password: phone.keychain.get(service) },
+      setGenericPasswordForOptions: async ({ service }, _username, password) => {
+        phone.keychain.set(service, password);
+        return { service };
       },
-      resetGenericPasswordForOptions: async () => void (phone.keychainPassword = null),
+      resetGenericPasswordForOptions: async ({ service }) => phone.keychain.delete(service),
     },
   };
 }
@@ -124,7 +124,7 @@ beforeEach(() => {
   });
   Object.assign(phone, {
     settings: new Map(),
-    keychainPassword: null,
+    keychain: new Map(),
     authorizationStatus: 1,
     queuedTaps: [],
   });

@@ -12,6 +12,8 @@ interface ApiRequest {
   query?: QueryParameters;
   body?: unknown;
   signal?: AbortSignal;
+  /** Replaces the current session's token. */
+  token?: string;
 }
 
 /** Rejects with an ApiError, and never retries. */
@@ -55,7 +57,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   async function request<Result>({ schema, ...apiRequest }: ApiRequest & { schema?: z.ZodType<Result> }) {
-    const token = options.getToken();
+    const token = apiRequest.token ?? options.getToken();
     const response = await sendRequest(apiRequest, token);
     if (response.status < 400) return schema && parseBody(response, schema);
 

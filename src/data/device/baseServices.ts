@@ -21,7 +21,8 @@ export function createBaseServices() {
     linkOrigin: `https://${getRequiredSetting('LINK_HOST')}`,
     fetch: (url, init) => fetch(url, init),
     settings,
-    tokenStore: createKeychainTokenStore(settings),
+    tokenStore: createKeychainTokenStore('com.pitchwire.app.session', settings),
+    revocationStore: createKeychainTokenStore('com.pitchwire.app.revocation', settings),
     cache: createSqliteCache(),
     connectivity: createConnectivity(),
   } satisfies Partial<Services>;

@@ -6,15 +6,14 @@ import {
 } from 'react-native-keychain';
 import type { KeyValueStorage, TokenStore } from '@data/services';
 
-const SERVICE = 'com.pitchwire.app.session';
 const USERNAME = 'session';
 
 /** iOS keeps keychain items after an uninstall but deletes settings, so this key marks the current install. */
 const INSTALL_MARKER_KEY = 'hasWrittenKeychain';
 
-export function createKeychainTokenStore(settings: KeyValueStorage): TokenStore {
+export function createKeychainTokenStore(service: string, settings: KeyValueStorage): TokenStore {
   async function clear() {
-    await resetGenericPassword({ service: SERVICE });
+    await resetGenericPassword({ service });
   }
 
   return {
@@ -23,13 +22,13 @@ export function createKeychainTokenStore(settings: KeyValueStorage): TokenStore 
         await clear();
         return null;
       }
-      const credentials = await getGenericPassword({ service: SERVICE });
+      const credentials = await getGenericPassword({ service });
       return credentials ? credentials.password : null;
     },
 
     async write(token) {
       const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
-      const result = await setGenericPassword(USERNAME, token, { service: SERVICE, accessible });
+      const result = await setGenericPassword(USERNAME, token, { service, accessible });
       if (!result) throw new Error('The keychain did not store the session token');
       await settings.setItem(INSTALL_MARKER_KEY, 'true');
     },

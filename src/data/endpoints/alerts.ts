@@ -1,12 +1,6 @@
 import type { ApiClient } from '@data/api/client';
-import type { AlertDraft, AlertRule, ListTriggersData, UpdateAlertData } from '@data/api/generated/types.gen';
-import {
-  zAlert,
-  zAlertList,
-  zAlertPreview,
-  zDraftAlertResponse,
-  zTriggerPage,
-} from '@data/api/generated/zod.gen';
+import type { AlertDraft, AlertRule, UpdateAlertData } from '@data/api/generated/types.gen';
+import { zAlert, zAlertList, zAlertPreview, zDraftAlertResponse } from '@data/api/generated/zod.gen';
 
 export function listAlerts(api: ApiClient, signal: AbortSignal) {
   return api.request({ path: '/alerts', schema: zAlertList, signal });
@@ -39,8 +33,4 @@ export function draftAlert(api: ApiClient, prompt: string) {
     body: { prompt },
     schema: zDraftAlertResponse,
   });
-}
-
-export function listTriggers(api: ApiClient, query: ListTriggersData['query'], signal: AbortSignal) {
-  return api.request({ path: '/triggers', query, schema: zTriggerPage, signal });
 }

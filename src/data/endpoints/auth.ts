@@ -26,6 +26,6 @@ export function signInWithGoogle(api: ApiClient, body: GoogleSignInInput) {
   return api.request({ method: 'POST', path: '/auth/google', body, schema: zSession });
 }
 
-export function revokeSession(api: ApiClient) {
-  return api.request({ method: 'POST', path: '/auth/sign-out' });
+export function revokeSession(api: ApiClient, token: string) {
+  return api.request({ method: 'POST', path: '/auth/sign-out', token });
 }

@@ -8,7 +8,8 @@ export const queryKeys = {
   signInProviders: ['signInProviders'],
 
   allMatches: ['matches'],
-  matches: (date: string, timeZone: string) => ['matches', date, timeZone],
+  // Without the time zone, so that a traveller's cached lists stay available offline.
+  matches: (date: string) => ['matches', date],
   matchStats: (matchId: string) => ['matchStats', matchId],
   matchTriggers: (matchId: string) => ['matchTriggers', matchId],
   triggerGroup: (matchId: string, triggerId: string | undefined) => ['matchTriggers', matchId, triggerId],
@@ -25,6 +26,7 @@ export const queryKeys = {
 
   backtest: (backtestId: string | undefined) => ['backtest', backtestId],
   backtestDataRange: (timeZone: string) => ['backtestDataRange', timeZone],
+  allReplays: ['replay'],
   replay: (matchId: string, source: object) => ['replay', matchId, source],
 
   leagues: ['leagues'],

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { renderApp } from '@ui/shared/testing/render';
 import { respondWithError } from '../../../dev/fakeApi/fakeApi';
 import { createFakePush } from '../../../dev/standIns/push';
@@ -73,4 +74,13 @@ test('the tap that launched the app opens the Stats tab', async () => {
   await renderApp({ services: { push } });
 
   expect(await findStatsTab()).toBeVisible();
+});
+
+test('a notification tap hides an open sheet', async () => {
+  const { push, user } = await renderApp({ path: 'account' });
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  act(() => push.emitTap({ matchId: 'match-1', triggerId: 'trigger-1' }));
+
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
 });

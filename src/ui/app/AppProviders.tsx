@@ -21,7 +21,8 @@ interface AppProvidersProps {
 /** Renders `children` once the stored session has been read. */
 export function AppProviders({ services, children }: AppProvidersProps) {
   const [appServices] = useState(() => createAppServices(services));
-  const { sessionStore, connectionMonitor, crashReporter, queryClient, offlineCacheOptions } = appServices;
+  const { sessionStore, sessionRevoker, connectionMonitor, crashReporter, queryClient, offlineCacheOptions } =
+    appServices;
   const isSessionRestored = useStore(sessionStore, session => session.isRestored);
 
   useEffect(() => {
@@ -29,6 +30,7 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   }, [sessionStore, crashReporter]);
 
   useEffect(() => connectionMonitor.start(), [connectionMonitor]);
+  useEffect(() => sessionRevoker.start(), [sessionRevoker]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state =>

@@ -4,6 +4,7 @@ import { createConnectionMonitor } from '@data/query/connectionMonitor';
 import { createOfflineCacheOptions } from '@data/query/offlineCache';
 import { createQueryClient } from '@data/query/queryClient';
 import type { Services } from '@data/services';
+import { createSessionRevoker } from '@data/session/sessionRevoker';
 import { createSessionStore } from '@data/session/sessionStore';
 import type { RootStackParamList } from './navigation/routes';
 
@@ -40,6 +41,7 @@ export function createAppServices(services: Services) {
     queryClient,
     offlineCacheOptions,
     sessionStore,
+    sessionRevoker: createSessionRevoker(api, services),
     connectionMonitor,
     navigationRef,
   };

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { updateAccount } from '@data/endpoints/account';
 import { queryKeys } from '@data/query/queryKeys';
 import { useServices } from '@ui/app/ServicesContext';
+import { getDeviceTimeZone } from '@ui/shared/format/dates';
 
 /**
  * Gives the server this device's push id, and its time zone for quiet hours. The write is idempotent, and as a
@@ -14,7 +15,7 @@ export function useDeviceRegistration() {
   const { refetch } = useQuery({
     queryKey: queryKeys.deviceRegistration,
     async queryFn() {
-      await updateAccount(api, { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
+      await updateAccount(api, { timeZone: getDeviceTimeZone() });
       // A separate request, since the push service may be slow or fail.
       const pushDeviceId = await push.getDeviceId();
       if (pushDeviceId !== null) await updateAccount(api, { pushDeviceId });

@@ -1,9 +1,10 @@
+export { DiscardWarningSheet } from './components/DiscardWarningSheet';
 export { LeagueScopeSheet } from './components/LeagueScopeSheet';
 export { useAlertDraftStore } from './draftStore';
 export { toAlertDraft } from './drafts';
+export { useAlertCache } from './hooks/useAlertCache';
 export { useAlerts } from './hooks/useAlerts';
 export { useLeagueScopeLabel } from './hooks/useLeagueScopeLabel';
 export { useSaveAlert } from './hooks/useSaveAlert';
 export { AlertBuilderScreen } from './screens/AlertBuilderScreen';
 export { ALERT_TEMPLATES } from './templates';
-export { useAlertCache } from './hooks/useAlertCache';

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -31,7 +32,9 @@ interface BottomSheetProps {
 
 /** The content is mounted only while the sheet is visible, so its state starts afresh each time. */
 export function BottomSheet({ visible, ...props }: BottomSheetProps) {
-  return visible && <OpenBottomSheet {...props} />;
+  // A modal would stay above a screen that a notification tap opens.
+  const isFocused = useIsFocused();
+  return visible && isFocused && <OpenBottomSheet {...props} />;
 }
 
 function useSheetMotion(onClose: () => void) {

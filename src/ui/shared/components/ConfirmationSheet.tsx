@@ -7,41 +7,25 @@ import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 
-interface ConfirmationSheetProps {
-  visible: boolean;
-  title: string;
-  message: string;
+interface ConfirmationButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
   loading?: boolean;
-  error?: string | null;
   onConfirm: () => void;
   onClose: () => void;
-  /** Rendered after the message. */
-  children?: ReactNode;
 }
 
-export function ConfirmationSheet(props: ConfirmationSheetProps) {
-  const {
-    message,
-    confirmLabel,
-    cancelLabel,
-    destructive = true,
-    loading,
-    error,
-    onConfirm,
-    children,
-    ...sheetProps
-  } = props;
+export function ConfirmationButtons(props: ConfirmationButtonsProps) {
+  const { confirmLabel, cancelLabel, destructive = true, loading, onConfirm, onClose } = props;
   const { t } = useTranslation();
-  const actions = (
+  return (
     <View style={styles.actions}>
       <Button
         label={cancelLabel ?? t('components.cancel')}
         variant="neutral"
         style={styles.action}
-        onPress={sheetProps.onClose}
+        onPress={onClose}
       />
       <Button
         label={confirmLabel}
@@ -52,8 +36,27 @@ export function ConfirmationSheet(props: ConfirmationSheetProps) {
       />
     </View>
   );
+}
+
+interface ConfirmationSheetProps extends ConfirmationButtonsProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  error?: string | null;
+  /** Rendered after the message. */
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet(props: ConfirmationSheetProps) {
+  const { visible, title, message, error, children, ...buttonProps } = props;
   return (
-    <BottomSheet {...sheetProps} trailing={null} footer={actions}>
+    <BottomSheet
+      visible={visible}
+      title={title}
+      trailing={null}
+      footer={<ConfirmationButtons {...buttonProps} />}
+      onClose={props.onClose}
+    >
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <FieldError message={error} />

@@ -47,7 +47,7 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
 
   const picker = (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
       selectedValue={value}
@@ -112,6 +112,7 @@ const createStyles = ({ colors }: Theme) =>
     },
     invalid: { borderColor: colors.danger },
     texts: { flexGrow: 1, flexShrink: 1 },
-    transparentOverlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+    // TalkBack skips a view whose opacity is 0.
+    transparentOverlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
     wheelItem: { color: colors.text, fontFamily: fonts.medium },
   });

@@ -32,6 +32,7 @@ export function createTestServices({
     linkOrigin: 'https://pitchwire.test',
     fetch: fakeApi.fetch,
     tokenStore: createPlainTokenStore(createMemoryStorage(isSignedIn ? { [TOKEN_KEY]: TEST_TOKEN } : {})),
+    revocationStore: createPlainTokenStore(createMemoryStorage()),
     settings: createMemoryStorage({ [NOTIFICATION_PROMPT_KEY]: 'true' }),
     cache: createMemoryStorage(),
     billing: createFakeBilling(createMemoryStorage()),

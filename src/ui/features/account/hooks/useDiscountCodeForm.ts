@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ApiError, hasErrorCode } from '@data/api/ApiError';
+import { hasErrorCode } from '@data/api/ApiError';
 import type { Account } from '@data/api/generated/types.gen';
 import { zDiscountCodeRequestInput } from '@data/api/generated/zod.gen';
 import { validateDiscountCode } from '@data/endpoints/billing';
 import { toStoreOffer } from '@domain/plans';
 import { useServices } from '@ui/app/ServicesContext';
 import { formatCountdown } from '@ui/shared/format/dates';
-import { useCountdown } from '@ui/shared/hooks/useCountdown';
 import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
+import { useRetryCountdown } from '@ui/shared/hooks/useRetryCountdown';
 import { useStoreCheckout } from './useStoreCheckout';
 
 export function useDiscountCodeForm(account: Account) {
@@ -38,11 +38,7 @@ export function useDiscountCodeForm(account: Account) {
     },
   });
 
-  const retryAfterSeconds =
-    validation.error instanceof ApiError ? validation.error.retryAfterSeconds : undefined;
-  const waitSeconds = useCountdown(
-    retryAfterSeconds ? validation.submittedAt + retryAfterSeconds * 1000 : null,
-  );
+  const waitSeconds = useRetryCountdown(validation.error);
 
   function getFieldError(): string | undefined {
     if (waitSeconds > 0) return t('account.code.wait', { countdown: formatCountdown(waitSeconds) });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { AlertDraft } from '@data/api/generated/types.gen';
 import { Banner } from '@ui/shared/components/Banner';
 import { Button } from '@ui/shared/components/Button';
-import { ConfirmationSheet } from '@ui/shared/components/ConfirmationSheet';
 import { Screen } from '@ui/shared/components/Screen';
 import { StackHeader } from '@ui/shared/components/StackHeader';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
@@ -13,6 +12,7 @@ import { useAlertEditor } from '../hooks/useAlertEditor';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { ConditionList } from './ConditionList';
 import { ConditionSummaryCard } from './ConditionSummaryCard';
+import { DiscardWarningSheet } from './DiscardWarningSheet';
 import { LivePreviewBar } from './LivePreviewBar';
 import { NameField } from './NameField';
 import { PromptCard } from './PromptCard';
@@ -28,7 +28,7 @@ export function AlertEditor({ initialDraft, alertId }: AlertEditorProps) {
   const isOffline = useIsOffline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const editor = useAlertEditor(initialDraft, alertId);
-  const { previewQuery, discardWarning, submitError } = editor;
+  const { previewQuery, submitError } = editor;
 
   const renderStatus = () => {
     if (isOffline)
@@ -73,15 +73,7 @@ export function AlertEditor({ initialDraft, alertId }: AlertEditorProps) {
         <ScopeSection />
         <ConditionSummaryCard query={previewQuery} isValid={editor.isValid} isOffline={isOffline} />
       </Screen>
-      <ConfirmationSheet
-        visible={discardWarning.isVisible}
-        title={t('alertBuilder.discard.title')}
-        message={t('alertBuilder.discard.message')}
-        confirmLabel={t('alertBuilder.discard.confirm')}
-        cancelLabel={t('alertBuilder.discard.cancel')}
-        onConfirm={discardWarning.discard}
-        onClose={discardWarning.keepEditing}
-      />
+      <DiscardWarningSheet hasChanges={editor.hasChanges} />
     </FormProvider>
   );
 }

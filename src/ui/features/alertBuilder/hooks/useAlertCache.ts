@@ -11,7 +11,12 @@ export function useAlertCache() {
       queryKeys.alerts,
       list => list && { ...list, alerts: change(list.alerts) },
     );
-    for (const queryKey of [queryKeys.alerts, queryKeys.account, queryKeys.allTriggers]) {
+    for (const queryKey of [
+      queryKeys.alerts,
+      queryKeys.account,
+      queryKeys.allTriggers,
+      queryKeys.allReplays,
+    ]) {
       void queryClient.invalidateQueries({ queryKey });
     }
   }

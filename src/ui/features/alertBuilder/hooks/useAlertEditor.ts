@@ -8,7 +8,6 @@ import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
 import { createAlertFormSchema, fromFormValues, toFormValues, type AlertFormValues } from '../alertForm';
 import { useAlertDraftStore } from '../draftStore';
 import { useAlertPreview } from './useAlertPreview';
-import { useDiscardWarning } from './useDiscardWarning';
 import { useDraftPrompt } from './useDraftPrompt';
 import { useSaveAlert } from './useSaveAlert';
 
@@ -23,10 +22,7 @@ function useSharedDraft(alertId: string | undefined, resetForm: UseFormReset<Ale
   useEffect(() => {
     if (sharedDraft) resetForm(toFormValues(sharedDraft), { keepDefaultValues: true });
   }, [sharedDraft, resetForm]);
-  useEffect(() => {
-    useAlertDraftStore.setState({ isSaved: false });
-    return useAlertDraftStore.getState().clearDraft;
-  }, []);
+  useEffect(() => useAlertDraftStore.getState().clearDraft, []);
 }
 
 export function useAlertEditor(initialDraft: AlertDraft, alertId: string | undefined) {
@@ -72,7 +68,7 @@ export function useAlertEditor(initialDraft: AlertDraft, alertId: string | undef
     prompt,
     isValid: validValues !== undefined,
     previewQuery: useAlertPreview(validValues && toRule(validValues)),
-    discardWarning: useDiscardWarning(formState.isDirty || prompt.text.trim() !== ''),
+    hasChanges: formState.isDirty || prompt.text.trim() !== '',
     isSaving: saveMutation.isPending,
     submitError: getSubmitError(),
     save: () => void save(),

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { Alert } from '@data/api/generated/types.gen';
+import { AppText } from '@ui/shared/components/AppText';
 import { Banner } from '@ui/shared/components/Banner';
 import { BottomSheet } from '@ui/shared/components/BottomSheet';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
-import { ConfirmationSheet } from '@ui/shared/components/ConfirmationSheet';
+import { ConfirmationButtons } from '@ui/shared/components/ConfirmationSheet';
 import { Divider } from '@ui/shared/components/Divider';
+import { FieldError } from '@ui/shared/components/FieldError';
 import { SettingsRow } from '@ui/shared/components/SettingsRow';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { useAlertMenu } from '../hooks/useAlertMenu';
@@ -15,19 +17,28 @@ export function AlertMenuSheet({ alert, onClose }: { alert: Alert; onClose: () =
   const isOffline = useIsOffline();
   const menu = useAlertMenu(alert.id, onClose);
 
+  // Both steps render one BottomSheet, because iOS cannot present a modal while it dismisses another.
   if (menu.isConfirmingDeletion) {
-    return (
-      <ConfirmationSheet
-        visible
-        title={t('alerts.deletion.title', { name: alert.name })}
-        message={t('alerts.deletion.message')}
+    const buttons = (
+      <ConfirmationButtons
         confirmLabel={t('alerts.menu.delete')}
         cancelLabel={t('alerts.deletion.cancel')}
         loading={menu.isDeleting}
-        error={menu.deletionError}
         onConfirm={menu.confirmDeletion}
         onClose={onClose}
       />
+    );
+    return (
+      <BottomSheet
+        visible
+        title={t('alerts.deletion.title', { name: alert.name })}
+        trailing={null}
+        footer={buttons}
+        onClose={onClose}
+      >
+        <AppText color="textSecondary">{t('alerts.deletion.message')}</AppText>
+        <FieldError message={menu.deletionError} />
+      </BottomSheet>
     );
   }
 

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { listTriggers } from '@data/endpoints/alerts';
+import { listTriggers } from '@data/endpoints/triggers';
 import { queryKeys } from '@data/query/queryKeys';
 import { STALE_TIME_MS } from '@data/query/staleTimes';
 import { useServices } from '@ui/app/ServicesContext';

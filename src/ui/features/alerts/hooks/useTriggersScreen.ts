@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Trigger, TriggerPage } from '@data/api/generated/types.gen';
-import { listTriggers } from '@data/endpoints/alerts';
+import { listTriggers } from '@data/endpoints/triggers';
 import { queryKeys } from '@data/query/queryKeys';
 import { STALE_TIME_MS } from '@data/query/staleTimes';
 import { useServices } from '@ui/app/ServicesContext';

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { renderApp } from '@ui/shared/testing/render';
-import { refuseConnection, respondWithError } from '../../../../../dev/fakeApi/fakeApi';
+import { refuseConnection, respondWith, respondWithError } from '../../../../../dev/fakeApi/fakeApi';
 import { createAccountHandlers } from '../../../../../dev/fakeApi/handlers/account';
 import { buildAlert, buildId, createAlertHandlers } from '../../../../../dev/fakeApi/handlers/alerts';
 import { buildTrigger, createTriggerHandlers } from '../../../../../dev/fakeApi/handlers/triggers';
@@ -66,6 +67,33 @@ test('Delete asks before it deletes', async () => {
 
   expect(screen.getByText('Delete “Late pressure”?')).toBeOnTheScreen();
   expect(fakeApi.getRequests('DELETE', '/alerts/{id}')).toEqual([]);
+});
+
+test('the deletion step reuses the menu’s modal', async () => {
+  const { user } = await renderAlerts();
+  await user.press(await screen.findByRole('button', { name: 'Options for Late pressure' }));
+  const menuModal = screen.UNSAFE_getByType(Modal).instance;
+
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(screen.UNSAFE_getByType(Modal).instance === menuModal).toBe(true);
+});
+
+test('an upgrade raises the limit that the list shows', async () => {
+  const { user, fakeApi } = await renderAlerts(
+    [buildAlert({ active: false })],
+    respondWithError('PATCH', '/alerts/{id}', { status: 429, code: 'quota_exceeded', limit: 'activeAlerts' }),
+  );
+  await user.press(await screen.findByRole('switch', { name: 'Late pressure' }));
+  await user.press(await screen.findByRole('button', { name: /^Upgrade to Striker/ }));
+  await screen.findByRole('radio', { name: /^Striker.*Your plan/ });
+  fakeApi.addHandlers(
+    respondWith('GET', '/alerts', () => ({ alerts: [], tier: 'striker', activeLimit: 10 })),
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('0 of 10 active')).toBeOnTheScreen();
 });
 
 test('a confirmed deletion removes the alert', async () => {

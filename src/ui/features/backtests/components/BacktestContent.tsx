@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DiscardWarningSheet } from '@ui/features/alertBuilder';
 import { AppText } from '@ui/shared/components/AppText';
 import { Banner } from '@ui/shared/components/Banner';
 import { Screen } from '@ui/shared/components/Screen';
@@ -50,6 +51,7 @@ export function BacktestContent(subject: BacktestSubject) {
           {t('backtests.quota', model.quota)}
         </AppText>
       )}
+      <DiscardWarningSheet hasChanges={model.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -26,8 +26,10 @@ function useBacktestQuota() {
 export function useBacktestScreen({ draft: initialDraft, alertId, isFromBuilder }: BacktestSubject) {
   const navigation = useNavigation();
   const shareDraft = useAlertDraftStore(state => state.setDraft);
-  const [editedDraft, setEditedDraft] = useState<AlertDraft>();
+  // The draft of the latest run, when an earlier tip had changed it.
+  const [testedDraft, setTestedDraft] = useState<AlertDraft>();
   const [appliedTip, setAppliedTip] = useState<Refinement>();
+  const editedDraft = appliedTip?.draft ?? testedDraft;
   const draft = editedDraft ?? initialDraft;
   const isSaved = alertId !== undefined && !isFromBuilder && !editedDraft;
 
@@ -38,10 +40,9 @@ export function useBacktestScreen({ draft: initialDraft, alertId, isFromBuilder 
   });
   const saveMutation = useSaveAlert();
 
-  function changeDraft(nextDraft: AlertDraft, tip: Refinement | undefined) {
-    setEditedDraft(nextDraft);
+  function changeTip(tip: Refinement | undefined) {
     setAppliedTip(tip);
-    if (isFromBuilder) shareDraft(nextDraft, alertId);
+    if (isFromBuilder) shareDraft(tip?.draft ?? testedDraft ?? initialDraft, alertId);
   }
 
   return {
@@ -51,14 +52,17 @@ export function useBacktestScreen({ draft: initialDraft, alertId, isFromBuilder 
     appliedTip,
     quota: useBacktestQuota(),
     canSave: !isSaved,
+    // An open builder holds the changes, and warns about them itself.
+    hasUnsavedChanges: !isFromBuilder && editedDraft !== undefined,
     isSaving: saveMutation.isPending,
     saveError: saveMutation.error,
     startRun() {
+      setTestedDraft(editedDraft);
       setAppliedTip(undefined);
       run.start();
     },
-    applyTip: (tip: Refinement) => changeDraft(tip.draft, tip),
-    undoTip: () => changeDraft(run.backtest?.draft ?? initialDraft, undefined),
+    applyTip: changeTip,
+    undoTip: () => changeTip(undefined),
     save: () => saveMutation.mutate({ draft, alertId }),
     edit() {
       if (isFromBuilder) return navigation.goBack();

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '@ui/shared/testing/render';
-import { buildAlert, buildId, createAlertHandlers } from '../../../../../dev/fakeApi/handlers/alerts';
+import {
+  buildAlert,
+  buildAlertDraft,
+  buildId,
+  createAlertHandlers,
+} from '../../../../../dev/fakeApi/handlers/alerts';
 import { createBacktestHandlers } from '../../../../../dev/fakeApi/handlers/backtests';
 
 const REPORT = {
@@ -69,4 +74,51 @@ test('offline, the run button is disabled and says why', async () => {
   await renderBacktest({}, { isConnected: false });
 
   expect(await screen.findByRole('button', { name: 'Backtests need a connection' })).toBeDisabled();
+});
+
+describe('after a tip is applied to a saved alert', () => {
+  const figures = { triggerCount: 10, triggeredMatchShare: 0.1, outcomeRate: null, baselineRate: null };
+  const tip = {
+    kind: 'loosen',
+    title: 'Start earlier',
+    description: 'It fires rarely.',
+    draft: buildAlertDraft({ minuteFrom: 15 }),
+    outcome: 'goal',
+    checkedMatchCount: 100,
+    before: figures,
+    after: figures,
+  };
+
+  async function applyTip() {
+    const { user } = await runBacktest({ ...DONE, refinements: [tip] });
+    const pressButton = async (name: string | RegExp) =>
+      user.press(await screen.findByRole('button', { name }));
+    await pressButton('Apply tip');
+    return pressButton;
+  }
+
+  test('Back asks before it discards the tip', async () => {
+    const pressButton = await applyTip();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('Back leaves at once when the tip was undone', async () => {
+    const pressButton = await applyTip();
+    await pressButton(/^Undo/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Matches' })).toBeOnTheScreen();
+  });
+
+  test('Edit alert opens the builder with the tip', async () => {
+    const pressButton = await applyTip();
+
+    await pressButton('Edit alert');
+
+    expect(await screen.findByDisplayValue('15')).toBeOnTheScreen();
+  });
 });

@@ -13,10 +13,9 @@ interface LeagueTableContentProps {
 
 export function LeagueTableContent({ table, onOpenMatch }: LeagueTableContentProps) {
   const { t } = useTranslation();
-  // The team stays selected while its sheet slides out.
-  const [sheet, setSheet] = useState({ teamId: '', isVisible: false });
-  const selectedStanding = table.standings.find(({ teamId }) => teamId === sheet.teamId);
-  const closeSheet = () => setSheet({ ...sheet, isVisible: false });
+  const [selectedTeamId, setSelectedTeamId] = useState<string>();
+  const selectedStanding = table.standings.find(({ teamId }) => teamId === selectedTeamId);
+  const closeSheet = () => setSelectedTeamId(undefined);
 
   if (table.standings.length === 0) {
     return (
@@ -29,12 +28,12 @@ export function LeagueTableContent({ table, onOpenMatch }: LeagueTableContentPro
   }
   return (
     <>
-      <StandingsCard table={table} onSelectTeam={teamId => setSheet({ teamId, isVisible: true })} />
+      <StandingsCard table={table} onSelectTeam={setSelectedTeamId} />
       <TeamMetricsCard standings={table.standings} />
       {selectedStanding && (
         <TeamSheet
           standing={selectedStanding}
-          visible={sheet.isVisible}
+          visible
           onClose={closeSheet}
           onOpenMatch={matchId => {
             closeSheet();

@@ -12,7 +12,6 @@ export function useLeagueChoices() {
     error: leaguesQuery.error ?? accountQuery.error,
     dataUpdatedAt: leaguesQuery.dataUpdatedAt,
     isFetching: leaguesQuery.isFetching || accountQuery.isFetching,
-    isPaused: leaguesQuery.isPaused || accountQuery.isPaused,
     refetch: () => Promise.all([leaguesQuery.refetch(), accountQuery.refetch()]),
   };
 }

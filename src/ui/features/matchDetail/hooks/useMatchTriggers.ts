@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { ApiError } from '@data/api/ApiError';
 import type { Match } from '@data/api/generated/types.gen';
-import { getTriggerGroup, listMatchTriggers } from '@data/endpoints/matchTriggers';
+import { getTriggerGroup, listTriggers } from '@data/endpoints/triggers';
 import { queryKeys } from '@data/query/queryKeys';
 import { POLL_INTERVAL_MS } from '@domain/matchPolling';
 import { useServices } from '@ui/app/ServicesContext';
@@ -13,7 +13,7 @@ export function useMatchTriggers(match: Match, openedTriggerId: string | undefin
   const freshness = { staleTime: 0, refetchInterval: match.group === 'live' && POLL_INTERVAL_MS };
   const { data: triggers = [] } = useQuery({
     queryKey: queryKeys.matchTriggers(match.id),
-    queryFn: ({ signal }) => listMatchTriggers(api, match.id, signal),
+    queryFn: async ({ signal }) => (await listTriggers(api, { matchId: match.id }, signal)).triggers,
     ...freshness,
   });
   const triggerId = openedTriggerId ?? triggers[0]?.id;

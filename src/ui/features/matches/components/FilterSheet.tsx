@@ -81,7 +81,6 @@ function GeneralFilters({ matches, followedLeagueIds, draft, updateDraft }: Sect
   const { t } = useTranslation();
   return (
     <>
-      {' '}
       <FilterSection title={t('matches.filters.league')}>
         <LeagueChips
           matches={matches}
@@ -122,7 +121,6 @@ function PredictionFilters({ matches, followedLeagueIds, draft, updateDraft }: S
   const [fromPercent, toPercent] = draft.marketPercentRange;
   return (
     <>
-      {' '}
       <FilterSection title={t('matches.filters.market')} note={t('matches.filters.marketNote')}>
         <Card tone="inset" padded={false}>
           {MARKET_FILTERS.map((market, index) => (

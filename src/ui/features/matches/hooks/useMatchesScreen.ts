@@ -8,6 +8,7 @@ import { formatTime, toIsoDay } from '@ui/shared/format/dates';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useMatchesQuery } from './useMatchesQuery';
+import { useSelectedDay } from './useSelectedDay';
 import { useStoredFilters } from './useStoredFilters';
 
 const MINUTE_MS = 60_000;
@@ -19,11 +20,9 @@ export function useMatchesScreen() {
   const isOffline = useIsOffline();
   const now = useNow(MINUTE_MS);
   const today = toIsoDay(now);
-  // Null follows today across midnight.
-  const [selectedDay, setSelectedDay] = useState<string | null>(null);
+  const { day, selectDay } = useSelectedDay(today);
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
-  const day = selectedDay ?? today;
 
   const matchesQuery = useMatchesQuery(day, now);
   const { data: matches, dataUpdatedAt } = matchesQuery;
@@ -45,7 +44,7 @@ export function useMatchesScreen() {
   return {
     today,
     day,
-    selectDay: (isoDay: string) => setSelectedDay(isoDay === today ? null : isoDay),
+    selectDay,
     searchText,
     setSearchText,
     searchResults,

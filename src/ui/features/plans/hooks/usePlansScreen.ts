@@ -16,7 +16,6 @@ export function usePlansScreen() {
     error: plansQuery.error ?? accountQuery.error,
     dataUpdatedAt: accountQuery.dataUpdatedAt,
     isFetching: accountQuery.isFetching || plansQuery.isFetching,
-    isPaused: false,
     refetch: () => Promise.all([accountQuery.refetch(), plansQuery.refetch()]),
   };
 }

@@ -17,6 +17,7 @@ export function useRegenerate(matchId: string) {
       // A poll that started earlier would overwrite the new prediction.
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, predictions);
+      void queryClient.invalidateQueries({ queryKey: queryKeys.allMatches });
     },
     onError: () => void queryClient.invalidateQueries({ queryKey }),
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '@ui/app/ServicesContext';
+import { useOpenUrl } from '@ui/features/account';
 import { Button } from '@ui/shared/components/Button';
 import { Logo } from '@ui/shared/components/Logo';
 import { Screen } from '@ui/shared/components/Screen';
@@ -18,6 +19,7 @@ import { useScrollToFormOnKeyboard } from '../hooks/useScrollToFormOnKeyboard';
 export function SignInScreen() {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
+  const openUrl = useOpenUrl();
   const { email, changeEmail, error, isSending, retrySeconds, sendLink } = useEmailSignIn();
   const { signInWith, ...identityState } = useIdentitySignIn();
   const { scrollRef, onFormLayout } = useScrollToFormOnKeyboard();
@@ -58,7 +60,7 @@ export function SignInScreen() {
           onPress={sendLink}
         />
         <IdentityButtons {...identityState} onSelect={signInWith} />
-        <LegalNotice onOpenPage={page => void Linking.openURL(`${apiUrl}/${page}`)} />
+        <LegalNotice onOpenPage={page => openUrl(`${apiUrl}/${page}`)} />
       </View>
     </Screen>
   );
