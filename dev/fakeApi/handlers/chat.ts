@@ -8,6 +8,7 @@ import type {
   ReportAnswerData,
 } from '@data/api/generated/types.gen';
 import { type Handler, respondWith } from '../fakeApi';
+import { buildId } from './alerts';
 
 export const CHAT_URL = '/matches/{id}/chat';
 export const REPORT_URL = '/chat-messages/{id}/report';
@@ -15,7 +16,8 @@ export const FAKE_ANSWER = 'Arsenal are well on top right now.';
 
 function buildMessage(index: number, role: ChatMessage['role'], text: string): ChatMessage {
   return {
-    id: `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`,
+    id: buildId(index),
+    userId: buildId(0),
     matchId: 'match-1',
     role,
     text,

@@ -114,6 +114,7 @@ export function buildSideStats(side: TeamSide, fields: Partial<SideStats> = {}):
 
 export function buildMatchStats(fields: Partial<MatchStats> = {}): MatchStats {
   return {
+    matchId: 'match-1',
     match: buildMatch(),
     home: buildSideStats('home'),
     away: buildSideStats('away'),

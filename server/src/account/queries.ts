@@ -2,7 +2,7 @@ import { findBestSubscription } from '../billing/queries.js';
 import type { Queryable, Transaction } from '../database/database.js';
 import { lockKey } from '../database/lockKey.js';
 import { UnauthorizedError, ValidationError } from '../http/errors.js';
-import { getDailyUsage, getQuotaResetTime } from '../usage/dailyQuotas.js';
+import { getDailyUsage, getQuotaResetTime, getUtcDay } from '../usage/dailyQuotas.js';
 import { lockUserTier, TIER_LIMITS } from '../usage/tiers.js';
 import type { Account, AccountUpdate } from './schemas.js';
 
@@ -34,15 +34,36 @@ async function getUser(database: Queryable, { userId, sessionId }: Session): Pro
   return user;
 }
 
+async function countRegenerationsByMatch(
+  database: Queryable,
+  userId: string,
+  utcDay: string,
+): Promise<Record<string, number>> {
+  const { rows } = await database.query<{ matchId: string; count: number }>(
+    `select match_id as "matchId", count(*)::int from live_predictions
+      where user_id = $1 and created_at >= $2 group by match_id`,
+    [userId, new Date(utcDay)],
+  );
+  return Object.fromEntries(rows.map(({ matchId, count }) => [matchId, count]));
+}
+
 export async function getAccount(database: Queryable, session: Session, now: Date): Promise<Account> {
   const { activeAlerts, createdAt, ...user } = await getUser(database, session);
   const dailyUsage = await getDailyUsage(database, user.id, now);
+  const day = getUtcDay(now);
+  const regenerations = await countRegenerationsByMatch(database, user.id, day);
   const subscription = await findBestSubscription(database, user.id);
   return {
     ...user,
     createdAt: createdAt.toISOString(),
     limits: TIER_LIMITS[user.tier],
-    usage: { activeAlerts, ...dailyUsage, resetsAt: getQuotaResetTime(now).toISOString() },
+    usage: {
+      day,
+      activeAlerts,
+      ...dailyUsage,
+      regenerations,
+      resetsAt: getQuotaResetTime(now).toISOString(),
+    },
     subscription: subscription ? { ...subscription, expiresAt: subscription.expiresAt.toISOString() } : null,
   };
 }

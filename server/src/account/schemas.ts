@@ -21,9 +21,11 @@ export const accountSchema = z
     createdAt: timestampSchema,
     limits: tierLimitsSchema,
     usage: z.object({
+      day: z.iso.date().describe('Today, in UTC.'),
       activeAlerts: z.int(),
       backtests: z.int(),
       questions: z.int(),
+      regenerations: z.record(z.string(), z.int()).describe('Today’s, by match id.'),
       resetsAt: timestampSchema,
     }),
     subscription: z

@@ -15,17 +15,9 @@ import { suggestQuestions } from './suggestions.js';
 
 const RECENT_EXCHANGE_COUNT = 6;
 
-function toMessages({
-  id,
-  questionId,
-  matchId,
-  questionText,
-  question,
-  answer,
-  isReported,
-  createdAt,
-}: Exchange): ChatMessage[] {
-  const sharedFields = { matchId, createdAt: createdAt.toISOString() };
+function toMessages(exchange: Exchange, userId: string): ChatMessage[] {
+  const { id, questionId, matchId, questionText, question, answer, isReported, createdAt } = exchange;
+  const sharedFields = { userId, matchId, createdAt: createdAt.toISOString() };
   const { text, comparisons = [], source = null } = answer;
   return [
     {
@@ -68,7 +60,7 @@ export async function getChat(database: Database, key: ChatKey, now: Date): Prom
   const record = await getMatchRecord(database, key.matchId, now);
   const exchanges = await listExchanges(database, key);
   return {
-    messages: exchanges.flatMap(toMessages),
+    messages: exchanges.flatMap(exchange => toMessages(exchange, userId)),
     ...(await getChatStatus(database, key.userId, record, exchanges, now)),
   };
 }
@@ -113,7 +105,7 @@ export async function askQuestion(
     text: answer.text,
     topic: question.topic,
     isCharged: answer.isCharged,
-    messages: toMessages(exchange),
+    messages: toMessages(exchange, userId),
     ...(await getChatStatus(database, key.userId, record, [...exchanges, exchange], now)),
   };
 }

@@ -22,6 +22,7 @@ export type Comparison = z.output<typeof comparisonSchema>;
 const chatMessageSchema = z
   .object({
     id: z.uuid(),
+    userId: z.uuid(),
     matchId: z.string(),
     role: z.enum(['user', 'ai']),
     text: z.string().describe('Markdown for role `ai`, plain text for role `user`.'),

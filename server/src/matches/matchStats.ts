@@ -37,6 +37,7 @@ export function buildMatchStats(
   timeline: Timeline | undefined,
 ): MatchStats {
   return {
+    matchId: match.id,
     match,
     home: buildSideStats(storedMatch, timeline, 'home'),
     away: buildSideStats(storedMatch, timeline, 'away'),

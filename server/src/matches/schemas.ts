@@ -108,6 +108,7 @@ const momentumPointSchema = z
 
 export const matchStatsSchema = z
   .object({
+    matchId: z.string(),
     match: matchSchema,
     home: sideStatsSchema,
     away: sideStatsSchema,

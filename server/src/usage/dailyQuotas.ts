@@ -5,7 +5,7 @@ import { lockUserTier, TIER_LIMITS } from './tiers.js';
 
 type DailyQuota = 'backtests' | 'questions';
 
-function getUtcDay(time: Date): string {
+export function getUtcDay(time: Date): string {
   return time.toISOString().slice(0, 10);
 }
 

@@ -115,6 +115,12 @@ describe('regeneration', () => {
     expect((await getPredictions('match-1', await createUser(context))).live.minute).toBe(1);
   });
 
+  test('counts in the account’s usage, by match', async () => {
+    const { user, regenerate } = await startMatch();
+    await regenerate();
+    expect((await user.request('GET', '/account')).json().usage.regenerations).toEqual({ 'match-1': 1 });
+  });
+
   test('gives way to a later shared prediction', async () => {
     const { context, regenerate, getPredictions } = await startMatch();
     await regenerate();
