@@ -60,7 +60,7 @@ export async function getChat(database: Database, key: ChatKey, now: Date): Prom
   const record = await getMatchRecord(database, key.matchId, now);
   const exchanges = await listExchanges(database, key);
   return {
-    messages: exchanges.flatMap(exchange => toMessages(exchange, userId)),
+    messages: exchanges.flatMap(exchange => toMessages(exchange, key.userId)),
     ...(await getChatStatus(database, key.userId, record, exchanges, now)),
   };
 }
@@ -105,7 +105,7 @@ export async function askQuestion(
     text: answer.text,
     topic: question.topic,
     isCharged: answer.isCharged,
-    messages: toMessages(exchange, userId),
+    messages: toMessages(exchange, key.userId),
     ...(await getChatStatus(database, key.userId, record, [...exchanges, exchange], now)),
   };
 }
