@@ -1,27 +1,17 @@
 import closeWithGrace from 'close-with-grace';
-import { buildApp } from './app.js';
 import { startWorker } from './jobs/startWorker.js';
 import type { Services } from './services.js';
 
 const SHUTDOWN_TIMEOUT_MS = 60_000;
 
 /** On a signal or an uncaught error, waits for `finishWork`, closes the database and exits. */
-function registerShutdown({ database, logger }: Services, finishWork: () => Promise<unknown>): void {
+export function registerShutdown({ database, logger }: Services, finishWork: () => Promise<unknown>): void {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.error({ err }, 'Uncaught error');
     logger.info({ signal }, 'Shutting down');
     await finishWork();
     await database.end();
   });
-}
-
-export async function runApiProcess(
-  services: Services,
-  address: { host: string; port: number },
-): Promise<void> {
-  const app = await buildApp(services);
-  registerShutdown(services, () => app.close());
-  await app.listen(address);
 }
 
 export async function runWorkerProcess(services: Services): Promise<void> {

@@ -6,7 +6,7 @@ import type { HistoricalMatch } from './matchQueries.js';
 const CLOCK_KEY_COUNT = (LAST_MINUTE + 1) * (MAX_ADDED_MINUTE + 1);
 
 export interface ScannedMatch extends HistoricalMatch {
-  outcomeFlags: Record<OutcomeName, Int8Array>;
+  outcomeFlags: Record<OutcomeName, Uint8Array>;
 }
 
 export function createPerOutcome<Value>(create: (outcome: OutcomeName) => Value): Record<OutcomeName, Value> {

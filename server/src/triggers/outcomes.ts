@@ -1,9 +1,15 @@
 import { METRICS, type Metric } from '../alerts/metrics.js';
-import { getLastIndex, readValue, type StatName, type Timeline } from '../timeline/timeline.js';
+import {
+  getLastIndex,
+  readValue,
+  type StatName,
+  type StatSeries,
+  type Timeline,
+} from '../timeline/timeline.js';
 import type { TriggerOutcomes } from './schemas.js';
 
 const OUTCOME_HORIZON_MINUTES = 15;
-export const OUTCOME_UNKNOWN = -1;
+export const OUTCOME_UNKNOWN = 2;
 
 export const OUTCOME_NAMES = ['goal', 'corner', 'card'] as const;
 export type OutcomeName = (typeof OUTCOME_NAMES)[number];
@@ -15,28 +21,30 @@ const OUTCOME_METRICS: Record<OutcomeName, Metric> = {
 };
 export const OUTCOME_STATS: StatName[] = OUTCOME_NAMES.flatMap(name => METRICS[OUTCOME_METRICS[name]].stats);
 
-/** Both sides' count at each snapshot; NaN when unknown. */
-function computeTotals({ minutes, stats }: Timeline, outcome: OutcomeName): number[] {
-  const totals = new Array<number>(minutes.length).fill(0);
-  for (const name of METRICS[OUTCOME_METRICS[outcome]].stats) {
-    const { home, away } = stats[name];
-    for (let index = 0; index < totals.length; index++) {
-      totals[index] = (totals[index] ?? 0) + readValue(home, index) + readValue(away, index);
-    }
-  }
-  return totals;
+/** How much both sides' count grew between two snapshots; NaN when unknown. */
+function countBetween({ home, away }: StatSeries, startIndex: number, endIndex: number): number {
+  return (
+    readValue(home, endIndex) +
+    readValue(away, endIndex) -
+    readValue(home, startIndex) -
+    readValue(away, startIndex)
+  );
 }
 
 /** For each snapshot: 1 when the outcome followed within the horizon, 0 when it did not, else OUTCOME_UNKNOWN. */
-export function computeOutcomeFlags(timeline: Timeline, outcome: OutcomeName): Int8Array {
-  const { playingMinutes } = timeline;
-  const totals = computeTotals(timeline, outcome);
-  const flags = new Int8Array(totals.length);
+export function computeOutcomeFlags({ playingMinutes, stats }: Timeline, outcome: OutcomeName): Uint8Array {
+  const [statName, extraStatName] = METRICS[OUTCOME_METRICS[outcome]].stats;
+  if (!statName) throw new RangeError(`outcome=${outcome} has no stat`);
+  const series = stats[statName];
+  const extraSeries = extraStatName && stats[extraStatName];
+  // A slice of Node's buffer pool is much cheaper than an array of its own, and every byte is written below.
+  const flags = Buffer.allocUnsafe(playingMinutes.length);
   let endIndex = 0;
   for (let index = 0; index < flags.length; index++) {
     const endMinute = (playingMinutes[index] ?? 0) + OUTCOME_HORIZON_MINUTES;
     while (endIndex < flags.length - 1 && (playingMinutes[endIndex + 1] ?? 0) <= endMinute) endIndex++;
-    const increase = (totals[endIndex] ?? NaN) - (totals[index] ?? NaN);
+    const increase =
+      countBetween(series, index, endIndex) + (extraSeries ? countBetween(extraSeries, index, endIndex) : 0);
     flags[index] = Number.isNaN(increase) ? OUTCOME_UNKNOWN : increase > 0 ? 1 : 0;
   }
   return flags;
