@@ -14,6 +14,9 @@ const TEAMS = {
   away: { id: 'long-away', name: 'Wolverhampton Wanderers Reserves', primaryColor: '#FDB913' },
 };
 
+const LIVE_MATCH_ID = 'ten-nil';
+const POSTPONED_MATCH_ID = 'called-off';
+
 const SIX_CONDITION_ALERT = {
   name: 'Everything at once in the last half hour of a very close one',
   logic: 'any',
@@ -28,9 +31,9 @@ const SIX_CONDITION_ALERT = {
 };
 
 /** A live 10–0 between clubs that have never met, with no prices and no stat but corners. */
-async function postLopsidedMatch(): Promise<string> {
+async function postLopsidedMatch() {
   const match = buildLiveMatch({
-    id: 'ten-nil',
+    id: LIVE_MATCH_ID,
     league: LEAGUE,
     ...TEAMS,
     minute: 88,
@@ -43,15 +46,30 @@ async function postLopsidedMatch(): Promise<string> {
       detail: index % 2 === 0 ? 'K. Papadopoulos-Lindqvist' : 'B. Adeyemi (penalty)',
     })),
   } as object);
-  const postponedMatch = buildMatch({ id: 'called-off', league: LEAGUE, ...TEAMS, status: 'postponed' });
+  const postponedMatch = buildMatch({
+    id: POSTPONED_MATCH_ID,
+    league: LEAGUE,
+    ...TEAMS,
+    status: 'postponed',
+  });
   await postFeedUpdate(match, postponedMatch);
-  return match.id;
+}
+
+/** Moves both matches to a past day, out of the scenes that pick one of today's. */
+async function removeMatchesFromToday() {
+  const fields = { league: LEAGUE, ...TEAMS, status: 'postponed', kickoff: '2020-01-01T15:00:00Z' };
+  await postFeedUpdate(
+    buildMatch({ id: LIVE_MATCH_ID, ...fields }),
+    buildMatch({ id: POSTPONED_MATCH_ID, ...fields }),
+  );
 }
 
 async function openTab(page: Page, name: string, expectedText: string | RegExp) {
   await page.getByRole('tab', { name }).click();
   await expect(page.getByText(expectedText).first()).toBeVisible();
 }
+
+scene.afterAll(removeMatchesFromToday);
 
 for (const [prefix, fontScale] of [
   ['edge', 1],
@@ -63,16 +81,16 @@ for (const [prefix, fontScale] of [
     scene('long names, 10–0, only corners, no prices, no meetings', async ({ page, signIn, capture }) => {
       const user = await signIn({ tier: 'guru' });
       await user.request('POST', '/alerts', SIX_CONDITION_ALERT);
-      const matchId = await postLopsidedMatch();
+      await postLopsidedMatch();
       await user.request('PATCH', '/account', { followedLeagueIds: [LEAGUE.id] });
-      await user.request('POST', `/matches/${matchId}/chat`, { text: 'Who is on top?' });
+      await user.request('POST', `/matches/${LIVE_MATCH_ID}/chat`, { text: 'Who is on top?' });
 
       await page.goto('/');
       await page.getByRole('button', { name: 'Followed' }).click();
       await expect(page.getByText('Postponed')).toBeAttached();
       await capture(`${prefix}-matches`);
 
-      await page.goto(`/matches/${matchId}`);
+      await page.goto(`/matches/${LIVE_MATCH_ID}`);
       await expect(page.getByText('Match stats')).toBeVisible();
       await capture(`${prefix}-stats`, { fullHeight: 1800 * Math.min(fontScale, 1.5) });
       await openTab(page, 'Guru Vision', 'Pre-match');

@@ -1,7 +1,6 @@
+import { use } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { fonts, typography, useColor, type ColorValue } from '../theme';
-
-const MAX_FONT_SCALE = 2;
+import { fonts, FontScaleLimit, getFontScaleLimit, typography, useColor, type ColorValue } from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -17,13 +16,18 @@ export function AppText({
   weight,
   align,
   tabular,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: AppTextProps) {
   const resolvedColor = useColor(color);
+  const fontScaleLimit = Math.min(
+    use(FontScaleLimit),
+    maxFontSizeMultiplier ?? getFontScaleLimit(typography[variant].fontSize),
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={fontScaleLimit}
       style={[
         typography[variant],
         { color: resolvedColor, textAlign: align },

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing, toneColors, useTheme, type Tone } from '../theme';
+import { DENSE_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, toneColors, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
@@ -31,15 +31,20 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const hasAction = actionLabel !== undefined && onAction !== undefined;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText variant="label" color={foreground} aria-live="polite" style={styles.message}>
+      <AppText
+        variant="label"
+        color={foreground}
+        aria-live="polite"
+        maxFontSizeMultiplier={hasAction ? DENSE_FONT_SCALE : undefined}
+        style={styles.message}
+      >
         {message}
       </AppText>
-      {actionLabel !== undefined && onAction && (
-        <TextLink label={actionLabel} color={foreground} underlined onPress={onAction} />
-      )}
+      {hasAction && <TextLink label={actionLabel} color={foreground} underlined onPress={onAction} />}
     </View>
   );
 }

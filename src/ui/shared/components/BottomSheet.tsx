@@ -6,7 +6,15 @@ import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-na
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { durationsMs, radii, spacing, useStyles, type Theme } from '../theme';
+import {
+  DENSE_FONT_SCALE,
+  durationsMs,
+  FontScaleLimit,
+  radii,
+  spacing,
+  useStyles,
+  type Theme,
+} from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -118,22 +126,24 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
                 <View>
                   <View style={styles.handle} />
                   <View style={styles.header}>
-                    {leading}
-                    <View style={styles.fill}>
-                      <AppText
-                        variant={subtitle === undefined ? 'figure' : 'heading'}
-                        role="heading"
-                        numberOfLines={3}
-                      >
-                        {title}
-                      </AppText>
-                      {subtitle !== undefined && (
-                        <AppText variant="label" weight="regular" color="textMuted">
-                          {subtitle}
+                    <FontScaleLimit value={DENSE_FONT_SCALE}>
+                      {leading}
+                      <View style={styles.fill}>
+                        <AppText
+                          variant={subtitle === undefined ? 'figure' : 'heading'}
+                          role="heading"
+                          numberOfLines={3}
+                        >
+                          {title}
                         </AppText>
-                      )}
-                    </View>
-                    {trailing === undefined ? closeButton : trailing}
+                        {subtitle !== undefined && (
+                          <AppText variant="label" weight="regular" color="textMuted">
+                            {subtitle}
+                          </AppText>
+                        )}
+                      </View>
+                      {trailing === undefined ? closeButton : trailing}
+                    </FontScaleLimit>
                   </View>
                 </View>
               </GestureDetector>

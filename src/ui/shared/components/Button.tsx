@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing, toneColors, useTheme, type ColorName } from '../theme';
+import { DENSE_FONT_SCALE, radii, spacing, toneColors, useTheme, type ColorName } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -66,6 +66,7 @@ export function Button(props: ButtonProps) {
         weight="semibold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -80,11 +81,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.lg,
     borderWidth: 1,
   },
   regular: { minHeight: 50, borderRadius: radii.button },
-  small: { gap: spacing.sm, borderRadius: radii.input },
+  small: { gap: spacing.sm, paddingHorizontal: 14, borderRadius: radii.input },
   round: { borderRadius: radii.pill },
   label: { flexShrink: 1 },
 });

@@ -1,3 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +11,7 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 /** ISO days, inclusive. */
 export interface DateRange {
@@ -72,8 +75,43 @@ function DayCell(props: DayCellProps) {
   );
 }
 
+interface MonthHeaderProps extends Pick<MonthViewProps, 'minDay' | 'maxDay'> {
+  /** Any ISO day of the month. */
+  month: string;
+  onChange: (month: string) => void;
+}
+
+/** Replaces the library's arrows, which have no labels and ignore the date limits. */
+function MonthHeader({ month, minDay, maxDay, onChange }: MonthHeaderProps) {
+  const { t } = useTranslation();
+  const renderArrow = (direction: 'left' | 'right', monthCount: number, limitDay?: string) => (
+    <IconButton
+      icon={`chevron-${direction}`}
+      label={t(monthCount < 0 ? 'components.calendar.previousMonth' : 'components.calendar.nextMonth')}
+      color="primaryText"
+      disabled={limitDay !== undefined && isSameMonth(parseISO(limitDay), parseISO(month))}
+      onPress={() => onChange(toIsoDay(addMonths(parseISO(month), monthCount)))}
+    />
+  );
+  return (
+    <View style={styles.monthHeader}>
+      {renderArrow('left', -1, minDay)}
+      <AppText
+        variant="subheading"
+        role="heading"
+        aria-live="polite"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {formatDate(month, 'month')}
+      </AppText>
+      {renderArrow('right', 1, maxDay)}
+    </View>
+  );
+}
+
 function MonthView({ range, minDay, maxDay, onSelectDay }: MonthViewProps) {
   const { colors, isDark } = useTheme();
+  const [month, setMonth] = useState(range.to);
   const renderDay = ({ date, state }: { date?: DateData; state?: string }) =>
     date && (
       <DayCell
@@ -84,28 +122,29 @@ function MonthView({ range, minDay, maxDay, onSelectDay }: MonthViewProps) {
       />
     );
   return (
-    <Calendar
-      // Calendar reads its theme on mount only.
-      key={String(isDark)}
-      current={range.to}
-      minDate={minDay}
-      maxDate={maxDay}
-      firstDay={1}
-      hideExtraDays
-      enableSwipeMonths
-      dayComponent={renderDay}
-      renderArrow={direction => <Icon name={`chevron-${direction}`} size={24} color="primaryText" />}
-      theme={{
-        calendarBackground: colors.surface,
-        monthTextColor: colors.text,
-
-        textSectionTitleColor: colors.textMuted,
-        textMonthFontFamily: fonts.semibold,
-
-        textDayHeaderFontFamily: fonts.medium,
-        weekVerticalMargin: 0,
-      }}
-    />
+    <View>
+      <MonthHeader month={month} minDay={minDay} maxDay={maxDay} onChange={setMonth} />
+      <Calendar
+        // Calendar reads its theme on mount only.
+        key={String(isDark)}
+        initialDate={month}
+        onMonthChange={({ dateString }) => setMonth(dateString)}
+        minDate={minDay}
+        maxDate={maxDay}
+        firstDay={1}
+        hideExtraDays
+        enableSwipeMonths
+        dayComponent={renderDay}
+        hideArrows
+        renderHeader={() => null}
+        theme={{
+          calendarBackground: colors.surface,
+          textSectionTitleColor: colors.textMuted,
+          textDayHeaderFontFamily: fonts.medium,
+          weekVerticalMargin: 0,
+        }}
+      />
+    </View>
   );
 }
 
@@ -180,6 +219,7 @@ function OpenDateRangeSheet({
 }
 
 const styles = StyleSheet.create({
+  monthHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   day: {
     width: 38,
     height: 38,

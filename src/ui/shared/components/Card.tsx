@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing, useTheme, type ColorName } from '../theme';
+import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, useTheme, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { SurfaceContext } from './SurfaceContext';
 import { TrailingContent } from './TrailingContent';
@@ -20,25 +20,38 @@ interface CardProps {
   tone?: keyof typeof cardColors;
   /** A padded card also puts 12 pt between its children. */
   padded?: boolean;
+  /** For content in columns, whose text must grow less with the system text size. */
+  dense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, title, trailing, tone = 'surface', padded = true, style }: CardProps) {
+export function Card({
+  children,
+  title,
+  trailing,
+  tone = 'surface',
+  padded = true,
+  dense,
+  style,
+}: CardProps) {
   const { colors } = useTheme();
+  const outerFontScaleLimit = use(FontScaleLimit);
   const { background, border } = cardColors[tone];
   const colorStyle = { backgroundColor: colors[background], borderColor: colors[border] };
   return (
     <View style={[styles.card, padded && styles.padded, colorStyle, style]}>
       <SurfaceContext value>
-        {title !== undefined && (
-          <View style={styles.header}>
-            <AppText variant="subheading" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <TrailingContent>{trailing}</TrailingContent>
-          </View>
-        )}
-        {children}
+        <FontScaleLimit value={dense ? DENSE_FONT_SCALE : outerFontScaleLimit}>
+          {title !== undefined && (
+            <View style={styles.header}>
+              <AppText variant="subheading" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <TrailingContent>{trailing}</TrailingContent>
+            </View>
+          )}
+          {children}
+        </FontScaleLimit>
       </SurfaceContext>
     </View>
   );

@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing, useStyles, type ColorName, type Theme } from '../theme';
+import { DENSE_FONT_SCALE, radii, spacing, useStyles, type ColorName, type Theme } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** Hides the label, which remains the accessible name. */
   iconOnly?: boolean;
+  /** The main action of a title bar. */
+  filled?: boolean;
   color?: ColorName;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -30,7 +32,9 @@ export function Chip(props: ChipProps) {
     leading,
     trailingIcon,
     iconOnly,
-    color = 'textSecondary',
+    color = props.filled ? 'onPrimary' : 'textSecondary',
+    filled,
+    style,
     ...pressableProps
   } = props;
   const styles = useStyles(createStyles);
@@ -39,12 +43,31 @@ export function Chip(props: ChipProps) {
   const foreground = props.disabled ? 'textMuted' : enabledColor;
   const leadingIcon = icon ?? (selected && !leading && !trailingIcon ? 'check' : undefined);
   return (
-    <AppPressable role="button" label={label} selected={selected} {...pressableProps}>
-      <View style={[styles.chip, isOnSurface && styles.raised, selected && styles.selected]}>
+    <AppPressable
+      role="button"
+      label={label}
+      selected={selected}
+      style={[styles.target, style]}
+      {...pressableProps}
+    >
+      <View
+        style={[
+          styles.chip,
+          isOnSurface && styles.raised,
+          selected && styles.selected,
+          filled && styles.filled,
+        ]}
+      >
         {leading}
         {leadingIcon && <Icon name={leadingIcon} size={iconOnly ? 18 : 16} color={foreground} />}
         {!iconOnly && (
-          <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+          <AppText
+            variant="label"
+            color={foreground}
+            numberOfLines={1}
+            maxFontSizeMultiplier={DENSE_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </AppText>
         )}
@@ -56,6 +79,7 @@ export function Chip(props: ChipProps) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    target: { maxWidth: '100%' },
     chip: {
       minHeight: 36,
       flexDirection: 'row',
@@ -70,5 +94,6 @@ const createStyles = ({ colors }: Theme) =>
     },
     raised: { borderColor: colors.surfaceRaised, backgroundColor: colors.surfaceRaised },
     selected: { borderColor: colors.primaryText, backgroundColor: colors.primaryTint },
+    filled: { paddingRight: 14, borderColor: colors.primary, backgroundColor: colors.primary },
     label: { flexShrink: 1, letterSpacing: -0.15 },
   });

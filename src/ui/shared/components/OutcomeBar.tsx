@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorValue, type SeriesColors } from '../theme';
+import { DENSE_FONT_SCALE, spacing, type ColorValue, type SeriesColors } from '../theme';
 import { AppText } from './AppText';
 import { SplitBar } from './SplitBar';
 
@@ -20,10 +20,17 @@ interface OutcomeBarProps {
 export function OutcomeBar({ home, draw, away, colors, formatValue = String }: OutcomeBarProps) {
   const renderFigure = ({ label, value }: Outcome, color: ColorValue, align: 'left' | 'center' | 'right') => (
     <View accessible style={align === 'center' ? styles.draw : styles.team}>
-      <AppText variant="caption" weight="medium" color="textSecondary" align={align} numberOfLines={2}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        color="textSecondary"
+        align={align}
+        numberOfLines={2}
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
+      >
         {label}
       </AppText>
-      <AppText variant="title" color={color} align={align} maxFontSizeMultiplier={1.4} tabular>
+      <AppText variant="title" color={color} align={align} tabular>
         {formatValue(value)}
       </AppText>
     </View>

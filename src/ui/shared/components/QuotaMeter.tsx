@@ -9,13 +9,13 @@ const HEIGHT = 5;
 export function QuotaMeter({ used, limit }: { used: number; limit: number }) {
   const { colors } = useTheme();
   if (limit > MAX_SEGMENT_COUNT)
-    return <ProgressBar progress={used / limit} height={HEIGHT} trackColor="border" />;
+    return <ProgressBar progress={used / limit} height={HEIGHT} trackColor="track" />;
   return (
     <View aria-hidden style={styles.meter}>
       {Array.from({ length: limit }, (_, index) => (
         <View
           key={index}
-          style={[styles.segment, { backgroundColor: index < used ? colors.primary : colors.border }]}
+          style={[styles.segment, { backgroundColor: index < used ? colors.primary : colors.track }]}
         />
       ))}
     </View>

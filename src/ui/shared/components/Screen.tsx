@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { spacing, useStyles, type Theme } from '../theme';
+import { DENSE_FONT_SCALE, FontScaleLimit, spacing, useStyles, type Theme } from '../theme';
 import { SurfaceContext } from './SurfaceContext';
 
 interface ScreenProps {
@@ -41,7 +41,9 @@ export function Screen({ children, header, footer, scrollable = true, scrollRef,
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-          <SurfaceContext value>{footer}</SurfaceContext>
+          <FontScaleLimit value={DENSE_FONT_SCALE}>
+            <SurfaceContext value>{footer}</SurfaceContext>
+          </FontScaleLimit>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -65,7 +65,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING, borderRadius: radii.input },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  segment: { flexGrow: 1, flexShrink: 1, padding: spacing.sm },
   highlight: {
     position: 'absolute',
     top: TRACK_PADDING,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { spacing } from '../theme';
+import { COMPACT_FONT_SCALE, spacing } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -41,7 +41,14 @@ export function SettingsRow(props: SettingsRowProps) {
         )}
       </View>
       {value !== undefined && (
-        <AppText variant="label" weight="regular" color="textMuted" align="right" style={styles.value}>
+        <AppText
+          variant="label"
+          weight="regular"
+          color="textMuted"
+          align="right"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}

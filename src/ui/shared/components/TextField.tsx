@@ -7,7 +7,16 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { fonts, MIN_TOUCH_SIZE, radii, spacing, useStyles, useTheme, type Theme } from '../theme';
+import {
+  fonts,
+  FontScaleLimit,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useStyles,
+  useTheme,
+  type Theme,
+} from '../theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -53,7 +62,7 @@ export function TextField(props: TextFieldProps) {
             aria-label={label}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.primary}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={use(FontScaleLimit)}
             style={[styles.input, showsLabel && styles.labelledInput]}
             onFocus={event => {
               setIsFocused(true);

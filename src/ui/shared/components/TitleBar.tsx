@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../theme';
+import { COMPACT_FONT_SCALE, FontScaleLimit, spacing } from '../theme';
 import { AppText } from './AppText';
 import { TrailingContent } from './TrailingContent';
 
@@ -20,7 +20,9 @@ export function TitleBar({ title, leading, trailing }: TitleBarProps) {
       <AppText variant="title" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.title}>
         {title}
       </AppText>
-      <TrailingContent>{trailing}</TrailingContent>
+      <FontScaleLimit value={COMPACT_FONT_SCALE}>
+        <TrailingContent>{trailing}</TrailingContent>
+      </FontScaleLimit>
     </View>
   );
 }

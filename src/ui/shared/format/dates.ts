@@ -30,6 +30,7 @@ const datePatterns = {
   short: 'd MMM',
   shortWithYear: 'd MMM yyyy',
   shortWithWeekday: 'EEE d MMM',
+  month: 'MMMM yyyy',
   long: 'd MMMM',
   longWithWeekday: 'EEE d MMMM',
   spoken: 'EEEE d MMMM',

@@ -1,5 +1,6 @@
 export { toneColors, type ColorName, type Tone } from './colors';
-export { hasTextContrast, useSeriesColors, type SeriesColors } from './seriesColors';
+export * from './fontScale';
+export { getReadableColor, useSeriesColors, type SeriesColors } from './seriesColors';
 export { ThemeProvider } from './ThemeProvider';
 export * from './tokens';
 export { useColor, useStyles, useTheme, type ColorValue, type Theme } from './useTheme';

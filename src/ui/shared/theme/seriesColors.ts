@@ -21,6 +21,12 @@ export function hasTextContrast(foreground: string, background: string): boolean
   return colord(foreground).contrast(background) >= MIN_TEXT_CONTRAST;
 }
 
+/** White where it is readable on `background` or beats ink, as it does on a bright red; otherwise ink. */
+export function getReadableColor(background: string, { white, ink }: Theme['colors']): string {
+  const color = colord(background);
+  return color.contrast(white) >= Math.min(color.contrast(ink), MIN_TEXT_CONTRAST) ? white : ink;
+}
+
 function parseChromaticColor(clubColor: ClubColor): Colord | undefined {
   if (!clubColor) return undefined;
   const color = colord(clubColor);

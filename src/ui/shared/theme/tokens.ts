@@ -6,9 +6,6 @@ export const radii = { small: 8, input: 12, tile: 12, button: 14, card: 16, shee
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** `maxFontSizeMultiplier` for text in a container that cannot grow with the system text size. */
-export const COMPACT_FONT_SCALE = 1.2;
-
 export const FLOATING_SHADOW = '0 4px 14px rgba(2, 6, 23, 0.35)';
 
 export const durationsMs = {

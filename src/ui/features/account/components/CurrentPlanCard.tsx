@@ -8,7 +8,7 @@ import { Divider } from '@ui/shared/components/Divider';
 import { IconTile } from '@ui/shared/components/IconTile';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { formatDate } from '@ui/shared/format/dates';
-import { spacing } from '@ui/shared/theme';
+import { COMPACT_FONT_SCALE, spacing } from '@ui/shared/theme';
 
 const TIER_ICONS = { free: 'soccer', striker: 'lightning-bolt', guru: 'crown' } as const;
 const QUOTAS = ['activeAlerts', 'backtests', 'questions'] as const;
@@ -25,10 +25,10 @@ export function CurrentPlanCard({ account, onOpenPlans }: { account: Account; on
   }
 
   return (
-    <Card>
+    <Card dense>
       <View style={styles.header}>
         <IconTile icon={TIER_ICONS[tier]} tone="primary" size={44} />
-        <View style={styles.fill}>
+        <View style={styles.texts}>
           <AppText variant="heading" role="heading">
             {t('account.plan.name', { tier: t(`plans.tiers.${tier}`) })}
           </AppText>
@@ -68,7 +68,7 @@ function QuotaColumn({ label, used, limit }: { label: string; used: number; limi
 
   return (
     <View accessible aria-label={`${label}: ${used} ${limitText}`} style={styles.quota}>
-      <AppText variant="caption" color="textMuted">
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
       <AppText color="textMuted" tabular>
@@ -84,8 +84,8 @@ function QuotaColumn({ label, used, limit }: { label: string; used: number; limi
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  fill: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  texts: { flexGrow: 1, flexBasis: 96 },
   quotas: { flexDirection: 'row', gap: spacing.lg },
   quota: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
 });

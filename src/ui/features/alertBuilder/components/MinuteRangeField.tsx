@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LAST_MINUTE } from '@domain/alertConditions';
 import { AppText } from '@ui/shared/components/AppText';
 import { FieldError } from '@ui/shared/components/FieldError';
 import { RangeSlider } from '@ui/shared/components/RangeSlider';
 import { formatMinute } from '@ui/shared/format/matchClock';
-import { spacing } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, spacing, useFontScale } from '@ui/shared/theme';
 import { parseNumber, type AlertFormValues } from '../alertForm';
 import { NumberField } from './NumberField';
 
@@ -15,7 +15,7 @@ const INPUT_WIDTH = 56;
 
 function useMinuteField(name: 'minuteFrom' | 'minuteTo') {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -28,7 +28,7 @@ function useMinuteField(name: 'minuteFrom' | 'minuteTo') {
     inputMode: 'numeric',
     maxLength: 3,
     isInvalid: error !== undefined,
-    style: { width: INPUT_WIDTH * fontScale },
+    style: { width: INPUT_WIDTH * Math.min(fontScale, DENSE_FONT_SCALE) },
   } as const;
   return { inputProps, error, sliderMinute: Math.min(parseNumber(value) || 0, LAST_MINUTE), onChange };
 }
@@ -43,9 +43,11 @@ export function MinuteRangeField() {
         <AppText weight="semibold" style={styles.title}>
           {t('alertBuilder.scope.minuteRange')}
         </AppText>
-        <NumberField {...from.inputProps} />
-        <AppText color="textMuted">{t('alertBuilder.scope.to')}</AppText>
-        <NumberField {...to.inputProps} />
+        <View style={styles.inputs}>
+          <NumberField {...from.inputProps} />
+          <AppText color="textMuted">{t('alertBuilder.scope.to')}</AppText>
+          <NumberField {...to.inputProps} />
+        </View>
       </View>
       <FieldError message={(from.error ?? to.error)?.message} />
       <RangeSlider
@@ -66,6 +68,7 @@ export function MinuteRangeField() {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs, paddingVertical: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  title: { flexGrow: 1 },
+  inputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -10,14 +10,18 @@ import {
 import { AppText } from '@ui/shared/components/AppText';
 import {
   fonts,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
   typography,
+  useFontScale,
   useStyles,
   useTheme,
   type Theme,
 } from '@ui/shared/theme';
+
+const LABEL_HEIGHT = 15;
 
 interface NumberFieldProps extends Pick<
   TextInputProps,
@@ -35,6 +39,7 @@ interface NumberFieldProps extends Pick<
 export function NumberField({ label, showsLabel, isInvalid, style, ...inputProps }: NumberFieldProps) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.tile, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
@@ -54,13 +59,13 @@ export function NumberField({ label, showsLabel, isInvalid, style, ...inputProps
         aria-label={label}
         selectTextOnFocus
         returnKeyType="done"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectionColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          showsLabel ? styles.labelledInput : styles.centredInput,
+          showsLabel ? [styles.labelledInput, { paddingTop: LABEL_HEIGHT * fontScale }] : styles.centredInput,
           isInvalid && styles.invalidInput,
         ]}
         {...inputProps}
@@ -80,7 +85,7 @@ const createStyles = ({ colors }: Theme) =>
     focused: { borderColor: colors.primaryText },
     invalid: { borderColor: colors.danger },
     // The input extends under the label, so that the whole tile takes the tap.
-    label: { marginTop: 7, marginBottom: -21, marginLeft: spacing.md, pointerEvents: 'none' },
+    label: { position: 'absolute', top: 7, left: spacing.md, right: 0, pointerEvents: 'none' },
     input: {
       minHeight: MIN_TOUCH_SIZE,
       paddingVertical: 0,
@@ -90,7 +95,7 @@ const createStyles = ({ colors }: Theme) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    labelledInput: { paddingTop: 15, fontSize: typography.label.fontSize },
+    labelledInput: { flexGrow: 1, fontSize: typography.label.fontSize },
     centredInput: { textAlign: 'center', fontSize: typography.subheading.fontSize },
     invalidInput: { color: colors.danger },
   });

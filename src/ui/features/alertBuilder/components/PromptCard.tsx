@@ -6,10 +6,21 @@ import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
-import { radii, spacing, typography, useStyles, useTheme, type Theme } from '@ui/shared/theme';
+import {
+  DENSE_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  typography,
+  useFontScale,
+  useStyles,
+  useTheme,
+  type Theme,
+} from '@ui/shared/theme';
 import type { DraftPrompt } from '../hooks/useDraftPrompt';
 
 const MAX_PROMPT_LENGTH = 500;
+const INPUT_HEIGHT = 84;
 
 function PromptFeedback({ prompt: { result, error, submit } }: { prompt: DraftPrompt }) {
   const { t } = useTranslation();
@@ -39,6 +50,7 @@ export function PromptCard({ prompt, isOffline }: { prompt: DraftPrompt; isOffli
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const fontScale = useFontScale();
   const { result } = prompt;
 
   const getHint = () => {
@@ -64,15 +76,21 @@ export function PromptCard({ prompt, isOffline }: { prompt: DraftPrompt; isOffli
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.guru}
         maxLength={MAX_PROMPT_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="go"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={prompt.submit}
-        style={styles.input}
+        style={[styles.input, { minHeight: INPUT_HEIGHT * fontScale }]}
       />
       <PromptFeedback prompt={prompt} />
       <View style={styles.row}>
-        <AppText variant="caption" color="guru" aria-live="polite" style={styles.fill}>
+        <AppText
+          variant="caption"
+          color="guru"
+          aria-live="polite"
+          maxFontSizeMultiplier={DENSE_FONT_SCALE}
+          style={styles.fill}
+        >
           {getHint()}
         </AppText>
         <Button
@@ -96,7 +114,6 @@ const createStyles = ({ colors }: Theme) =>
     fill: { flex: 1 },
     input: {
       ...typography.body,
-      minHeight: 84,
       padding: spacing.lg,
       borderRadius: radii.input,
       textAlignVertical: 'top',

@@ -79,6 +79,11 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   quota: { gap: spacing.md, paddingHorizontal: spacing.xs },
-  quotaLabels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  quotaLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   item: { paddingBottom: spacing.md },
 });

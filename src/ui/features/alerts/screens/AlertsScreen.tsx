@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
-import { Button } from '@ui/shared/components/Button';
+import { Chip } from '@ui/shared/components/Chip';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { Screen } from '@ui/shared/components/Screen';
 import { Skeleton, SkeletonCard } from '@ui/shared/components/Skeleton';
@@ -36,13 +36,7 @@ export function AlertsScreen() {
       {t('alerts.quota.summary', { used: 0, limit: list.activeLimit })}
     </AppText>
   ) : (
-    <Button
-      label={t('alerts.newAlert')}
-      icon="plus"
-      size="small"
-      round
-      onPress={() => screen.createAlert()}
-    />
+    <Chip label={t('alerts.newAlert')} icon="plus" filled onPress={() => screen.createAlert()} />
   );
 
   return (

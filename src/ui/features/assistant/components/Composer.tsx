@@ -8,7 +8,7 @@ import { IconButton } from '@ui/shared/components/IconButton';
 import { SurfaceContext } from '@ui/shared/components/SurfaceContext';
 import { TextField } from '@ui/shared/components/TextField';
 import { formatTime } from '@ui/shared/format/dates';
-import { radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
 import type { ChatState } from '../hooks/useChat';
 
 const MAX_QUESTION_LENGTH = 500;
@@ -53,31 +53,33 @@ export function Composer({ chat }: { chat: ChatState }) {
 
   return (
     <View style={[styles.composer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <SurfaceContext value>
-        <View style={styles.row}>
-          <TextField
-            label={t('assistant.inputLabel')}
-            placeholder={t('assistant.inputLabel')}
-            value={text}
-            maxLength={MAX_QUESTION_LENGTH}
-            enterKeyHint="send"
-            submitBehavior="submit"
-            round
-            style={styles.field}
-            onChangeText={setText}
-            onSubmitEditing={sendQuestion}
-          />
-          <IconButton
-            icon="arrow-up"
-            label={t('assistant.send')}
-            color={canSend ? 'onPrimary' : 'textSecondary'}
-            disabled={!canSend}
-            style={[styles.send, canSend && styles.enabledSend]}
-            onPress={sendQuestion}
-          />
-        </View>
-        <ComposerStatus chat={chat} />
-      </SurfaceContext>
+      <FontScaleLimit value={DENSE_FONT_SCALE}>
+        <SurfaceContext value>
+          <View style={styles.row}>
+            <TextField
+              label={t('assistant.inputLabel')}
+              placeholder={t('assistant.inputLabel')}
+              value={text}
+              maxLength={MAX_QUESTION_LENGTH}
+              enterKeyHint="send"
+              submitBehavior="submit"
+              round
+              style={styles.field}
+              onChangeText={setText}
+              onSubmitEditing={sendQuestion}
+            />
+            <IconButton
+              icon="arrow-up"
+              label={t('assistant.send')}
+              color={canSend ? 'onPrimary' : 'textSecondary'}
+              disabled={!canSend}
+              style={[styles.send, canSend && styles.enabledSend]}
+              onPress={sendQuestion}
+            />
+          </View>
+          <ComposerStatus chat={chat} />
+        </SurfaceContext>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import { Divider } from '@ui/shared/components/Divider';
+import { TrailingContent } from '@ui/shared/components/TrailingContent';
 import { spacing } from '@ui/shared/theme';
 
 /** Starts a second part of a Card, with a header like the card's own. */
@@ -12,9 +13,7 @@ export function CardSection({ title, caption }: { title: string; caption?: strin
         <AppText variant="subheading" role="heading" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted">
-          {caption}
-        </AppText>
+        <TrailingContent>{caption}</TrailingContent>
       </View>
     </>
   );

@@ -47,7 +47,7 @@ export function ExamplesCard({
   return (
     <>
       <SectionHeader title={t('backtests.examples.title')} trailing={t('backtests.examples.hint')} />
-      <Card padded={false}>
+      <Card dense padded={false}>
         {examples.slice(0, SHOWN_EXAMPLE_COUNT).map((example, index) => (
           <Fragment key={example.matchId}>
             {index > 0 && <Divider inset />}

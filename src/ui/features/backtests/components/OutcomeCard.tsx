@@ -10,8 +10,10 @@ import { Card } from '@ui/shared/components/Card';
 import { InfoButton } from '@ui/shared/components/InfoButton';
 import { SegmentedControl } from '@ui/shared/components/SegmentedControl';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { spacing } from '@ui/shared/theme';
+import { spacing, useFontScale } from '@ui/shared/theme';
 import { ShareRow } from './ShareRow';
+
+const MIN_SENTENCE_WIDTH = 130;
 
 const VERDICT_STYLES = {
   above: { tone: 'primary', icon: 'trending-up' },
@@ -22,6 +24,7 @@ const VERDICT_STYLES = {
 
 function OutcomeFigures({ outcome, report }: { outcome: OutcomeName; report: OutcomeReport }) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
   const { rate, baselineRate, verdict } = report;
   const pointCount = Math.abs(Math.round(rate * 100) - Math.round(baselineRate * 100));
   const interval = { low: formatPercent(report.intervalLow), high: formatPercent(report.intervalHigh) };
@@ -31,7 +34,12 @@ function OutcomeFigures({ outcome, report }: { outcome: OutcomeName; report: Out
         <AppText variant="display" color={verdict === 'above' ? 'primaryText' : 'text'} tabular>
           {formatPercent(rate)}
         </AppText>
-        <AppText variant="label" weight="regular" color="textSecondary" style={styles.sentence}>
+        <AppText
+          variant="label"
+          weight="regular"
+          color="textSecondary"
+          style={{ flexGrow: 1, flexBasis: MIN_SENTENCE_WIDTH * fontScale }}
+        >
           {t('backtests.next.lead')}
           <AppText variant="label">{t(`backtests.next.${outcome}`)}</AppText>
           {t('backtests.next.sample', { followed: report.followedCount, total: report.triggerCount })}
@@ -82,6 +90,5 @@ export function OutcomeCard({ outcomes }: { outcomes: Backtest['outcomes'] }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  sentence: { flex: 1 },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
 });

@@ -19,7 +19,7 @@ import { Tag } from '@ui/shared/components/Tag';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { spacing } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, spacing } from '@ui/shared/theme';
 import { GoalMarks, MinuteTicks, TriggerMarks } from './ReplayAxis';
 import { ReplayStrip, STATUS_STYLES } from './ReplayStrip';
 
@@ -43,7 +43,12 @@ function MatchCard({ replay: { match, draft, summary, minutes } }: { replay: Rep
     <Card>
       <View style={styles.row}>
         <TeamBadge team={match.homeTeam} size={28} />
-        <AppText variant="subheading" align="center" style={styles.fill}>
+        <AppText
+          variant="subheading"
+          align="center"
+          maxFontSizeMultiplier={DENSE_FONT_SCALE}
+          style={styles.fill}
+        >
           {`${match.home} ${formatScore(match.homeScore, match.awayScore)} ${match.away}`}
         </AppText>
         <TeamBadge team={match.awayTeam} size={28} />

@@ -20,7 +20,7 @@ export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Ba
     t('backtests.groups.summary', { name, triggers, matches: describeMatches(matchCount) });
 
   return (
-    <Card title={t('backtests.groups.leagues')} trailing={t('backtests.groups.leagueColumns')}>
+    <Card dense title={t('backtests.groups.leagues')} trailing={t('backtests.groups.leagueColumns')}>
       {byLeague.slice(0, SHOWN_GROUP_COUNT).map(({ league, triggerCount, matchCount, rate }) => (
         <View
           key={league.id}
@@ -56,9 +56,20 @@ export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Ba
             style={styles.team}
           >
             <TeamBadge team={team} size={30} />
-            <AppText variant="subheading" weight="bold" tabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <AppText
+              variant="subheading"
+              weight="bold"
+              align="center"
+              tabular
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {triggerCount}
-              <AppText variant="micro" weight="regular" color="textMuted">
+              <AppText
+                variant="micro"
+                weight="regular"
+                color="textMuted"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {` ${t('backtests.groups.inMatches', { count: matchCount })}`}
               </AppText>
             </AppText>

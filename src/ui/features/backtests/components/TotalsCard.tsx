@@ -4,7 +4,7 @@ import type { Backtest } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { COMPACT_FONT_SCALE, spacing, useStyles, type Theme } from '@ui/shared/theme';
 
 export function TotalsCard({ backtest }: { backtest: Backtest }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function TotalsCard({ backtest }: { backtest: Backtest }) {
   const share = formatPercent(triggeredMatchShare);
 
   return (
-    <Card padded={false} style={styles.card}>
+    <Card dense padded={false} style={styles.card}>
       <View style={styles.totals}>
         {totals.map(({ label, value }, index) => (
           <View
@@ -28,7 +28,13 @@ export function TotalsCard({ backtest }: { backtest: Backtest }) {
             aria-label={`${label}: ${value}`}
             style={[styles.total, index > 0 && styles.divided]}
           >
-            <AppText variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="figure"
+              tabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {value}
             </AppText>
             <AppText variant="caption" color="textMuted" align="center">

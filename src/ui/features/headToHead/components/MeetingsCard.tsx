@@ -58,7 +58,7 @@ export function MeetingsCard({ match, meetings }: { match: Match; meetings: Meet
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMeetings = isExpanded ? meetings : meetings.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card title={t('headToHead.meetings.title')} style={styles.card}>
+    <Card dense title={t('headToHead.meetings.title')} style={styles.card}>
       <View>
         {visibleMeetings.map(meeting => (
           <MeetingRow key={meeting.matchId} match={match} meeting={meeting} />

@@ -70,7 +70,7 @@ export function RatesCard(props: Pick<RateRowProps, 'headToHead' | 'colors'>) {
     </View>
   );
   return (
-    <Card title={t('headToHead.rates.bothScored')} trailing={bothScoredFigures}>
+    <Card dense title={t('headToHead.rates.bothScored')} trailing={bothScoredFigures}>
       <ProgressBar progress={getRate(bothScored)} />
       <Divider />
       <RateRow {...props} rate="cleanSheets" note={t('headToHead.rates.cleanSheetsNote')} />

@@ -6,14 +6,12 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Dot } from '@ui/shared/components/Dot';
 import { FormStrip } from '@ui/shared/components/FormStrip';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
+import { countNameLines } from '@ui/shared/format/names';
 import { formatSigned } from '@ui/shared/format/numbers';
 import { COMPACT_FONT_SCALE, spacing, useStyles, useTheme, type Theme } from '@ui/shared/theme';
 
 /** Below this window width, at the default text size, the form column would truncate the team names. */
 const MIN_WIDTH_WITH_FORM = 360;
-
-/** A single word is truncated, since a second line would split it. */
-const countNameLines = (name: string) => (name.includes(' ') ? 2 : 1);
 
 function useColumns() {
   const { width, fontScale } = useWindowDimensions();

@@ -38,7 +38,7 @@ export function StandingsCard({ table, onSelectTeam }: StandingsCardProps) {
   const adjustedRows = rows.filter(({ pointsAdjustment }) => pointsAdjustment !== 0);
 
   return (
-    <Card padded={false}>
+    <Card dense padded={false}>
       <StandingHeader season={table.season} />
       {rows.map(standing => (
         <StandingRow

@@ -29,7 +29,7 @@ export function TeamMetricsCard({ standings }: { standings: Standing[] }) {
   const rows = rankByMetric(standings, metric);
   const maxValue = Math.max(...rows.map(({ perMatch }) => perMatch));
   return (
-    <Card title={t('leagues.metrics.title')} trailing={t('leagues.metrics.unit')}>
+    <Card dense title={t('leagues.metrics.title')} trailing={t('leagues.metrics.unit')}>
       <SegmentedControl
         label={t('leagues.metrics.title')}
         options={knownMetrics.map(value => ({ value, label: t(`leagues.metrics.${value}`) }))}

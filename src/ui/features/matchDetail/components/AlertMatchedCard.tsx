@@ -6,8 +6,9 @@ import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { formatMinute } from '@ui/shared/format/matchClock';
 import { formatSigned } from '@ui/shared/format/numbers';
-import { radii, spacing, useTheme } from '@ui/shared/theme';
+import { radii, spacing, useFontScale, useTheme } from '@ui/shared/theme';
 
+const MIN_TILE_WIDTH = 100;
 const PERCENT_METRICS = ['possession', 'winProbability'];
 
 /** Shows the values that were stored when the alert fired, not the current ones. */
@@ -16,7 +17,7 @@ export function AlertMatchedCard({ trigger }: { trigger: Trigger }) {
   const { isRetracted, snapshot } = trigger;
   const accentColor = isRetracted ? 'textMuted' : 'warning';
   return (
-    <Card tone={isRetracted ? 'surface' : 'warning'} style={styles.card}>
+    <Card dense tone={isRetracted ? 'surface' : 'warning'} style={styles.card}>
       <View accessible role="heading" style={styles.header}>
         <Icon name={isRetracted ? 'bell-cancel' : 'bell-ring'} color={accentColor} />
         <AppText weight="semibold" style={styles.title}>
@@ -77,6 +78,7 @@ function useConditionTexts({ trigger, condition, result }: ConditionTileProps) {
 
 function ConditionTile(props: ConditionTileProps) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const { value, subject, rule, status } = useConditionTexts(props);
   const { isRetracted } = props.trigger;
   const isMet = props.result.status === 'met';
@@ -85,7 +87,13 @@ function ConditionTile(props: ConditionTileProps) {
     <View
       accessible
       aria-label={`${subject}: ${value}, ${rule}. ${status}`}
-      style={[styles.tile, { backgroundColor: isRetracted ? colors.surfaceRaised : colors.surface }]}
+      style={[
+        styles.tile,
+        {
+          flexBasis: MIN_TILE_WIDTH * fontScale,
+          backgroundColor: isRetracted ? colors.surfaceRaised : colors.surface,
+        },
+      ]}
     >
       <View style={styles.valueRow}>
         <AppText variant="figure" color={isEmphasized ? 'text' : 'textMuted'} tabular>
@@ -114,7 +122,6 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 100,
     paddingVertical: spacing.md,
     paddingHorizontal: 10,
     borderRadius: radii.tile,

@@ -11,6 +11,7 @@ import { Tag } from '@ui/shared/components/Tag';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatDate, formatTime } from '@ui/shared/format/dates';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
+import { countNameLines } from '@ui/shared/format/names';
 import { COMPACT_FONT_SCALE, durationsMs, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
 
 const MAX_SCORER_LINE_COUNT = 3;
@@ -88,7 +89,7 @@ function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
       <AppText
         variant="subheading"
         align="center"
-        numberOfLines={2}
+        numberOfLines={countNameLines(team.name)}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.teamName}
       >
@@ -158,7 +159,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   team: { flex: 1, alignItems: 'center', gap: spacing.xxs },
-  teamName: { marginTop: spacing.sm },
+  teamName: { maxWidth: '100%', marginTop: spacing.sm },
   scorer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   scorerMinute: { flexShrink: 0 },
   scorerName: { flexShrink: 1 },

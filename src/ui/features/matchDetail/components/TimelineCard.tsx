@@ -21,7 +21,7 @@ export function TimelineCard({ stats: { match, events } }: { stats: MatchStats }
   const renderRows = (periodEvents: DescribedEvent[]) =>
     periodEvents.map((event, index) => <TimelineRow key={index} event={event} match={match} />);
   return (
-    <Card title={t('matchDetail.timeline.title')} trailing={t('matchDetail.timeline.order')}>
+    <Card dense title={t('matchDetail.timeline.title')} trailing={t('matchDetail.timeline.order')}>
       <View style={styles.timeline}>
         <View style={styles.centerLine} />
         {match.status === 'finished' && (
@@ -84,7 +84,7 @@ function TimelineRow({ event, match }: { event: DescribedEvent; match: Match }) 
           <EventIcon event={event} />
         </View>
         <View style={styles.half}>
-          <AppText variant="label" align={align} numberOfLines={2}>
+          <AppText variant="label" align={align}>
             {title}
           </AppText>
           <AppText variant="caption" color="textMuted" align={align} numberOfLines={2}>

@@ -6,7 +6,14 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
-import { COMPACT_FONT_SCALE, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import {
+  COMPACT_FONT_SCALE,
+  DENSE_FONT_SCALE,
+  radii,
+  spacing,
+  useStyles,
+  type Theme,
+} from '@ui/shared/theme';
 import { MatchRow } from './MatchRow';
 
 interface MatchListRowProps {
@@ -53,10 +60,21 @@ function LeagueHeader({ league }: { league: League }) {
       style={[styles.cardRow, styles.leagueHeader]}
     >
       <LeagueFlag country={league.country} />
-      <AppText variant="label" numberOfLines={1} style={styles.leagueName}>
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
+        style={styles.leagueName}
+      >
         {league.name}
       </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.country}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
+        style={styles.country}
+      >
         {league.country}
       </AppText>
       <View style={styles.guru}>

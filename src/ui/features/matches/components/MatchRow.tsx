@@ -5,7 +5,7 @@ import type { Match } from '@data/api/generated/types.gen';
 import { AppPressable } from '@ui/shared/components/AppPressable';
 import { AppText } from '@ui/shared/components/AppText';
 import { Tag } from '@ui/shared/components/Tag';
-import { radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
 import { hasKickedOff, useMatchStatus, type MatchStatusText } from '../hooks/useMatchStatus';
 import { usePredictionChip } from '../hooks/usePredictionChip';
 import { GoalFlash } from './GoalFlash';
@@ -61,13 +61,15 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
         {isStacked && !hasKickedOff(match) && <KickoffTime match={match} />}
       </View>
       <View style={styles.teams}>
-        {isStacked ? <StackedTeams match={match} /> : <SideBySideTeams match={match} />}
-        {isDelayed && (
-          <AppText variant="micro" color="warning" align="center">
-            {t('matches.dataDelayed')}
-          </AppText>
-        )}
-        {status.isInterrupted && <Tag label={status.label} style={styles.tag} />}
+        <FontScaleLimit value={DENSE_FONT_SCALE}>
+          {isStacked ? <StackedTeams match={match} /> : <SideBySideTeams match={match} />}
+          {isDelayed && (
+            <AppText variant="micro" color="warning" align="center">
+              {t('matches.dataDelayed')}
+            </AppText>
+          )}
+          {status.isInterrupted && <Tag label={status.label} style={styles.tag} />}
+        </FontScaleLimit>
       </View>
       <View style={styles.prediction}>{prediction && <PredictionChip {...prediction} />}</View>
     </AppPressable>

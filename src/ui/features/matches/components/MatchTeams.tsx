@@ -4,11 +4,9 @@ import { AppText } from '@ui/shared/components/AppText';
 import { CardMark } from '@ui/shared/components/CardMark';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatTime } from '@ui/shared/format/dates';
+import { countNameLines } from '@ui/shared/format/names';
 import { COMPACT_FONT_SCALE, spacing } from '@ui/shared/theme';
 import { hasKickedOff } from '../hooks/useMatchStatus';
-
-/** A longer first word would be broken across lines, so its name is truncated on one line. */
-const MAX_WRAPPING_WORD_LENGTH = 10;
 
 function isMuted(match: Match, side: TeamSide): boolean {
   const goalDifference = (match.homeScore - match.awayScore) * (side === 'home' ? 1 : -1);
@@ -17,8 +15,6 @@ function isMuted(match: Match, side: TeamSide): boolean {
 
 function TeamName({ match, side, isMirrored }: { match: Match; side: TeamSide; isMirrored?: boolean }) {
   const name = match[side];
-  const spaceIndex = name.indexOf(' ');
-  const canWrap = spaceIndex > 0 && spaceIndex <= MAX_WRAPPING_WORD_LENGTH;
   return (
     <View style={[styles.team, isMirrored && styles.mirrored]}>
       <TeamBadge team={match[`${side}Team`]} />
@@ -27,7 +23,7 @@ function TeamName({ match, side, isMirrored }: { match: Match; side: TeamSide; i
         weight={isMuted(match, side) ? 'medium' : 'semibold'}
         color={isMuted(match, side) ? 'textMuted' : 'text'}
         align={isMirrored ? 'right' : 'left'}
-        numberOfLines={canWrap ? 2 : 1}
+        numberOfLines={countNameLines(name)}
         style={styles.name}
       >
         {name}
@@ -60,7 +56,7 @@ function Goals({ count }: { count: number }) {
   );
 }
 
-/** Home and away on either side of the score.  */
+/** Home and away on either side of the score. */
 export function SideBySideTeams({ match }: { match: Match }) {
   return (
     <View style={styles.line}>

@@ -9,7 +9,7 @@ import { StaleDataBanner } from '@ui/shared/components/QueryContent';
 import { SearchField } from '@ui/shared/components/SearchField';
 import { TextLink } from '@ui/shared/components/TextLink';
 import { TITLE_BAR_HEIGHT, TitleBar } from '@ui/shared/components/TitleBar';
-import { spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { COMPACT_FONT_SCALE, FontScaleLimit, spacing, useStyles, type Theme } from '@ui/shared/theme';
 import type { MatchesScreenState } from '../hooks/useMatchesScreen';
 import { DateChips } from './DateChips';
 import { FilterChips } from './FilterChips';
@@ -52,14 +52,16 @@ export function MatchesHeader({ screen, scrollOffset }: MatchesHeaderProps) {
         <TitleBar title={t('matches.title')} leading={<Logo />} trailing={actions} />
       ) : (
         <View style={styles.searchBar}>
-          <SearchField
-            autoFocus
-            label={t('matches.openSearch')}
-            value={screen.searchText}
-            onChangeText={screen.setSearchText}
-            style={styles.searchField}
-          />
-          <TextLink label={t('components.cancel')} onPress={() => screen.setSearchText(null)} />
+          <FontScaleLimit value={COMPACT_FONT_SCALE}>
+            <SearchField
+              autoFocus
+              label={t('matches.openSearch')}
+              value={screen.searchText}
+              onChangeText={screen.setSearchText}
+              style={styles.searchField}
+            />
+            <TextLink label={t('components.cancel')} onPress={() => screen.setSearchText(null)} />
+          </FontScaleLimit>
         </View>
       )}
       <View style={styles.controls}>

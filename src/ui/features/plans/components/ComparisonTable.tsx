@@ -33,7 +33,7 @@ export function ComparisonTable({ plans, selectedTier }: ComparisonTableProps) {
   const columnsToTheRight = plans.length - 1 - plans.findIndex(plan => plan.tier === selectedTier);
 
   return (
-    <Card padded={false}>
+    <Card dense padded={false}>
       <View style={styles.table}>
         <View style={[styles.highlight, { right: `${columnsToTheRight * COLUMN_PERCENT}%` }]} />
         <View aria-hidden style={styles.headerRow}>

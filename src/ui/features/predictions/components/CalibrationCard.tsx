@@ -93,7 +93,7 @@ export function CalibrationCard({ record: { guru, market } }: { record: GuruReco
     series.push({ label: t('predictions.market'), color: 'seriesNeutral', bins: market.bins });
 
   return (
-    <Card title={t('predictions.record.calibration.title')}>
+    <Card dense title={t('predictions.record.calibration.title')}>
       <AppText variant="label" weight="regular" color="textSecondary">
         {t('predictions.record.calibration.body')}
       </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import type { IconName } from '@ui/shared/components/Icon';
 import { IconTile } from '@ui/shared/components/IconTile';
-import { spacing } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, FontScaleLimit, spacing } from '@ui/shared/theme';
 
 interface DetailRowProps {
   icon: IconName;
@@ -16,13 +16,15 @@ export function DetailRow({ icon, title, detail, trailing }: DetailRowProps) {
   return (
     <View accessible style={styles.row}>
       <IconTile icon={icon} />
-      <View style={styles.texts}>
-        <AppText weight="semibold">{title}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {detail}
-        </AppText>
-      </View>
-      {trailing}
+      <FontScaleLimit value={DENSE_FONT_SCALE}>
+        <View style={styles.texts}>
+          <AppText weight="semibold">{title}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        </View>
+        {trailing}
+      </FontScaleLimit>{' '}
     </View>
   );
 }

@@ -41,6 +41,7 @@ export function FigureHeader({ title, infoButton, trailing }: HeaderProps & { in
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,

@@ -99,7 +99,12 @@ export function MarketSection({ comparison, ...props }: PredictionProps & { comp
           })}
           style={styles.row}
         >
-          <AppText variant="label" numberOfLines={2} style={styles.name}>
+          <AppText
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
             {outcomes[outcome].name}
           </AppText>
           <View style={styles.bars}>

@@ -13,7 +13,7 @@ import { formatCountdown } from '@ui/shared/format/dates';
 import { useCountdown } from '@ui/shared/hooks/useCountdown';
 import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
-import { radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { COMPACT_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
 import { useRegenerate } from '../hooks/useRegenerate';
 
 function useOpenPlans() {
@@ -32,15 +32,17 @@ function LockedButton() {
       onPress={useOpenPlans()}
     >
       <Icon name="lock-outline" color="guru" />
-      <View style={styles.lockedTexts}>
-        <AppText weight="semibold">{t('predictions.regenerate.action')}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t('predictions.regenerate.includedPlans')}
+      <FontScaleLimit value={COMPACT_FONT_SCALE}>
+        <View style={styles.lockedTexts}>
+          <AppText weight="semibold">{t('predictions.regenerate.action')}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('predictions.regenerate.includedPlans')}
+          </AppText>
+        </View>
+        <AppText variant="label" color="guru">
+          {t('predictions.regenerate.seePlans')}
         </AppText>
-      </View>
-      <AppText variant="label" color="guru">
-        {t('predictions.regenerate.seePlans')}
-      </AppText>
+      </FontScaleLimit>
       <Icon name="chevron-right" size={18} color="guru" />
     </AppPressable>
   );

@@ -23,6 +23,8 @@ export const components = {
   statComparison: '{{label}}: home {{home}}, away {{away}}',
   matchedByAlert: 'Matched by your alert',
   calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
     today: 'Go to today',
     pickEnd: 'Now pick the last day',
     range: '{{from}} – {{to}}',
