@@ -8,7 +8,10 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Query updates arrive from timers, outside any act() scope of a test.
+// Queries, FlashList and the tab navigator update state from timers, outside any act() scope of a test.
+const setNativeTimeout = global.setTimeout;
+global.setTimeout = (callback, delay, ...callbackArguments) =>
+  setNativeTimeout(() => act(() => void callback(...callbackArguments)), delay);
 notifyManager.setNotifyFunction(notify => act(notify));
 
 // A pending garbage-collection timer must not keep the test process alive.
