@@ -32,6 +32,16 @@ test('a typed question is answered and counted', async () => {
   expect(screen.getByText('2 of 3 questions left today')).toBeOnTheScreen();
 });
 
+test('an unsent question survives a visit to another tab', async () => {
+  const { user } = await openChat();
+  await user.paste(screen.getByLabelText('Ask about this match'), 'corners?');
+
+  await user.press(screen.getByRole('tab', { name: 'Stats' }));
+  await user.press(screen.getByRole('tab', { name: 'Ask Guru' }));
+
+  expect(screen.getByLabelText('Ask about this match')).toHaveDisplayValue('corners?');
+});
+
 test('a blank question cannot be sent', async () => {
   const { user } = await openChat();
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatDate, formatTime, toIsoDay } from '../format/dates';
-import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useErrorWithCountdown } from '../hooks/useErrorWithCountdown';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { spacing } from '../theme';
 import { Banner } from './Banner';
@@ -41,7 +41,7 @@ export function StaleDataBanner({ query, style }: { query: QueryState; style?: S
 
 function LoadFailure({ query, title }: { query: QueryState; title?: string }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(query.error);
   const errorKind = query.error instanceof ApiError ? query.error.kind : undefined;
   const getCause = () => {
     if (errorKind === 'timeout')
@@ -49,7 +49,7 @@ function LoadFailure({ query, title }: { query: QueryState; title?: string }) {
     if (errorKind === 'network') {
       return { icon: 'cloud-off-outline', message: t('components.loadFailure.offline') } as const;
     }
-    return { icon: 'alert-outline', message: getErrorMessage(query.error) } as const;
+    return { icon: 'alert-outline', message: errorMessage } as const;
   };
   return (
     <EmptyState

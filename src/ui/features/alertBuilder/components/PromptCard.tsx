@@ -5,7 +5,7 @@ import { Banner } from '@ui/shared/components/Banner';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import {
   DENSE_FONT_SCALE,
   MAX_FONT_SCALE,
@@ -24,15 +24,10 @@ const INPUT_HEIGHT = 84;
 
 function PromptFeedback({ prompt: { result, error, submit } }: { prompt: DraftPrompt }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(error);
   if (error) {
     return (
-      <Banner
-        tone="danger"
-        message={getErrorMessage(error)}
-        actionLabel={t('components.retry')}
-        onAction={submit}
-      />
+      <Banner tone="danger" message={errorMessage} actionLabel={t('components.retry')} onAction={submit} />
     );
   }
   if (!result?.unsupportedPhrases.length) return null;

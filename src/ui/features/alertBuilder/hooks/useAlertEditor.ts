@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useForm, useWatch, type UseFormReset } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AlertDraft, AlertRule } from '@data/api/generated/types.gen';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { createAlertFormSchema, fromFormValues, toFormValues, type AlertFormValues } from '../alertForm';
 import { useAlertDraftStore } from '../draftStore';
 import { useAlertPreview } from './useAlertPreview';
@@ -28,7 +28,6 @@ function useSharedDraft(alertId: string | undefined, resetForm: UseFormReset<Ale
 export function useAlertEditor(initialDraft: AlertDraft, alertId: string | undefined) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
   const schema = useMemo(() => createAlertFormSchema(t), [t]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: toFormValues(initialDraft) });
   const { control, subscribe, trigger, reset, getValues, handleSubmit, formState } = form;
@@ -52,6 +51,7 @@ export function useAlertEditor(initialDraft: AlertDraft, alertId: string | undef
   });
 
   const saveMutation = useSaveAlert();
+  const saveErrorMessage = useErrorWithCountdown(saveMutation.error);
   const save = handleSubmit(submitted => saveMutation.mutate({ draft: fromFormValues(submitted), alertId }));
   const backtest = handleSubmit(submitted => {
     useAlertDraftStore.getState().setDraft(fromFormValues(submitted), alertId);
@@ -60,7 +60,7 @@ export function useAlertEditor(initialDraft: AlertDraft, alertId: string | undef
 
   const getSubmitError = () => {
     if (formState.isSubmitted && !validValues) return t('alertBuilder.errors.fixFields');
-    return saveMutation.error ? getErrorMessage(saveMutation.error) : undefined;
+    return saveMutation.error ? saveErrorMessage : undefined;
   };
 
   return {

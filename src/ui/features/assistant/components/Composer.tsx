@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,17 +37,22 @@ function ComposerStatus({ chat }: { chat: ChatState }) {
   );
 }
 
-export function Composer({ chat }: { chat: ChatState }) {
+interface ComposerProps {
+  chat: ChatState;
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function Composer({ chat, text, onChangeText }: ComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [text, setText] = useState('');
   const canSend = chat.canAsk && text.trim() !== '';
 
   function sendQuestion() {
     if (!canSend) return;
     chat.ask(text.trim());
-    setText('');
+    onChangeText('');
   }
 
   return (
@@ -65,7 +69,7 @@ export function Composer({ chat }: { chat: ChatState }) {
               submitBehavior="submit"
               round
               style={styles.field}
-              onChangeText={setText}
+              onChangeText={onChangeText}
               onSubmitEditing={sendQuestion}
             />
             <IconButton

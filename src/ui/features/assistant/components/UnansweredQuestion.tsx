@@ -4,7 +4,7 @@ import { hasErrorCode } from '@data/api/ApiError';
 import { AppText } from '@ui/shared/components/AppText';
 import { Button } from '@ui/shared/components/Button';
 import { Skeleton } from '@ui/shared/components/Skeleton';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { spacing } from '@ui/shared/theme';
 import { GuruBubble, UserBubble } from './ChatBubbles';
 
@@ -18,7 +18,7 @@ interface UnansweredQuestionProps {
 
 export function UnansweredQuestion({ text, error, canRetry, onRetry }: UnansweredQuestionProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(error);
   return (
     <View style={styles.exchange}>
       <UserBubble text={text} />
@@ -26,7 +26,7 @@ export function UnansweredQuestion({ text, error, canRetry, onRetry }: Unanswere
         {error ? (
           <>
             <AppText role="alert" color="danger" weight="semibold">
-              {getErrorMessage(error)}
+              {errorMessage}
             </AppText>
             {hasErrorCode(error, 'guru_busy') && (
               <AppText variant="caption" color="textMuted">

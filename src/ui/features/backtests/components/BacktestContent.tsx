@@ -6,7 +6,7 @@ import { Banner } from '@ui/shared/components/Banner';
 import { Screen } from '@ui/shared/components/Screen';
 import { StackHeader } from '@ui/shared/components/StackHeader';
 import { Tag } from '@ui/shared/components/Tag';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { spacing } from '@ui/shared/theme';
 import { useBacktestScreen, type BacktestSubject } from '../hooks/useBacktestScreen';
 import { BacktestFooter } from './BacktestFooter';
@@ -16,11 +16,11 @@ import { SetupCard } from './SetupCard';
 
 export function BacktestContent(subject: BacktestSubject) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const model = useBacktestScreen(subject);
   const { backtest, isRunning, startError, pollError } = model.run;
   const isDone = backtest?.status === 'done';
-  const startErrorMessage = startError ? getErrorMessage(startError) : undefined;
+  const requestErrorMessage = useErrorWithCountdown(startError ?? pollError);
+  const startErrorMessage = startError ? requestErrorMessage : undefined;
   const failureMessage = backtest?.failure ? t(`backtests.failure.${backtest.failure}`) : startErrorMessage;
 
   return (
@@ -37,7 +37,7 @@ export function BacktestContent(subject: BacktestSubject) {
         <SetupCard scope={model.scope} isRunning={isRunning} onRun={model.startRun} />
       )}
       {isRunning && backtest && <ProgressCard backtest={backtest} />}
-      {isRunning && pollError && <Banner tone="warning" message={getErrorMessage(pollError)} />}
+      {isRunning && pollError && <Banner tone="warning" message={requestErrorMessage} />}
       {failureMessage !== undefined && (
         <Banner
           tone="danger"

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '@ui/shared/testing/render';
+import { respondWithError } from '../../../../../dev/fakeApi/fakeApi';
 import {
   buildAlert,
   buildAlertDraft,
@@ -51,6 +52,16 @@ test('a failed backtest can be retried', async () => {
   await user.press(await screen.findByText('Retry'));
 
   expect(fakeApi.getRequests('POST', '/alerts/{id}/backtest')).toHaveLength(2);
+});
+
+test('a rate-limited run shows a countdown', async () => {
+  const { user, fakeApi } = await renderBacktest();
+  const refusal = { status: 429, code: 'rate_limited', message: 'Too many.', retryAfterSeconds: 600 };
+  fakeApi.addHandlers(respondWithError('POST', '/alerts/{id}/backtest', refusal));
+
+  await user.press(await screen.findByRole('button', { name: 'Run backtest' }));
+
+  expect(await screen.findByText(/^Too many\. Try again in \d+:\d\d\.$/)).toBeOnTheScreen();
 });
 
 test('the outcome shows its distance from the baseline', async () => {

@@ -22,6 +22,13 @@ export function MatchTabContent({ match, screen }: { match: Match; screen: Match
     case 'headToHead':
       return <HeadToHeadTab match={match} />;
     case 'askGuru':
-      return <AskGuruTab match={match} question={screen.question} />;
+      return (
+        <AskGuruTab
+          match={match}
+          question={screen.question}
+          typedText={screen.typedQuestion}
+          onChangeTypedText={screen.setTypedQuestion}
+        />
+      );
   }
 }

@@ -7,7 +7,7 @@ import { useAccount } from '@ui/features/account';
 import { formatTime, toIsoDay } from '@ui/shared/format/dates';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { useNow } from '@ui/shared/hooks/useNow';
-import { useMatchesQuery } from './useMatchesQuery';
+import { useDayMatches } from './useDayMatches';
 import { useSelectedDay } from './useSelectedDay';
 import { useStoredFilters } from './useStoredFilters';
 
@@ -24,7 +24,7 @@ export function useMatchesScreen() {
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
 
-  const matchesQuery = useMatchesQuery(day, now);
+  const matchesQuery = useDayMatches(day, now);
   const { data: matches, dataUpdatedAt } = matchesQuery;
   const { filters, saveFilters } = useStoredFilters();
   const followedLeagueIds = useAccount().data?.followedLeagueIds ?? NO_LEAGUE_IDS;

@@ -6,7 +6,7 @@ import { Screen } from '@ui/shared/components/Screen';
 import { TITLE_BAR_HEIGHT } from '@ui/shared/components/TitleBar';
 import { usePullToRefresh } from '@ui/shared/hooks/usePullToRefresh';
 import { spacing } from '@ui/shared/theme';
-import { MatchesHeader } from '../components/MatchesHeader';
+import { MatchListControls } from '../components/MatchListControls';
 import { MatchList } from '../components/MatchList';
 import { MatchListSkeleton } from '../components/MatchListSkeleton';
 import { NoMatches } from '../components/NoMatches';
@@ -22,7 +22,7 @@ export function MatchesScreen() {
   return (
     <Screen scrollable={false}>
       <View style={styles.clip}>
-        <MatchesHeader screen={screen} scrollOffset={scrollOffset} />
+        <MatchListControls screen={screen} scrollOffset={scrollOffset} />
         {items.length > 0 ? (
           <MatchList
             // Another selection is another list, which starts at the top.

@@ -15,13 +15,13 @@ import { DateChips } from './DateChips';
 import { FilterChips } from './FilterChips';
 import { FilterSheet, type FilterScope } from './FilterSheet';
 
-interface MatchesHeaderProps {
+interface MatchListControlsProps {
   screen: MatchesScreenState;
   scrollOffset: SharedValue<number>;
 }
 
 /** Overlaps the top of the list by the title bar's height, and slides up by that much as the list scrolls. */
-export function MatchesHeader({ screen, scrollOffset }: MatchesHeaderProps) {
+export function MatchListControls({ screen, scrollOffset }: MatchListControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [openSheet, setOpenSheet] = useState<'calendar' | FilterScope | null>(null);
