@@ -16,7 +16,7 @@ const FEATURE_INTERNAL_IMPORT = {
 const RAW_PRESSABLE_IMPORT = {
   name: 'react-native',
   importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight', 'TouchableWithoutFeedback', 'Button'],
-  message: 'Use AppPressable, which requires an accessibility role and label.',
+  message: 'Use TouchTarget, which requires an accessibility role and label.',
 };
 const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
@@ -62,7 +62,7 @@ export default defineConfig(
   restrictImports(['src/data/**'], [DEV_IMPORT, UI_IMPORT]),
   restrictImports(['src/ui/**'], [DEV_IMPORT, FEATURE_INTERNAL_IMPORT], [RAW_PRESSABLE_IMPORT]),
   restrictImports(['src/ui/{app,shared}/**'], [DEV_IMPORT], [RAW_PRESSABLE_IMPORT]),
-  restrictImports(['src/ui/shared/components/AppPressable.tsx'], [DEV_IMPORT]),
+  restrictImports(['src/ui/shared/components/TouchTarget.tsx'], [DEV_IMPORT]),
   {
     files: ['src/ui/**'],
     ignores: ['src/ui/shared/theme/**', ...TEST_FILES],

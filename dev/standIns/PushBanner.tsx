@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Logo } from '@ui/shared/components/Logo';
@@ -23,7 +23,7 @@ export function PushBanner({ apiUrl, push }: { apiUrl: string; push: FakePush })
   return (
     <SafeAreaView edges={['top']} style={styles.host}>
       <View style={styles.banner}>
-        <AppPressable
+        <TouchTarget
           role="button"
           label={`Notification: ${title}. ${body}`}
           onPress={openPush}
@@ -36,7 +36,7 @@ export function PushBanner({ apiUrl, push }: { apiUrl: string; push: FakePush })
               {body}
             </AppText>
           </View>
-        </AppPressable>
+        </TouchTarget>
         <IconButton icon="close" label="Dismiss notification" onPress={dismiss} />
       </View>
     </SafeAreaView>

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { COMPACT_FONT_SCALE, radii, spacing, type Theme, useStyles } from '@ui/shared/theme';
@@ -58,14 +58,14 @@ function TabButton({
   const color = isSelected ? 'primaryText' : 'textMuted';
 
   return (
-    <AppPressable role="tab" label={label} selected={isSelected} onPress={onPress} style={styles.tab}>
+    <TouchTarget role="tab" label={label} selected={isSelected} onPress={onPress} style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={TAB_ICONS[name]} size={22} color={color} />
       </View>
       <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </AppText>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

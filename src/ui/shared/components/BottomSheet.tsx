@@ -15,7 +15,7 @@ import {
   useStyles,
   type Theme,
 } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SurfaceContext } from './SurfaceContext';
@@ -106,7 +106,7 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
     >
       <GestureHandlerRootView>
         <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-          <AppPressable role="none" label={title} focusable={false} style={styles.fill} onPress={dismiss} />
+          <TouchTarget role="none" label={title} focusable={false} style={styles.fill} onPress={dismiss} />
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"

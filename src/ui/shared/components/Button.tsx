@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { DENSE_FONT_SCALE, radii, spacing, toneColors, useTheme, type ColorName } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -51,7 +51,7 @@ export function Button(props: ButtonProps) {
   const { foreground, background, border }: ButtonColors = disabled ? disabledColors : variantColors[variant];
   const colorStyle = { backgroundColor: colors[background], borderColor: colors[border ?? 'transparent'] };
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={label}
       aria-busy={loading}
@@ -71,7 +71,7 @@ export function Button(props: ButtonProps) {
       >
         {label}
       </AppText>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { formatDate, toIsoDay } from '../format/dates';
 import { COMPACT_FONT_SCALE, fonts, radii, toneColors, useTheme, type ColorName } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -53,7 +53,7 @@ function DayCell(props: DayCellProps) {
   const { colors } = useTheme();
   const { foreground, background } = getDayColors(props);
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={formatDate(isoDay, 'spoken')}
       selected={isoDay >= range.from && isoDay <= range.to}
@@ -71,7 +71,7 @@ function DayCell(props: DayCellProps) {
           {formatDate(isoDay, 'dayOfMonth')}
         </AppText>
       </View>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

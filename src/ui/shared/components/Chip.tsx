@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DENSE_FONT_SCALE, radii, spacing, useStyles, type ColorName, type Theme } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SurfaceContext } from './SurfaceContext';
@@ -43,7 +43,7 @@ export function Chip(props: ChipProps) {
   const foreground = props.disabled ? 'textMuted' : enabledColor;
   const leadingIcon = icon ?? (selected && !leading && !trailingIcon ? 'check' : undefined);
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={label}
       selected={selected}
@@ -73,7 +73,7 @@ export function Chip(props: ChipProps) {
         )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
       </View>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorValue } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { Icon, type IconName } from './Icon';
 
 interface IconButtonProps {
@@ -15,9 +15,9 @@ interface IconButtonProps {
 
 export function IconButton({ icon, size = 24, color = 'text', disabled, style, ...props }: IconButtonProps) {
   return (
-    <AppPressable role="button" disabled={disabled} style={[styles.button, style]} {...props}>
+    <TouchTarget role="button" disabled={disabled} style={[styles.button, style]} {...props}>
       <Icon name={icon} size={size} color={disabled ? 'outline' : color} />
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

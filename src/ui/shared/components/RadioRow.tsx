@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -16,7 +16,7 @@ export function RadioRow({ label, description, count, selected, onPress }: Radio
   const { colors } = useTheme();
   const accentColor = selected ? 'primaryText' : 'textMuted';
   return (
-    <AppPressable
+    <TouchTarget
       role="radio"
       label={label}
       accessibilityHint={description}
@@ -38,7 +38,7 @@ export function RadioRow({ label, description, count, selected, onPress }: Radio
           {count}
         </AppText>
       )}
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

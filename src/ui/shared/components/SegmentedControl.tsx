@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
 import { COMPACT_FONT_SCALE, radii, spacing, useTheme } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { SurfaceContext } from './SurfaceContext';
 
@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <AppPressable
+          <TouchTarget
             key={option.value}
             role="radio"
             label={option.label}
@@ -56,7 +56,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
             >
               {option.label}
             </AppText>
-          </AppPressable>
+          </TouchTarget>
         );
       })}
     </View>

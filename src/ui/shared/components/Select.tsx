@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { fonts, radii, spacing, useStyles, type Theme } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -76,7 +76,7 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
   const closeWheel = () => setIsWheelOpen(false);
   return (
     <View style={style}>
-      <AppPressable
+      <TouchTarget
         role="combobox"
         label={label}
         aria-valuetext={selectedLabel}
@@ -84,7 +84,7 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
         onPress={() => setIsWheelOpen(true)}
       >
         {anchor}
-      </AppPressable>
+      </TouchTarget>
       <BottomSheet
         visible={isWheelOpen}
         title={label}

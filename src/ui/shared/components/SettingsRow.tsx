@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -62,7 +62,7 @@ export function SettingsRow(props: SettingsRowProps) {
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={label}
       aria-valuetext={value}
@@ -72,7 +72,7 @@ export function SettingsRow(props: SettingsRowProps) {
       style={rowStyle}
     >
       {content}
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

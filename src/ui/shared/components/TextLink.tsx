@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { DENSE_FONT_SCALE, type ColorValue } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 
 interface TextLinkProps {
@@ -14,7 +14,7 @@ interface TextLinkProps {
 
 export function TextLink({ label, color = 'primaryText', underlined, disabled, ...props }: TextLinkProps) {
   return (
-    <AppPressable role="button" label={label} disabled={disabled} {...props}>
+    <TouchTarget role="button" label={label} disabled={disabled} {...props}>
       <AppText
         variant="label"
         align="center"
@@ -24,7 +24,7 @@ export function TextLink({ label, color = 'primaryText', underlined, disabled, .
       >
         {label}
       </AppText>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

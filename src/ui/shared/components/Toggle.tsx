@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
 import { radii, useTheme } from '../theme';
-import { AppPressable } from './AppPressable';
+import { TouchTarget } from './TouchTarget';
 
 const TRACK_WIDTH = 50;
 const TRACK_HEIGHT = 30;
@@ -26,7 +26,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
     transform: [{ translateX: value ? TRACK_WIDTH - TRACK_HEIGHT : 0 }],
   };
   return (
-    <AppPressable
+    <TouchTarget
       role="switch"
       label={label}
       checked={value}
@@ -36,7 +36,7 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
       <Animated.View style={[styles.track, trackStyle, transitionStyle]}>
         <Animated.View style={[styles.thumb, thumbStyle, transitionStyle]} />
       </Animated.View>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Metric } from '@data/api/generated/types.gen';
 import { MAX_CONDITION_COUNT } from '@domain/alertConditions';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
@@ -55,7 +55,7 @@ export function ConditionList() {
         />
       ))}
       {fields.length < MAX_CONDITION_COUNT && (
-        <AppPressable
+        <TouchTarget
           role="button"
           label={t('alertBuilder.conditions.add')}
           style={styles.add}
@@ -65,7 +65,7 @@ export function ConditionList() {
           <AppText weight="semibold" color="primaryText">
             {t('alertBuilder.conditions.add')}
           </AppText>
-        </AppPressable>
+        </TouchTarget>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import type { League } from '@data/api/generated/types.gen';
 import { searchLeagues } from '@domain/leagues';
 import { useAccount } from '@ui/features/account';
 import { useLeagues } from '@ui/features/leagues';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { BottomSheet } from '@ui/shared/components/BottomSheet';
 import { Button } from '@ui/shared/components/Button';
@@ -41,7 +41,7 @@ function LeagueOption({
   onPress: () => void;
 }) {
   return (
-    <AppPressable
+    <TouchTarget
       role="checkbox"
       label={`${league.name}, ${league.country}`}
       checked={isChecked}
@@ -60,7 +60,7 @@ function LeagueOption({
         size={24}
         color={isChecked ? 'primaryText' : 'outline'}
       />
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AlertPreview } from '@data/api/generated/types.gen';
 import { MatchRow } from '@ui/features/matches';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { BottomSheet } from '@ui/shared/components/BottomSheet';
 import { Card } from '@ui/shared/components/Card';
@@ -35,7 +35,7 @@ export function LivePreviewBar({ preview: { liveMatchCount, matches }, onOpenMat
 
   return (
     <>
-      <AppPressable
+      <TouchTarget
         role="button"
         label={label}
         disabled={!hasMatches}
@@ -52,7 +52,7 @@ export function LivePreviewBar({ preview: { liveMatchCount, matches }, onOpenMat
           ))}
         </View>
         {hasMatches && <Icon name="chevron-right" color={color} />}
-      </AppPressable>
+      </TouchTarget>
       <BottomSheet
         visible={isSheetVisible}
         title={t('alertBuilder.live.title')}

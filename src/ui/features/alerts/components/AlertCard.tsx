@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
@@ -57,7 +57,7 @@ export function AlertCard({ alert, now, isAtLimit, isOffline, onEdit, onOpenMenu
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.top}>
-        <AppPressable
+        <TouchTarget
           role="button"
           label={t('alerts.card.edit', { name })}
           accessibilityHint={summary}
@@ -75,7 +75,7 @@ export function AlertCard({ alert, now, isAtLimit, isOffline, onEdit, onOpenMenu
           >
             {summary}
           </AppText>
-        </AppPressable>
+        </TouchTarget>
         <Toggle key={id} label={name} value={isActive} disabled={isOffline} onChange={setActive} />
       </View>
       <View style={styles.bottom}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Trigger } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
@@ -22,7 +22,7 @@ export function TriggerRow({ trigger, time }: { trigger: Trigger; time: string }
   });
 
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={[scoreline, detail, time].join(', ')}
       style={styles.row}
@@ -49,7 +49,7 @@ export function TriggerRow({ trigger, time }: { trigger: Trigger; time: string }
         {time}
       </AppText>
       <Icon name="chevron-right" color="textMuted" />
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Match, Meeting } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
@@ -23,7 +23,7 @@ function MeetingRow({ match, meeting }: { match: Match; meeting: Meeting }) {
     : [match.awayTeam, match.homeTeam];
   const date = formatDate(meeting.kickoff, 'shortWithYear');
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={t('headToHead.meetings.row', { date, home: home.name, away: away.name, homeScore, awayScore })}
       onPress={() => navigation.dispatch(StackActions.push('Match', { matchId }))}
@@ -48,7 +48,7 @@ function MeetingRow({ match, meeting }: { match: Match; meeting: Meeting }) {
       <AppText variant="label" color={awayScore < homeScore ? 'textMuted' : 'text'} style={styles.code}>
         {away.code}
       </AppText>
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

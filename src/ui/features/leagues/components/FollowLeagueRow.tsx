@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { League } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
@@ -19,7 +19,7 @@ export function FollowLeagueRow({ league, isFollowed, disabled, onChange }: Foll
   const styles = useStyles(createStyles);
   const { name, country } = league;
   return (
-    <AppPressable
+    <TouchTarget
       role="checkbox"
       label={t('leagues.search.followLeague', { name, country })}
       checked={isFollowed}
@@ -41,7 +41,7 @@ export function FollowLeagueRow({ league, isFollowed, disabled, onChange }: Foll
         size={26}
         color={isFollowed && !disabled ? 'primaryText' : 'textMuted'}
       />
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

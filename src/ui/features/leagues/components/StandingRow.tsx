@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Standing, TableZone } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Dot } from '@ui/shared/components/Dot';
 import { FormStrip } from '@ui/shared/components/FormStrip';
@@ -80,7 +80,7 @@ export function StandingRow({ standing, zone, onPress }: StandingRowProps) {
     liveMatchId && t('leagues.table.playing'),
   ];
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
@@ -117,7 +117,7 @@ export function StandingRow({ standing, zone, onPress }: StandingRowProps) {
           <FormStrip form={standing.form} />
         </View>
       )}
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

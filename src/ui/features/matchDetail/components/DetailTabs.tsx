@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { MatchTab } from '@ui/app/navigation/routes';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { useTransitionStyle } from '@ui/shared/hooks/useTransitionStyle';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing, useTheme } from '@ui/shared/theme';
@@ -27,7 +27,7 @@ export function DetailTabs({
         const isSelected = tab === selectedTab;
         const indicatorStyle = { backgroundColor: colors.primaryText, opacity: isSelected ? 1 : 0 };
         return (
-          <AppPressable
+          <TouchTarget
             key={tab}
             role="tab"
             label={label}
@@ -46,7 +46,7 @@ export function DetailTabs({
               </AppText>
               <Animated.View style={[styles.indicator, indicatorStyle, transitionStyle]} />
             </View>
-          </AppPressable>
+          </TouchTarget>
         );
       })}
     </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { addDaysToIsoDay, formatDate } from '@ui/shared/format/dates';
 import { COMPACT_FONT_SCALE, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
@@ -32,7 +32,7 @@ export function DateChips({ today, selectedDay, onSelect }: DateChipsProps) {
         const isToday = day === today;
         const caption = isToday ? t('matches.today') : formatDate(day, 'weekday');
         return (
-          <AppPressable
+          <TouchTarget
             key={day}
             role="button"
             label={isToday ? caption : formatDate(day, 'spoken')}
@@ -55,7 +55,7 @@ export function DateChips({ today, selectedDay, onSelect }: DateChipsProps) {
             >
               {formatDate(day, 'dayOfMonth')}
             </AppText>
-          </AppPressable>
+          </TouchTarget>
         );
       })}
     </View>

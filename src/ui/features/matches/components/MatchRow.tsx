@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Match } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Tag } from '@ui/shared/components/Tag';
 import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
@@ -48,7 +48,7 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
     .join('. ');
 
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={label}
       testID="match-row"
@@ -72,7 +72,7 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
         </FontScaleLimit>
       </View>
       <View style={styles.prediction}>{prediction && <PredictionChip {...prediction} />}</View>
-    </AppPressable>
+    </TouchTarget>
   );
 });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tier } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { Skeleton } from '@ui/shared/components/Skeleton';
@@ -30,7 +30,7 @@ export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, o
     .join(', ');
 
   return (
-    <AppPressable
+    <TouchTarget
       role="radio"
       label={label}
       checked={isSelected}
@@ -63,7 +63,7 @@ export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, o
         {period}
       </AppText>
       {isCurrent && <Tag label={t('plans.yourPlan')} style={styles.tag} />}
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Prediction } from '@data/api/generated/types.gen';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Tag } from '@ui/shared/components/Tag';
 import { spacing } from '@ui/shared/theme';
@@ -30,14 +30,14 @@ export function ConfidenceTag(props: PredictionProps) {
   const { t } = useTranslation();
   const label = t(`predictions.confidence.${props.prediction.confidence}`);
   const renderButton = (openSheet: () => void) => (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={t('components.about', { subject: label })}
       style={styles.button}
       onPress={openSheet}
     >
       <Tag label={label} tone="guru" icon="information-outline" />
-    </AppPressable>
+    </TouchTarget>
   );
   return (
     <Explanation {...props} title={t('predictions.explanation.confidence.title')} renderButton={renderButton}>

@@ -24,7 +24,7 @@ export function DetailRow({ icon, title, detail, trailing }: DetailRowProps) {
           </AppText>
         </View>
         {trailing}
-      </FontScaleLimit>{' '}
+      </FontScaleLimit>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Regeneration } from '@data/api/generated/types.gen';
 import { useAccount } from '@ui/features/account';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Banner } from '@ui/shared/components/Banner';
 import { Button } from '@ui/shared/components/Button';
@@ -25,7 +25,7 @@ function LockedButton() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   return (
-    <AppPressable
+    <TouchTarget
       role="button"
       label={t('predictions.regenerate.lockedLabel')}
       style={styles.lockedButton}
@@ -44,7 +44,7 @@ function LockedButton() {
         </AppText>
       </FontScaleLimit>
       <Icon name="chevron-right" size={18} color="guru" />
-    </AppPressable>
+    </TouchTarget>
   );
 }
 

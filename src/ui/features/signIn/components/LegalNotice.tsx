@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppPressable } from '@ui/shared/components/AppPressable';
+import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { spacing } from '@ui/shared/theme';
 
@@ -10,7 +10,7 @@ export function LegalNotice({ onOpenPage }: { onOpenPage: (page: LegalPage) => v
   const { t } = useTranslation();
 
   const renderLink = (page: LegalPage) => (
-    <AppPressable
+    <TouchTarget
       role="link"
       label={t(`signIn.legal.${page}`)}
       onPress={() => onOpenPage(page)}
@@ -19,7 +19,7 @@ export function LegalNotice({ onOpenPage }: { onOpenPage: (page: LegalPage) => v
       <AppText variant="caption" weight="semibold" align="center">
         {t(`signIn.legal.${page}`)}
       </AppText>
-    </AppPressable>
+    </TouchTarget>
   );
 
   return (

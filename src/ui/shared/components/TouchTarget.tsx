@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../theme';
 
-interface AppPressableProps extends Omit<PressableProps, 'style'> {
+interface TouchTargetProps extends Omit<PressableProps, 'style'> {
   role: Role;
   label: string;
   selected?: boolean;
@@ -17,7 +17,7 @@ interface AppPressableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: it requires a role and a label, is at least 44 pt square and dims when pressed. */
-export function AppPressable({ label, selected, checked, style, ...props }: AppPressableProps) {
+export function TouchTarget({ label, selected, checked, style, ...props }: TouchTargetProps) {
   return (
     <Pressable
       aria-label={label}
