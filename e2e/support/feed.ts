@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { callApi } from './api';
 
 const MINUTE_MS = 60_000;
+/** The default of a dev server that is reused through API_URL. */
+const DEV_SERVER_INGEST_TOKEN = 'development-ingest-token';
 
 /** A scheduled Arsenal v Chelsea with a new id, kicking off now. */
 export function buildMatch(overrides = {}) {
@@ -36,7 +38,7 @@ export function buildLiveMatch({ minute = 65, homeStats = {}, awayStats = {}, ..
 export async function postFeedUpdate(...matches: object[]) {
   const updatedAt = new Date().toISOString();
   const { rejectedMatches } = await callApi('POST', '/ingest/matches', {
-    token: process.env.INGEST_TOKEN,
+    token: process.env.INGEST_TOKEN ?? DEV_SERVER_INGEST_TOKEN,
     body: { matches: matches.map(match => ({ updatedAt, ...match })) },
   });
   expect(rejectedMatches).toEqual([]);

@@ -43,7 +43,10 @@ async function captureScreen(page: Page, session: CDPSession, name: string, opti
   await emulatePhone(page, session, REGULAR_PHONE);
 }
 
-/** Drives the app on simulated data. `capture(name)` saves the current screen in both themes and sizes. */
+/**
+ * Drives the app on simulated data. `capture(name)` saves the current screen in both themes and sizes,
+ * and fails the scene for any defect that `findScreenDefects` reports.
+ */
 export const scene = appTest.extend<{ capture: (name: string, options?: CaptureOptions) => Promise<void> }>({
   capture: async ({ page, context }, use) => {
     const session = await context.newCDPSession(page);

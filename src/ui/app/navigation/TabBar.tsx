@@ -9,12 +9,12 @@ import type { TabParamList } from './routes';
 
 type TabName = keyof TabParamList;
 
-const TAB_ICONS: Record<TabName, IconName> = {
-  Matches: 'soccer',
-  Summary: 'text-box-outline',
-  Alerts: 'bell-outline',
-  Leagues: 'trophy-outline',
-  Account: 'account-circle-outline',
+const TAB_ICONS: Record<TabName, { regular: IconName; selected: IconName }> = {
+  Matches: { regular: 'soccer', selected: 'soccer' },
+  Summary: { regular: 'text-box-outline', selected: 'text-box' },
+  Alerts: { regular: 'bell-outline', selected: 'bell' },
+  Leagues: { regular: 'trophy-outline', selected: 'trophy' },
+  Account: { regular: 'account-circle-outline', selected: 'account-circle' },
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -60,7 +60,7 @@ function TabButton({
   return (
     <TouchTarget role="tab" label={label} selected={isSelected} onPress={onPress} style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon name={TAB_ICONS[name]} size={22} color={color} />
+        <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'regular']} size={22} color={color} />
       </View>
       <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}

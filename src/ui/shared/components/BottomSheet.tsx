@@ -10,6 +10,7 @@ import {
   DENSE_FONT_SCALE,
   durationsMs,
   FontScaleLimit,
+  MAX_FONT_SCALE,
   radii,
   spacing,
   useStyles,
@@ -122,39 +123,42 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
             ]}
           >
             <SurfaceContext value>
-              <GestureDetector gesture={dragGesture}>
-                <View>
-                  <View style={styles.handle} />
-                  <View style={styles.header}>
-                    <FontScaleLimit value={DENSE_FONT_SCALE}>
-                      {leading}
-                      <View style={styles.fill}>
-                        <AppText
-                          variant={subtitle === undefined ? 'figure' : 'heading'}
-                          role="heading"
-                          numberOfLines={3}
-                        >
-                          {title}
-                        </AppText>
-                        {subtitle !== undefined && (
-                          <AppText variant="label" weight="regular" color="textMuted">
-                            {subtitle}
+              {/* A sheet has the whole width, whatever opened it. */}
+              <FontScaleLimit value={MAX_FONT_SCALE}>
+                <GestureDetector gesture={dragGesture}>
+                  <View>
+                    <View style={styles.handle} />
+                    <View style={styles.header}>
+                      <FontScaleLimit value={DENSE_FONT_SCALE}>
+                        {leading}
+                        <View style={styles.fill}>
+                          <AppText
+                            variant={subtitle === undefined ? 'figure' : 'heading'}
+                            role="heading"
+                            numberOfLines={3}
+                          >
+                            {title}
                           </AppText>
-                        )}
-                      </View>
-                      {trailing === undefined ? closeButton : trailing}
-                    </FontScaleLimit>
+                          {subtitle !== undefined && (
+                            <AppText variant="label" weight="regular" color="textMuted">
+                              {subtitle}
+                            </AppText>
+                          )}
+                        </View>
+                        {trailing === undefined ? closeButton : trailing}
+                      </FontScaleLimit>
+                    </View>
                   </View>
-                </View>
-              </GestureDetector>
-              {scrollable ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              ) : (
-                <View style={[styles.content, styles.fill]}>{children}</View>
-              )}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+                </GestureDetector>
+                {scrollable ? (
+                  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    {children}
+                  </ScrollView>
+                ) : (
+                  <View style={[styles.content, styles.fill]}>{children}</View>
+                )}
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
+              </FontScaleLimit>
             </SurfaceContext>
           </Animated.View>
         </KeyboardAvoidingView>

@@ -20,3 +20,32 @@ test('two days picked in reverse order make an ordered range', async () => {
 
   expect(onChange).toHaveBeenCalledWith({ from: '2027-01-12', to: '2027-01-20' });
 });
+
+async function renderUntilFebruary() {
+  return renderWithProviders(
+    <DateRangeSheet
+      visible
+      title="Dates"
+      value={{ from: '2027-01-04', to: '2027-01-05' }}
+      maxDay="2027-02-10"
+      onChange={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+}
+
+test('Next month shows that month’s days', async () => {
+  const { user } = await renderUntilFebruary();
+
+  await user.press(screen.getByRole('button', { name: 'Next month' }));
+
+  expect(screen.getByRole('button', { name: /10 February/ })).toBeVisible();
+});
+
+test('Next month is disabled in the month of maxDay', async () => {
+  const { user } = await renderUntilFebruary();
+
+  await user.press(screen.getByRole('button', { name: 'Next month' }));
+
+  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});

@@ -96,12 +96,7 @@ function MonthHeader({ month, minDay, maxDay, onChange }: MonthHeaderProps) {
   return (
     <View style={styles.monthHeader}>
       {renderArrow('left', -1, minDay)}
-      <AppText
-        variant="subheading"
-        role="heading"
-        aria-live="polite"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="subheading" role="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {formatDate(month, 'month')}
       </AppText>
       {renderArrow('right', 1, maxDay)}

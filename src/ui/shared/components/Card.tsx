@@ -10,7 +10,7 @@ const cardColors = {
   inset: { background: 'background', border: 'background' },
   primary: { background: 'primaryTint', border: 'primaryTint' },
   guru: { background: 'guruTint', border: 'guruTint' },
-  warning: { background: 'warningTint', border: 'warning' },
+  warning: { background: 'warningTint', border: 'warningBorder' },
 } satisfies Record<string, { background: ColorName; border: ColorName }>;
 
 interface CardProps {

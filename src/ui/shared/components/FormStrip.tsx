@@ -40,5 +40,5 @@ export function FormStrip({ form }: { form: string }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: spacing.xxs },
-  result: { width: 16, height: 18, alignItems: 'center', justifyContent: 'center', borderRadius: 5 },
+  result: { width: 16, height: 18, alignItems: 'center', justifyContent: 'center', borderRadius: 4 },
 });

@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
               variant="label"
               align="center"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
-              numberOfLines={2}
+              numberOfLines={1}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {option.label}
@@ -64,8 +64,14 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING, borderRadius: radii.input },
-  segment: { flexGrow: 1, flexShrink: 1, padding: spacing.sm },
+  // Segments move to a second row before a label would break.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: TRACK_PADDING,
+    borderRadius: radii.input,
+  },
+  segment: { maxWidth: '100%', flexGrow: 1, paddingHorizontal: spacing.sm },
   highlight: {
     position: 'absolute',
     top: TRACK_PADDING,

@@ -17,6 +17,8 @@ interface SelectProps<Value> {
   onChange: (value: Value) => void;
   invalid?: boolean;
   disabled?: boolean;
+  /** Mutes a value that means "not set". */
+  muted?: boolean;
   /** Replaces the default tile as what the user taps. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -24,7 +26,7 @@ interface SelectProps<Value> {
 
 /** Opens the platform's picker: a wheel in a sheet on iOS, a dialog on Android. */
 export function Select<Value extends string | number>(props: SelectProps<Value>) {
-  const { label, options, value, onChange, invalid, disabled, children, style } = props;
+  const { label, options, value, onChange, invalid, disabled, muted, children, style } = props;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isWheelOpen, setIsWheelOpen] = useState(false);
@@ -37,7 +39,7 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
         <AppText variant="micro" weight="medium" color="textMuted" numberOfLines={1}>
           {label}
         </AppText>
-        <AppText variant="label" color={disabled ? 'textMuted' : 'text'} numberOfLines={1}>
+        <AppText variant="label" color={disabled || muted ? 'textMuted' : 'text'} numberOfLines={1}>
           {selectedLabel}
         </AppText>
       </View>

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../theme';
+import { COMPACT_FONT_SCALE, spacing, useFontScale } from '../theme';
 import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+
+/** With less room than this for the label, the value or control moves to a second line. */
+const MIN_LABEL_WIDTH = 72;
 
 interface SettingsRowProps {
   label: string;
@@ -25,12 +28,13 @@ interface SettingsRowProps {
 export function SettingsRow(props: SettingsRowProps) {
   const { label, description, icon, leading, value, trailing, onPress, destructive, disabled, style } = props;
   const { showsChevron = Boolean(onPress) && !destructive, padded = true } = props;
+  const fontScale = useFontScale();
   const rowStyle = [styles.row, padded && styles.padded, disabled && styles.disabled, style];
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'textMuted'} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText variant="subheading" weight="medium" color={destructive ? 'danger' : 'text'}>
           {label}
         </AppText>
@@ -80,8 +84,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
     paddingVertical: spacing.xs,
   },
   padded: { paddingHorizontal: spacing.xl },

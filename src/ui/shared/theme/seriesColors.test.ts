@@ -1,5 +1,5 @@
 import { darkColors, lightColors } from './colors';
-import { getSeriesColors, hasTextContrast } from './seriesColors';
+import { getReadableColor, getSeriesColors, hasTextContrast } from './seriesColors';
 
 const darkTheme = { colors: darkColors, isDark: true };
 const lightTheme = { colors: lightColors, isDark: false };
@@ -25,4 +25,12 @@ test.each([
     home: darkColors.primaryText,
     away: darkColors.seriesAway,
   });
+});
+
+test.each([
+  ['navy', '#001060', darkColors.white],
+  ['bright red', '#EF0107', darkColors.white],
+  ['yellow', '#FFE600', darkColors.ink],
+])('text on %s takes the more readable of white and ink', (_name, background, expectedColor) => {
+  expect(getReadableColor(background, darkColors)).toBe(expectedColor);
 });

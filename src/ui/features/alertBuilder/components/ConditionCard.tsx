@@ -8,6 +8,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Select } from '@ui/shared/components/Select';
 import { MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
+import { NO_WINDOW } from '../alertForm';
 import { useConditionFields } from '../hooks/useConditionFields';
 import { METRIC_ICONS } from '../metricIcons';
 import { NumberField } from './NumberField';
@@ -99,6 +100,7 @@ export function ConditionCard({ index, onRemove }: { index: number; onRemove?: (
             value={condition.windowMin}
             onChange={windowMin => change({ windowMin })}
             disabled={options.windowMin.length === 1}
+            muted={condition.windowMin === NO_WINDOW}
             invalid={errors?.windowMin !== undefined}
             style={[styles.window, twoRowStyle]}
           />

@@ -44,6 +44,7 @@ export function ConditionList() {
             }))}
             value={logic.value}
             onChange={logic.onChange}
+            style={styles.logic}
           />
         }
       />
@@ -75,6 +76,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     list: { gap: spacing.md },
     header: { flexWrap: 'wrap', paddingRight: 0, marginBottom: spacing.xs },
+    logic: { minWidth: 144 },
     add: {
       flexDirection: 'row',
       alignItems: 'center',

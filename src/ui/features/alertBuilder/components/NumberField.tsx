@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { use, useState, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -10,7 +10,7 @@ import {
 import { AppText } from '@ui/shared/components/AppText';
 import {
   fonts,
-  MAX_FONT_SCALE,
+  FontScaleLimit,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -59,7 +59,7 @@ export function NumberField({ label, showsLabel, isInvalid, style, ...inputProps
         aria-label={label}
         selectTextOnFocus
         returnKeyType="done"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={use(FontScaleLimit)}
         selectionColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

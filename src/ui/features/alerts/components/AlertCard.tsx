@@ -8,7 +8,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Toggle } from '@ui/shared/components/Toggle';
 import { formatDate, formatTime, toIsoDay } from '@ui/shared/format/dates';
-import { spacing } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, spacing } from '@ui/shared/theme';
 import { useAlertToggle } from '../hooks/useAlertToggle';
 
 /** A trigger this recent is highlighted: its match is probably still on. */
@@ -33,6 +33,7 @@ function LastTrigger({ trigger, now }: { trigger: Alert['lastTrigger']; now: num
         weight={isFresh ? 'medium' : 'regular'}
         color={color}
         numberOfLines={2}
+        maxFontSizeMultiplier={DENSE_FONT_SCALE}
         style={styles.fill}
       >
         {trigger ? describeTrigger(trigger) : t('alerts.card.neverTriggered')}

@@ -34,7 +34,7 @@ export function MinutesCard({ countsByMinute }: { countsByMinute: number[] }) {
     style: styles.label,
   } as const;
   return (
-    <Card title={t('backtests.minutes.title')} trailing={t('backtests.minutes.busiest', { range })}>
+    <Card dense title={t('backtests.minutes.title')} trailing={t('backtests.minutes.busiest', { range })}>
       <View
         accessible
         role="img"

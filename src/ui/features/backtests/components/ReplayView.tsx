@@ -19,7 +19,7 @@ import { Tag } from '@ui/shared/components/Tag';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { DENSE_FONT_SCALE, spacing } from '@ui/shared/theme';
+import { spacing } from '@ui/shared/theme';
 import { GoalMarks, MinuteTicks, TriggerMarks } from './ReplayAxis';
 import { ReplayStrip, STATUS_STYLES } from './ReplayStrip';
 
@@ -40,15 +40,10 @@ function MatchCard({ replay: { match, draft, summary, minutes } }: { replay: Rep
   const { t } = useTranslation();
   const triggerMinutes = minutes.filter(minute => minute.isTrigger).map(formatReplayMinute);
   return (
-    <Card>
+    <Card dense>
       <View style={styles.row}>
         <TeamBadge team={match.homeTeam} size={28} />
-        <AppText
-          variant="subheading"
-          align="center"
-          maxFontSizeMultiplier={DENSE_FONT_SCALE}
-          style={styles.fill}
-        >
+        <AppText variant="subheading" align="center" style={styles.fill}>
           {`${match.home} ${formatScore(match.homeScore, match.awayScore)} ${match.away}`}
         </AppText>
         <TeamBadge team={match.awayTeam} size={28} />
@@ -145,7 +140,7 @@ function StripsCard({ replay }: { replay: Replay }) {
   );
 
   return (
-    <Card title={t('backtests.replay.minuteByMinute')} trailing={stepper}>
+    <Card dense title={t('backtests.replay.minuteByMinute')} trailing={stepper}>
       <GestureDetector gesture={scrubGesture}>
         <View onLayout={onLayout} style={styles.strips}>
           <Strips replay={replay} selectedIndex={selectedIndex} />

@@ -8,7 +8,7 @@ import { Card } from '@ui/shared/components/Card';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
 import { Tag } from '@ui/shared/components/Tag';
 import { formatPercent, formatSigned } from '@ui/shared/format/numbers';
-import { spacing } from '@ui/shared/theme';
+import { DENSE_FONT_SCALE, spacing } from '@ui/shared/theme';
 
 function FigureChange({
   label,
@@ -50,7 +50,7 @@ function TipCard({ tip, isApplied, onPress }: { tip: Refinement; isApplied: bool
   const gainLabel = t('backtests.tips.gain', { points: formatSigned(getGainPoints(tip)) });
 
   return (
-    <Card title={tip.title} trailing={isImprovement && <Tag tone="primary" label={gainLabel} />}>
+    <Card dense title={tip.title} trailing={isImprovement && <Tag tone="primary" label={gainLabel} />}>
       <AppText variant="label" weight="regular" color="textMuted" style={styles.description}>
         {tip.description}
       </AppText>
@@ -94,7 +94,14 @@ export function TipsSection({
   const { t } = useTranslation();
   const [firstTip] = refinements;
   const checkedNote = firstTip && (
-    <AppText variant="caption" weight="medium" color="guru" align="right" style={styles.note}>
+    <AppText
+      variant="caption"
+      weight="medium"
+      color="guru"
+      align="right"
+      maxFontSizeMultiplier={DENSE_FONT_SCALE}
+      style={styles.note}
+    >
       {t('backtests.tips.checked', { count: firstTip.checkedMatchCount })}
     </AppText>
   );

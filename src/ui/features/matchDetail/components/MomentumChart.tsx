@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect, Text } from 'react-native-svg';
 import type { Match, MatchEvent, MomentumPoint } from '@data/api/generated/types.gen';
 import { getMatchAxis, toPlayingMinute, type MatchClock } from '@domain/matchAxis';
-import { Icon, type IconName } from '@ui/shared/components/Icon';
+import { ChartMarker } from '@ui/shared/components/ChartMarker';
 import { formatMinute } from '@ui/shared/format/matchClock';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { fonts, useSeriesColors, useTheme, type ColorName } from '@ui/shared/theme';
+import { fonts, useSeriesColors, useTheme } from '@ui/shared/theme';
 
 const MARKER_SIZE = 16;
 const PLOT_TOP = MARKER_SIZE + 2;
@@ -112,16 +112,16 @@ export function MomentumChart({ match, points, events, alertClocks, currentClock
       {events
         .filter(event => event.type === 'goal')
         .map((goal, index) => (
-          <Marker
+          <ChartMarker
+            size={MARKER_SIZE}
             key={index}
             icon="soccer"
-            color="text"
             x={toX(goal)}
             top={goal.side === 'home' ? 0 : PLOT_BOTTOM}
           />
         ))}
       {alertClocks.map((clock, index) => (
-        <Marker key={index} icon="bell" color="warning" x={toX(clock)} top={0} />
+        <ChartMarker size={MARKER_SIZE} key={index} icon="bell" color="warning" x={toX(clock)} />
       ))}
     </View>
   );
@@ -149,12 +149,4 @@ function AxisLabel(props: { x: number; text: string; chartWidth: number; isCurre
   );
 }
 
-function Marker({ icon, color, x, top }: { icon: IconName; color: ColorName; x: number; top: number }) {
-  return (
-    <View style={[styles.marker, { top, left: x - MARKER_SIZE / 2 }]}>
-      <Icon name={icon} size={MARKER_SIZE} color={color} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT }, marker: { position: 'absolute' } });
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });

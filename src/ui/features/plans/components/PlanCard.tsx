@@ -59,7 +59,11 @@ export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, o
           </AppText>
         )}
       </View>
-      <AppText variant="caption" color={isSelected ? 'textSecondary' : 'textMuted'}>
+      <AppText
+        variant="caption"
+        color={isSelected ? 'textSecondary' : 'textMuted'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {period}
       </AppText>
       {isCurrent && <Tag label={t('plans.yourPlan')} style={styles.tag} />}

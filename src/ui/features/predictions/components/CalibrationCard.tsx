@@ -137,6 +137,6 @@ const createStyles = ({ colors }: Theme) =>
     band: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.primary, opacity: 0.3 },
     bar: { marginVertical: (LINE_HEIGHT - 8) / 2 },
     faded: { opacity: 0.4 },
-    rates: { width: 88, alignItems: 'flex-end' },
+    rates: { width: 100, alignItems: 'flex-end' },
     rate: { lineHeight: LINE_HEIGHT },
   });

@@ -6,7 +6,7 @@ import { separateLabels } from '@domain/chartLabels';
 import { getMatchAxis } from '@domain/matchAxis';
 import { getOutcomeProbability, OUTCOMES } from '@domain/matchFilters';
 import { getGoalChange, toOutcomePercents } from '@domain/predictions';
-import { Icon } from '@ui/shared/components/Icon';
+import { ChartMarker } from '@ui/shared/components/ChartMarker';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { formatPercent } from '@ui/shared/format/numbers';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
@@ -210,12 +210,10 @@ export function ProbabilityChart({ match, points }: { match: Match; points: Prob
         ))}
       </Svg>
       {goals.map(({ x }, index) => (
-        <View key={index} style={[styles.goalIcon, { left: x - GOAL_ICON_SIZE / 2 }]}>
-          <Icon name="soccer" size={GOAL_ICON_SIZE} color="text" />
-        </View>
+        <ChartMarker key={index} icon="soccer" size={GOAL_ICON_SIZE} x={x} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: HEIGHT }, goalIcon: { position: 'absolute', top: 0 } });
+const styles = StyleSheet.create({ chart: { height: HEIGHT } });

@@ -48,10 +48,11 @@ const createStyles = ({ colors, isDark }: Theme) =>
     card: { gap: spacing.md },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     overline: { flexGrow: 1 },
-    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
     count: {
       flexGrow: 1,
-      padding: spacing.sm,
+      paddingVertical: spacing.sm,
+      paddingHorizontal: spacing.xxs,
       borderRadius: radii.small,
       backgroundColor: `${isDark ? colors.background : colors.surface}99`,
     },

@@ -49,7 +49,7 @@ export const account = {
     title: 'Privacy and your data',
     kept: {
       title: 'Only what the app needs',
-      text: 'Your e-mail address, alerts and triggers, questions to Guru, settings and plan.',
+      text: 'Your email address, alerts and triggers, questions to Guru, settings and plan.',
     },
     noTracking: {
       title: 'No adverts or tracking',
