@@ -62,7 +62,8 @@ function listIndexKeys({ leagueIds }: AlertRule): string[] {
  */
 export class ActiveAlertCache {
   private readonly alertsById = new Map<string, ActiveAlert>();
-  private readonly alertsByLeagueId = new Map<string, Set<ActiveAlert>>();
+  /** Keyed by rule, so that a pass over a league reads one object per alert. */
+  private readonly alertsByLeagueId = new Map<string, Map<CompiledRule, ActiveAlert>>();
   private unseenTransactions: UnseenTransactions | undefined;
   private lastRefresh: Promise<unknown> = Promise.resolve();
 
@@ -73,10 +74,12 @@ export class ActiveAlertCache {
     return refresh;
   }
 
-  filterLeagueAlerts(leagueId: string, predicate: (alert: ActiveAlert) => boolean): ActiveAlert[] {
+  filterLeagueAlerts(leagueId: string, predicate: (rule: CompiledRule) => boolean): ActiveAlert[] {
     const alerts: ActiveAlert[] = [];
     for (const key of [ALL_LEAGUES_KEY, leagueId]) {
-      for (const alert of this.alertsByLeagueId.get(key) ?? []) if (predicate(alert)) alerts.push(alert);
+      this.alertsByLeagueId.get(key)?.forEach((alert, rule) => {
+        if (predicate(rule)) alerts.push(alert);
+      });
     }
     return alerts;
   }
@@ -87,7 +90,7 @@ export class ActiveAlertCache {
     this.alertsById.delete(alertId);
     for (const key of listIndexKeys(alert.rule)) {
       const leagueAlerts = this.alertsByLeagueId.get(key);
-      leagueAlerts?.delete(alert);
+      leagueAlerts?.delete(alert.compiledRule);
       if (leagueAlerts?.size === 0) this.alertsByLeagueId.delete(key);
     }
   }
@@ -96,7 +99,8 @@ export class ActiveAlertCache {
     const alert = { id, rule, compiledRule: compileRule(rule) };
     this.alertsById.set(id, alert);
     for (const key of listIndexKeys(rule)) {
-      this.alertsByLeagueId.set(key, (this.alertsByLeagueId.get(key) ?? new Set<ActiveAlert>()).add(alert));
+      const leagueAlerts = this.alertsByLeagueId.get(key) ?? new Map<CompiledRule, ActiveAlert>();
+      this.alertsByLeagueId.set(key, leagueAlerts.set(alert.compiledRule, alert));
     }
   }
 

@@ -44,7 +44,7 @@ export async function loadEvaluatedMatch(
 ): Promise<EvaluatedMatch> {
   const form = getOnlyRow(
     await database.query<{ homeFormPoints: number | null; awayFormPoints: number | null }>(
-      `select ${FORM_SELECT_LIST} from matches where id = $1`,
+      { name: 'get-form-points', text: `select ${FORM_SELECT_LIST} from matches where id = $1` },
       [match.id],
     ),
   );

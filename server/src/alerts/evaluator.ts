@@ -1,7 +1,10 @@
+import { LRUCache } from 'lru-cache';
+import { LAST_MINUTE } from '../timeline/matchClock.js';
 import type { StatName, TeamSide } from '../timeline/timeline.js';
 import { getMeasure, type Measure } from './measures.js';
 import { METRICS } from './metrics.js';
 import { ONCE_PER_MATCH_COOLDOWN_MIN, type AlertRule, type Condition } from './schemas.js';
+import { SCORE_STATE_BITS } from './scoreStates.js';
 import type { SnapshotReader } from './snapshotReader.js';
 
 /** A condition as a range. `home` and `away` are the same measure unless the side is `either`. */
@@ -10,7 +13,10 @@ export interface CompiledCondition extends Record<TeamSide, Measure> {
   max: number;
 }
 
-export interface CompiledRule extends Omit<AlertRule, 'conditions'> {
+export interface CompiledRule extends Omit<AlertRule, 'conditions' | 'scoreState'> {
+  scoreStateBit: number;
+  /** With logic `all`, the first condition. It rejects most snapshots without a cache miss on `conditions`. */
+  requiredCondition: CompiledCondition | undefined;
   conditions: CompiledCondition[];
   hasEitherSide: boolean;
 }
@@ -26,14 +32,25 @@ function compileCondition(condition: Condition): CompiledCondition {
   };
 }
 
+/** Rules share equal conditions, so that a pass over many rules finds them in the CPU's cache. */
+const conditionsByJson = new LRUCache<string, CompiledCondition, Condition>({
+  max: 20_000,
+  memoMethod: (_json, _staleCondition, { context }) => compileCondition(context),
+});
+
 export function compileRule(rule: AlertRule): CompiledRule {
+  const conditions = rule.conditions.map(condition =>
+    conditionsByJson.memo(JSON.stringify(condition), { context: condition }),
+  );
   return {
-    conditions: rule.conditions.map(compileCondition),
+    // A half-time rule ignores its range; the caller evaluates it on the first half's last snapshot only.
+    minuteFrom: rule.halfTimeOnly ? 0 : rule.minuteFrom,
+    minuteTo: rule.halfTimeOnly ? LAST_MINUTE : rule.minuteTo,
+    scoreStateBit: SCORE_STATE_BITS[rule.scoreState],
+    requiredCondition: rule.logic === 'all' ? conditions[0] : undefined,
+    conditions,
     hasEitherSide: rule.conditions.some(condition => condition.side === 'either'),
     logic: rule.logic,
-    minuteFrom: rule.minuteFrom,
-    minuteTo: rule.minuteTo,
-    scoreState: rule.scoreState,
     leagueIds: rule.leagueIds,
     cooldownMin: rule.cooldownMin,
     halfTimeOnly: rule.halfTimeOnly,
@@ -49,24 +66,12 @@ export function isLeagueInScope({ leagueIds }: Pick<AlertRule, 'leagueIds'>, lea
   return leagueIds.length === 0 || leagueIds.includes(leagueId);
 }
 
-/** A half-time rule ignores its range; the caller evaluates it on the first half's last snapshot only. */
 export function isMinuteInRange(rule: CompiledRule, minute: number): boolean {
-  return rule.halfTimeOnly || (minute >= rule.minuteFrom && minute <= rule.minuteTo);
+  return minute >= rule.minuteFrom && minute <= rule.minuteTo;
 }
 
-export function isScoreStateMet({ scoreState }: CompiledRule, { homeLead, match }: SnapshotReader): boolean {
-  switch (scoreState) {
-    case 'any':
-      return true;
-    case 'level':
-      return homeLead === 0;
-    case 'homeLead':
-      return homeLead > 0;
-    case 'awayLead':
-      return homeLead < 0;
-    case 'favTrailing':
-      return (match.favourite === 'home' && homeLead < 0) || (match.favourite === 'away' && homeLead > 0);
-  }
+export function isScoreStateMet(rule: CompiledRule, reader: SnapshotReader): boolean {
+  return (rule.scoreStateBit & reader.scoreStateMask) !== 0;
 }
 
 export function isConditionMet(
@@ -79,6 +84,7 @@ export function isConditionMet(
 }
 
 function isLogicMet(rule: CompiledRule, reader: SnapshotReader, eitherTeam: TeamSide): boolean {
+  if (rule.requiredCondition && !isConditionMet(rule.requiredCondition, reader, eitherTeam)) return false;
   // With `any`, the first condition that is met decides; with `all`, the first that is not.
   const decidingResult = rule.logic === 'any';
   for (const condition of rule.conditions) {

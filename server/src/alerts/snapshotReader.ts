@@ -1,4 +1,5 @@
 import { computeMeasure, getHomeLead, type EvaluatedMatch, type Measure } from './measures.js';
+import { getScoreStateMask } from './scoreStates.js';
 
 let lastSnapshotId = 0;
 
@@ -7,6 +8,7 @@ export class SnapshotReader {
   index = 0;
   minute = 0;
   homeLead = NaN;
+  scoreStateMask = 0;
   /** Unique across readers, which share each measure's memo. */
   private snapshotId = 0;
 
@@ -22,6 +24,7 @@ export class SnapshotReader {
     this.index = index;
     this.minute = match.timeline.minutes[index] ?? 0;
     this.homeLead = getHomeLead(match.timeline, index);
+    this.scoreStateMask = getScoreStateMask(this.homeLead, match.favourite);
     this.snapshotId = ++lastSnapshotId;
   }
 

@@ -76,7 +76,10 @@ export function hasStarted(status: MatchStatus): boolean {
 
 export async function findStoredMatches(database: Queryable, matchIds: string[]): Promise<StoredMatch[]> {
   const { rows } = await database.query<StoredMatch>(
-    `select ${STORED_MATCH_SELECT_LIST} from matches where id = any($1)`,
+    {
+      name: 'find-stored-matches',
+      text: `select ${STORED_MATCH_SELECT_LIST} from matches where id = any($1)`,
+    },
     [matchIds],
   );
   return rows;

@@ -1,9 +1,34 @@
-import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
-import { text } from 'node:stream/consumers';
+import {
+  connect,
+  type ClientHttp2Session,
+  type ClientHttp2Stream,
+  type OutgoingHttpHeaders,
+} from 'node:http2';
 
 export interface Http2Response {
   status: number;
   body: string;
+}
+
+/** Uses a timer and events, because an AbortSignal and a stream iterator cost much CPU time per push. */
+function readResponse(stream: ClientHttp2Stream, timeoutMs: number): Promise<Http2Response> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => stream.destroy(new Error(`No response within timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    let status: number | undefined;
+    let body = '';
+    stream.setEncoding('utf8');
+    stream.on('response', headers => (status = headers[':status']));
+    stream.on('data', (chunk: string) => (body += chunk));
+    stream.on('error', reject);
+    stream.on('close', () => {
+      clearTimeout(timer);
+      if (status === undefined) reject(new Error('The gateway closed the stream without a response'));
+      else resolve({ status, body });
+    });
+  });
 }
 
 /** Sends POST requests over one long-lived connection, which is replaced after it closes or fails. */
@@ -22,14 +47,9 @@ export function createHttp2Client(origin: string, timeoutMs: number) {
 
   async function post(path: string, headers: OutgoingHttpHeaders, body: string): Promise<Http2Response> {
     const session = getSession();
-    const signal = AbortSignal.timeout(timeoutMs);
     try {
-      let status: number | undefined;
-      const stream = session.request({ ':method': 'POST', ':path': path, ...headers }, { signal });
-      stream.on('response', responseHeaders => (status = responseHeaders[':status']));
-      const responseBody = await text(stream.end(body));
-      if (status === undefined) throw new Error(`origin=${origin} closed the stream without a response`);
-      return { status, body: responseBody };
+      const stream = session.request({ ':method': 'POST', ':path': path, ...headers });
+      return await readResponse(stream.end(body), timeoutMs);
     } catch (error) {
       // A timeout can mean that the connection was dropped without notice.
       session.close();

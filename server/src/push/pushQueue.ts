@@ -36,7 +36,9 @@ export async function claimDuePushes(
   now: Date,
 ): Promise<ClaimedPush[]> {
   const { rows } = await database.query<ClaimedPush>(
-    `with due as materialized (
+    {
+      name: 'claim-due-pushes',
+      text: `with due as materialized (
        select id from pushes
         where match_id = $1 and state = 'pending' and next_attempt_at <= $2
         limit $3 for no key update skip locked
@@ -60,6 +62,7 @@ export async function claimDuePushes(
        join matches on matches.id = claimed.match_id
        join teams as home on home.id = home_id
        join teams as away on away.id = away_id`,
+    },
     [matchId, now, limit, CLAIM_SECONDS],
   );
   return rows;
@@ -71,12 +74,15 @@ export async function savePushAttempts(
   now: Date,
 ): Promise<void> {
   await database.query(
-    `update pushes
+    {
+      name: 'save-push-attempts',
+      text: `update pushes
         set state = attempt.state,
             sent_at = case when attempt.state = 'sent' then $2::timestamptz end,
             next_attempt_at = $2::timestamptz + make_interval(secs => coalesce(attempt."retryAfterSeconds", 0))
        from json_to_recordset($1) as attempt (id uuid, state text, "retryAfterSeconds" float8)
       where pushes.id = attempt.id`,
+    },
     [JSON.stringify(attempts), now],
   );
 }

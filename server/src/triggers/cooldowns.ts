@@ -42,10 +42,13 @@ export async function loadCooldownEnds(
   alerts: ActiveAlert[],
 ): Promise<CooldownEnds> {
   const { rows } = await database.query<MatchTime & { alertId: string; cooldownMin: number }>(
-    `select distinct on (alert_id)
+    {
+      name: 'find-last-triggers',
+      text: `select distinct on (alert_id)
             alert_id as "alertId", minute, added_minute as "addedMinute", cooldown_min as "cooldownMin"
        from triggers where match_id = $1 and alert_id = any($2)
       order by alert_id, minute desc, added_minute desc`,
+    },
     [matchId, alerts.map(alert => alert.id)],
   );
   const lastTriggers = new Map(rows.map(row => [row.alertId, row]));

@@ -1,7 +1,7 @@
 import type { ActiveAlert } from '../alerts/activeAlertCache.js';
 import { findMatchedTeam, getConditionResults } from '../alerts/conditionResults.js';
 import { loadEvaluatedMatch } from '../alerts/evaluatedMatches.js';
-import { isRuleMet } from '../alerts/evaluator.js';
+import { isRuleMet, type CompiledRule } from '../alerts/evaluator.js';
 import type { EvaluatedMatch } from '../alerts/measures.js';
 import { SnapshotReader } from '../alerts/snapshotReader.js';
 import type { Caches } from '../caches.js';
@@ -18,13 +18,13 @@ function canTrigger({ previous, current }: MatchChange): boolean {
   return isInPlay(current.match.status) || (wasInPlay && current.match.status === 'finished');
 }
 
-/** Returns a function that gives the snapshot at which this change evaluates an alert, if it does. */
+/** Returns a function that gives the snapshot at which this change evaluates a rule, if it does. */
 function createReaderLookup(match: EvaluatedMatch, { previous, current }: MatchChange) {
   const bringsHalfTime = current.match.hasReachedHalfTime && !previous?.match.hasReachedHalfTime;
   const halfTimeIndex = bringsHalfTime ? findHalfTimeIndex(match.timeline) : -1;
   const halfTimeReader = halfTimeIndex >= 0 ? new SnapshotReader(match, halfTimeIndex) : undefined;
   const newestReader = new SnapshotReader(match, getLastIndex(match.timeline));
-  return (alert: ActiveAlert) => (alert.compiledRule.halfTimeOnly ? halfTimeReader : newestReader);
+  return (rule: CompiledRule) => (rule.halfTimeOnly ? halfTimeReader : newestReader);
 }
 
 function createTrigger(
@@ -58,21 +58,24 @@ export async function fireAlerts(
   if (!timeline || !canTrigger(change)) return;
   const findReader = createReaderLookup(await loadEvaluatedMatch(transaction, match, timeline), change);
   const cooldownEnds = cooldownCache.getCooldownEnds(match.id);
-  const isCooldownOver = (alert: ActiveAlert, reader: SnapshotReader) =>
-    (timeline.playingMinutes[reader.index] ?? 0) >= (cooldownEnds.get(alert) ?? 0);
+  const isCooldownOver = (alert: ActiveAlert) => {
+    const playingMinute = timeline.playingMinutes[findReader(alert.compiledRule)?.index ?? 0] ?? 0;
+    return playingMinute >= (cooldownEnds.get(alert) ?? 0);
+  };
 
-  const candidates = activeAlertCache.filterLeagueAlerts(match.leagueId, alert => {
-    const reader = findReader(alert);
-    return reader !== undefined && isRuleMet(alert.compiledRule, reader) && isCooldownOver(alert, reader);
+  const metAlerts = activeAlertCache.filterLeagueAlerts(match.leagueId, rule => {
+    const reader = findReader(rule);
+    return reader !== undefined && isRuleMet(rule, reader);
   });
+  const candidates = metAlerts.filter(isCooldownOver);
   if (candidates.length === 0) return;
 
   for (const [alert, cooldownEnd] of await loadCooldownEnds(transaction, match.id, timeline, candidates)) {
     cooldownEnds.set(alert, cooldownEnd);
   }
-  const triggers = candidates.flatMap(alert => {
-    const reader = findReader(alert);
-    return reader && isCooldownOver(alert, reader) ? createTrigger(alert, reader, match) : [];
+  const triggers = candidates.filter(isCooldownOver).flatMap(alert => {
+    const reader = findReader(alert.compiledRule);
+    return reader ? createTrigger(alert, reader, match) : [];
   });
   const { deletedAlertIds } = await recordTriggers(transaction, match.id, triggers, now);
   for (const alertId of deletedAlertIds) activeAlertCache.removeAlert(alertId);

@@ -25,12 +25,15 @@ interface NewPush {
 /** Oldest alert first. The locks make a concurrent deletion of a user or an alert drop its trigger, not fail the update. */
 async function lockAlertOwners(transaction: Transaction, alertIds: string[]): Promise<AlertOwner[]> {
   const { rows } = await transaction.query<AlertOwner>(
-    `select alerts.id as "alertId", user_id as "userId",
+    {
+      name: 'lock-alert-owners',
+      text: `select alerts.id as "alertId", user_id as "userId",
             quiet_start as "quietStart", quiet_end as "quietEnd", time_zone as "timeZone"
        from users join alerts on user_id = users.id
       where alerts.id = any($1)
       order by sequence_number
         for key share of users, alerts`,
+    },
     [alertIds],
   );
   return rows;
