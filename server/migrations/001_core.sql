@@ -79,6 +79,10 @@ create index on matches (league_id, season);
 create index on matches (league_id, kickoff);
 create index on matches (home_id, kickoff);
 create index on matches (away_id, kickoff);
+create index matches_home_form_index on matches (home_id, league_id, kickoff) include (home_score, away_score)
+  where status = 'finished';
+create index matches_away_form_index on matches (away_id, league_id, kickoff) include (home_score, away_score)
+  where status = 'finished';
 create index matches_in_play_index on matches (kickoff) where status in ('live', 'ht');
 
 -- Points from a team's last 5 finished matches in a league before a kickoff; null with fewer.

@@ -3,7 +3,8 @@ import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { HttpSettings } from './config.js';
 import { handleError } from './errorHandler.js';
 import { NotFoundError } from './errors.js';
@@ -13,6 +14,14 @@ import { MAX_ID_LENGTH } from './schemas.js';
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 const IDLE_CONNECTION_CHECK_MS = 100;
+/** Much faster than the default, 6, for slightly larger bodies. */
+const GZIP_LEVEL = 3;
+
+/** Checks a response with the compiled schema. The type provider's serializer encodes, which zod cannot compile. */
+function createSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  let compiledSchema: z.ZodType | undefined;
+  return body => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(body));
+}
 
 /** Many clients send a JSON content type on every POST, also on one without a body. */
 function acceptEmptyJsonBodies(app: FastifyInstance): void {
@@ -56,7 +65,7 @@ export async function createServer(
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(createSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(request => {
     throw new NotFoundError(`No route for ${request.method} at this path`);
@@ -71,6 +80,6 @@ export async function createServer(
 
   await app.register(helmet);
   await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['gzip'] });
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: GZIP_LEVEL } });
   return app;
 }

@@ -11,9 +11,14 @@ function computeAverage(values: (number | null | undefined)[]): TeamMetrics['goa
 }
 
 function computeMeanPressure(values: Int16Array | undefined): number | undefined {
-  const knownValues = values?.filter(value => value !== UNKNOWN);
-  if (!knownValues?.length) return undefined;
-  return knownValues.reduce((total, value) => total + value, 0) / knownValues.length;
+  let sum = 0;
+  let knownCount = 0;
+  for (const value of values ?? []) {
+    if (value === UNKNOWN) continue;
+    sum += value;
+    knownCount++;
+  }
+  return knownCount > 0 ? sum / knownCount : undefined;
 }
 
 /** Each average covers only the matches for which its stat is known. */

@@ -8,17 +8,17 @@ import {
 import { getDayRange, getLocalDay } from './days.js';
 import { getLiveCutoff, getMatchGroup, isDataDelayed } from './freshness.js';
 import type { League, Match } from './schemas.js';
-import { STORED_MATCH_SELECT_LIST, type StoredMatch } from './storedMatch.js';
+import { SELECT_LIST_WITHOUT_EVENTS, type StoredMatch } from './storedMatch.js';
 import { getTeamJsonSql, toTeam, type TeamRow } from './teamIdentity.js';
 
-interface MatchRow extends StoredMatch, PredictionColumns {
+interface MatchRow extends Omit<StoredMatch, 'events'>, PredictionColumns {
   league: League;
   homeTeam: TeamRow;
   awayTeam: TeamRow;
 }
 
-const SELECT_MATCHES_SQL = `
-  select ${STORED_MATCH_SELECT_LIST}, ${PREDICTION_SELECT_LIST},
+const COLUMNS_AND_TABLES_SQL = `
+  ${SELECT_LIST_WITHOUT_EVENTS}, ${PREDICTION_SELECT_LIST},
          json_build_object('id', leagues.id, 'name', leagues.name, 'country', leagues.country) as league,
          ${getTeamJsonSql('home')} as "homeTeam", ${getTeamJsonSql('away')} as "awayTeam"
     from matches
@@ -68,7 +68,7 @@ export async function listDayMatches(
 ): Promise<Match[]> {
   const { start, end } = getDayRange(day, day, timeZone);
   const { rows } = await database.query<MatchRow>(
-    `${SELECT_MATCHES_SQL}
+    `select ${COLUMNS_AND_TABLES_SQL}
       where (matches.kickoff >= $2 and matches.kickoff < $3) or ($4 and ${IS_LIVE_SQL})
       order by matches.kickoff, matches.id`,
     [getLiveCutoff(now), start, end, day === getLocalDay(now, timeZone)],
@@ -78,7 +78,7 @@ export async function listDayMatches(
 
 export async function listMatchesById(database: Queryable, matchIds: string[], now: Date): Promise<Match[]> {
   const { rows } = await database.query<MatchRow>(
-    `${SELECT_MATCHES_SQL} where matches.id = any($1) order by matches.kickoff, matches.id`,
+    `select ${COLUMNS_AND_TABLES_SQL} where matches.id = any($1) order by matches.kickoff, matches.id`,
     [matchIds],
   );
   return rows.map(row => toMatch(row, now));
@@ -91,7 +91,10 @@ export interface MatchRecord {
 
 /** Throws NotFoundError for an unknown id. */
 export async function getMatchRecord(database: Queryable, matchId: string, now: Date): Promise<MatchRecord> {
-  const { rows } = await database.query<MatchRow>(`${SELECT_MATCHES_SQL} where matches.id = $1`, [matchId]);
+  const { rows } = await database.query<MatchRow & StoredMatch>(
+    `select matches.events, ${COLUMNS_AND_TABLES_SQL} where matches.id = $1`,
+    [matchId],
+  );
   const [row] = rows;
   if (!row) throw new NotFoundError(`No match with id=${matchId}`);
   return { match: toMatch(row, now), storedMatch: row };

@@ -52,14 +52,23 @@ const COLUMNS: Record<keyof StoredMatch, [name: string, type: string]> = {
   receivedAt: ['received_at', 'timestamptz'],
 };
 
-function joinColumns(format: (field: string, name: string, type: string) => string): string {
+function joinColumns(
+  format: (field: string, name: string, type: string) => string,
+  omittedField?: keyof StoredMatch,
+): string {
   return Object.entries(COLUMNS)
+    .filter(([field]) => field !== omittedField)
     .map(([field, [name, type]]) => format(field, name, type))
     .join(', ');
 }
 
+/** The events are most of a row, and lists do not show them. */
+export const SELECT_LIST_WITHOUT_EVENTS = joinColumns(
+  (field, name) => `matches.${name} as "${field}"`,
+  'events',
+);
 /** The select list that reads a StoredMatch from `matches`. */
-export const STORED_MATCH_SELECT_LIST = joinColumns((field, name) => `matches.${name} as "${field}"`);
+export const STORED_MATCH_SELECT_LIST = `${SELECT_LIST_WITHOUT_EVENTS}, matches.events`;
 
 const UPSERT_MATCHES_SQL = `
   insert into matches (${joinColumns((_, name) => name)})
