@@ -1,7 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, renderWithProviders } from '@ui/shared/testing/render';
 import { respondWithError } from '../../../../dev/fakeApi/fakeApi';
-import { buildMatch, FINISHED_FIELDS, SCHEDULED_FIELDS } from '../../../../dev/fakeApi/handlers/matches';
+import {
+  buildMatch,
+  FINISHED_FIELDS,
+  respondWithMatches,
+  SCHEDULED_FIELDS,
+} from '../../../../dev/fakeApi/handlers/matches';
 import {
   buildLivePrediction,
   buildRegeneration,
@@ -212,4 +217,22 @@ describe('Guru’s record', () => {
 
     expect(await screen.findByText('No record yet')).toBeOnTheScreen();
   });
+});
+
+test('the match list is refreshed after a regeneration', async () => {
+  const { user, fakeApi } = await renderApp({
+    handlers: [
+      respondWithMatches([buildMatch()]),
+      respondWithPredictions({}),
+      respondToRegenerate({ live: buildLivePrediction({ minute: 67 }) }),
+    ],
+  });
+  await user.press(await findButton(/^Arsenal 1, Man City 1/));
+  await user.press(await screen.findByRole('tab', { name: 'Guru Vision' }));
+  await user.press(await findButton('Regenerate'));
+  await screen.findByText('Made at 67′');
+
+  await user.press(await findButton('Back'));
+
+  await waitFor(() => expect(fakeApi.getRequests('GET', '/matches')).toHaveLength(2));
 });
