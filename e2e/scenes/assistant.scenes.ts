@@ -4,7 +4,8 @@ import { expect, scene } from '../support/scene';
 
 async function openChat(page, user, questions: string[]) {
   const { matches } = await user.request('GET', '/matches?status=live');
-  const match = matches.find(({ status, minute }) => status === 'live' && minute > 55) ?? matches[0];
+  // The match nearest to the hour has plenty of stats, and does not end during the scene.
+  const [match] = matches.sort((a, b) => Math.abs(a.minute - 60) - Math.abs(b.minute - 60));
   for (const text of questions) await user.request('POST', `/matches/${match.id}/chat`, { text });
   await page.goto(`/matches/${match.id}?tab=askGuru`);
   await expect(page.getByText(/left today|See plans/)).toBeVisible();

@@ -8,7 +8,8 @@ const NO_SAMPLE = { count: 0, total: 0 };
 scene.beforeEach(async ({ page, signIn }) => {
   const user = await signIn();
   const { matches } = await user.request('GET', '/matches?status=live');
-  await page.goto(`/matches/${matches[0].id}`);
+  const pricedMatch = matches.find(match => match.marketHome !== null) ?? matches[0];
+  await page.goto(`/matches/${pricedMatch.id}`);
 });
 
 scene('head-to-head', async ({ page, capture }) => {

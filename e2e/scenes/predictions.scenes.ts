@@ -40,13 +40,14 @@ scene('Regenerate states', async ({ page, signIn, fakeApi, capture }) => {
     respondWithError('POST', '/matches/{id}/regenerate', { status: 503, code: 'guru_busy' }),
   );
   const regenerations = [
-    buildRegeneration({ state: 'locked', limit: 0, usedCount: 0 }),
-    buildRegeneration({ state: 'limitReached', usedCount: 5 }),
-    buildRegeneration({ state: 'available' }),
-  ];
-  for (const regeneration of regenerations) {
+    [buildRegeneration({ state: 'locked', limit: 0, usedCount: 0 }), /See plans/],
+    [buildRegeneration({ state: 'limitReached', usedCount: 5 }), /No regenerations left/],
+    [buildRegeneration({ state: 'available' }), /Regenerate$/],
+  ] as const;
+  for (const [regeneration, expectedText] of regenerations) {
     fakeApi.addHandlers(respondWithPredictions({ regeneration }));
     await page.goto(getTabPath());
+    await expect(button).toHaveText(expectedText);
     await capture(`regenerate-${regeneration.state}`, { scrollTo: button });
   }
 

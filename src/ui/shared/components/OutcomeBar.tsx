@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { countNameLines } from '../format/names';
 import { DENSE_FONT_SCALE, spacing, type ColorValue, type SeriesColors } from '../theme';
 import { AppText } from './AppText';
 import { SplitBar } from './SplitBar';
@@ -25,7 +26,7 @@ export function OutcomeBar({ home, draw, away, colors, formatValue = String }: O
         weight="medium"
         color="textSecondary"
         align={align}
-        numberOfLines={2}
+        numberOfLines={countNameLines(label)}
         maxFontSizeMultiplier={DENSE_FONT_SCALE}
       >
         {label}

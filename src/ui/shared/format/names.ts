@@ -1,7 +1,7 @@
-const MAX_WRAPPING_WORD_LENGTH = 10;
+const DEFAULT_LINE_LENGTH = 10;
 
-/** The `numberOfLines` of a team name in a narrow column: 1 when a second line could split its first word. */
-export function countNameLines(name: string): number {
+/** The `numberOfLines` of a team name in a column of `lineLength` characters: 1 when its first word would split. */
+export function countNameLines(name: string, lineLength = DEFAULT_LINE_LENGTH): number {
   const firstWordLength = name.indexOf(' ');
-  return firstWordLength > 0 && firstWordLength <= MAX_WRAPPING_WORD_LENGTH ? 2 : 1;
+  return firstWordLength > 0 && firstWordLength <= lineLength ? 2 : 1;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Match, MatchEvent, Team } from '@data/api/generated/types.gen';
 import { describeEvents, type DescribedEvent } from '@domain/matchEvents';
 import { hasKickedOff, useMatchStatus } from '@ui/features/matches';
@@ -15,6 +15,8 @@ import { countNameLines } from '@ui/shared/format/names';
 import { COMPACT_FONT_SCALE, durationsMs, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
 
 const MAX_SCORER_LINE_COUNT = 3;
+/** A team's column holds about one character of its name for this many points of window width. */
+const WINDOW_WIDTH_PER_CHARACTER = 29;
 const LEADING_INITIAL_PATTERN = /^\S\. /;
 
 function formatHeadline(match: Match): string {
@@ -77,6 +79,8 @@ function StatusBadge({ match }: { match: Match }) {
 
 function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
   const { t } = useTranslation();
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, COMPACT_FONT_SCALE);
   const shownGoals = goals.length > MAX_SCORER_LINE_COUNT ? goals.slice(0, MAX_SCORER_LINE_COUNT - 1) : goals;
   const textProps = {
     variant: 'caption',
@@ -89,7 +93,7 @@ function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
       <AppText
         variant="subheading"
         align="center"
-        numberOfLines={countNameLines(team.name)}
+        numberOfLines={countNameLines(team.name, width / fontScale / WINDOW_WIDTH_PER_CHARACTER)}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.teamName}
       >
