@@ -4,7 +4,7 @@ import { loadAnswerContext } from '../../src/assistant/answers/context.js';
 import { parseQuestion } from '../../src/assistant/questions/parseQuestion.js';
 import trainingQuestions from '../../src/assistant/questions/trainingQuestions.json' with { type: 'json' };
 import { getMatchRecord } from '../../src/matches/queries.js';
-import { sendUpdate } from '../support/feed.js';
+import { createSnapshot, sendUpdate } from '../support/feed.js';
 import { createMatchAt, startChat } from './support.js';
 
 const readBoldPercent = (text: string) => Number(/\*\*(\d+)%/.exec(text)[1]);
@@ -41,6 +41,12 @@ test.each([
   const { ask } = await startChat();
 
   expect((await ask(question)).text).toContain(expectedText);
+});
+
+test('deep in stoppage time, no goal rate is quoted', async () => {
+  const { ask } = await startChat({ snapshots: [createSnapshot('90+6')] });
+
+  expect((await ask('will there be more goals')).text).toContain('I don’t expect another goal');
 });
 
 test('an incomplete event list is not read as no goals', async () => {

@@ -54,10 +54,15 @@ function findThreshold(text: string): { minCount: number; isUnder: boolean } | u
   };
 }
 
+/** Below this, each side's share would read as 0.0 or 0.1. */
+const MIN_QUOTED_GOAL_RATE = 0.15;
+
 function describeGoalRate({ state, names }: AnswerContext, { rates }: ScoreDistribution): string {
   const split = `${rates.home.toFixed(1)} for ${names.home} and ${rates.away.toFixed(1)} for ${names.away}`;
   if (!state) return `I expect about ${getSum(rates).toFixed(1)} goals: ${split}.`;
-  return `${capitalize(describeTimeLeft(state))}, I expect ${getSum(rates).toFixed(1)} more goals: ${split}.`;
+  const timeLeft = capitalize(describeTimeLeft(state));
+  if (getSum(rates) < MIN_QUOTED_GOAL_RATE) return `${timeLeft}, I don’t expect another goal.`;
+  return `${timeLeft}, I expect ${getSum(rates).toFixed(1)} more goals: ${split}.`;
 }
 
 /** The goals expected between two minutes are the difference between those remaining at each. */
