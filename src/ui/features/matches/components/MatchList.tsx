@@ -17,6 +17,8 @@ type Item = MatchListItem<Match>;
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Item>);
 
 const BACK_TO_TOP_CLEARANCE = 64;
+// During a fast drag FlashList mounts the rows that lie ahead, and by default keeps them all afterwards.
+const MAX_SPARE_ROW_COUNT = 10;
 // FlashList chooses the sticky header in JavaScript, so its offset is driven there too and the two stay in step.
 const STICKY_HEADER_CONFIG = { useNativeDriver: false };
 // Near the top, a match that goes live comes into view. Further down, the rows on screen stay in place.
@@ -110,6 +112,7 @@ export function MatchList(props: MatchListProps) {
             renderItem={renderItem}
             keyExtractor={getItemKey}
             getItemType={getItemType}
+            maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
             stickyHeaderIndices={groupIndices}
             stickyHeaderConfig={STICKY_HEADER_CONFIG}
             maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
