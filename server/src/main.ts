@@ -1,13 +1,9 @@
-import { buildApp } from './app.js';
+import { runApiProcess } from './apiProcess.js';
 import { runCommand } from './commands/runCommand.js';
 import { parseConfig, serverConfigSchema } from './config.js';
-import { registerShutdown } from './processes.js';
 import { createServices } from './services.js';
 
-await runCommand(async () => {
+await runCommand(() => {
   const config = parseConfig(serverConfigSchema, process.env);
-  const services = createServices(config);
-  const app = await buildApp(services);
-  registerShutdown(services, () => app.close());
-  await app.listen({ host: config.HOST, port: config.PORT });
+  return runApiProcess(createServices(config), { host: config.HOST, port: config.PORT });
 });

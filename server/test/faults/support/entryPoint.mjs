@@ -1,7 +1,8 @@
 // The production build, except that its push and store clients call the loopback stand-ins.
+import { runApiProcess } from '../../../dist/apiProcess.js';
 import { createPlayStoreClient } from '../../../dist/billing/playStoreClient.js';
 import { parseConfig, serverConfigSchema } from '../../../dist/config.js';
-import { runApiProcess, runWorkerProcess } from '../../../dist/processes.js';
+import { runWorkerProcess } from '../../../dist/processes.js';
 import { createChannelRouter } from '../../../dist/push/channelRouter.js';
 import { addCircuitBreaker } from '../../../dist/push/circuitBreaker.js';
 import { createFcmChannel } from '../../../dist/push/fcmChannel.js';
