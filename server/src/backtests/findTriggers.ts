@@ -3,7 +3,7 @@ import type { EvaluatedMatch } from '../alerts/measures.js';
 import { METRICS } from '../alerts/metrics.js';
 import type { AlertRule, Condition } from '../alerts/schemas.js';
 import { SnapshotReader } from '../alerts/snapshotReader.js';
-import { findHalfTimeIndex, UNKNOWN, type StatName, type Timeline } from '../timeline/timeline.js';
+import { findHalfTimeIndex, hasKnownValue, type Timeline } from '../timeline/timeline.js';
 
 /** The snapshots at which `rule` is evaluated: `startIndex` up to, but without, `endIndex`. */
 export function getEvaluatedRange(
@@ -55,11 +55,6 @@ export function findTriggerIndexes(rule: CompiledRule, match: EvaluatedMatch): n
   return findTriggerIndexesPerRule([rule], match)[0] ?? [];
 }
 
-function hasStat({ stats }: Timeline, name: StatName): boolean {
-  const isKnown = (value: number) => value !== UNKNOWN;
-  return stats[name].home.some(isKnown) || stats[name].away.some(isKnown);
-}
-
 function hasFormData(side: Condition['side'], { home, away }: EvaluatedMatch['formPoints']): boolean {
   if (side === 'home') return home !== null;
   if (side === 'away') return away !== null;
@@ -70,14 +65,14 @@ function hasConditionData(
   { metric, side, relativeToOpponent }: Condition,
   { timeline, formPoints }: EvaluatedMatch,
 ): boolean {
-  if ((side === 'leading' || side === 'trailing') && !hasStat(timeline, 'goals')) return false;
+  if ((side === 'leading' || side === 'trailing') && !hasKnownValue(timeline.stats.goals)) return false;
   if (metric === 'formPoints') return hasFormData(relativeToOpponent ? 'total' : side, formPoints);
-  return METRICS[metric].stats.every(name => hasStat(timeline, name));
+  return METRICS[metric].stats.every(name => hasKnownValue(timeline.stats[name]));
 }
 
 /** With logic `any`, the data of one condition is enough, as it is for a live alert. */
 export function hasRuleData(rule: AlertRule, match: EvaluatedMatch): boolean {
-  if (rule.scoreState !== 'any' && !hasStat(match.timeline, 'goals')) return false;
+  if (rule.scoreState !== 'any' && !hasKnownValue(match.timeline.stats.goals)) return false;
   const hasData = (condition: Condition) => hasConditionData(condition, match);
   return rule.logic === 'all' ? rule.conditions.every(hasData) : rule.conditions.some(hasData);
 }

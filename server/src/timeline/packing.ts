@@ -2,7 +2,7 @@ import { computePlayingMinutes } from './matchClock.js';
 import {
   createStats,
   getUnknownSeries,
-  UNKNOWN,
+  hasKnownValue,
   type StatName,
   type StatSeries,
   type Timeline,
@@ -32,9 +32,8 @@ export function packClock({ minutes, addedMinutes }: Timeline): Buffer {
 }
 
 /** Returns null for a stat that is unknown throughout. */
-export function packSeries({ home, away }: StatSeries): Buffer | null {
-  const isKnown = (value: number) => value !== UNKNOWN;
-  return home.some(isKnown) || away.some(isKnown) ? packPair(home, away) : null;
+export function packSeries(series: StatSeries): Buffer | null {
+  return hasKnownValue(series) ? packPair(series.home, series.away) : null;
 }
 
 /** A stat that `packed` lacks is unknown, so a query may select only the stats that it needs. */

@@ -50,6 +50,11 @@ export function getUnknownSeries(length: number): StatSeries {
   return series;
 }
 
+export function hasKnownValue({ home, away }: StatSeries): boolean {
+  const isKnown = (value: number) => value !== UNKNOWN;
+  return home.some(isKnown) || away.some(isKnown);
+}
+
 export function createStats(getSeries: (name: StatName) => StatSeries): Timeline['stats'] {
   const stats: Partial<Timeline['stats']> = {};
   for (const name of STAT_NAMES) stats[name] = getSeries(name);
