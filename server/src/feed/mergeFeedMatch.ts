@@ -5,6 +5,7 @@ import { buildTimeline, getSideStats, listSnapshots, orderSnapshots } from '../t
 import { compareMatchTimes, HALF_TIME_MINUTE } from '../timeline/matchClock.js';
 import { getLastIndex, type Snapshot } from '../timeline/timeline.js';
 import type { MatchState } from './matchUpdate.js';
+import { isReplay } from './replayedMatches.js';
 import type { FeedMatch } from './schemas.js';
 
 function isOutdated(update: FeedMatch, stored: StoredMatch): boolean {
@@ -58,8 +59,8 @@ export function mergeFeedMatch(
 ): MatchState | undefined {
   if (previous && isOutdated(update, previous.match)) return undefined;
 
-  // A rescheduled match starts again from no play.
-  const played = update.status === 'scheduled' ? undefined : previous;
+  const startsAgain = update.status === 'scheduled' || (previous && isReplay(update, previous.match));
+  const played = startsAgain ? undefined : previous;
   const snapshots = update.status === 'scheduled' ? [] : mergeSnapshots(update, played);
   const newest = snapshots.at(-1);
   const timeline = newest && buildTimeline(snapshots);

@@ -11,6 +11,7 @@ import type { MatchChange, MatchState, MatchUpdate } from './matchUpdate.js';
 import { mergeFeedMatch } from './mergeFeedMatch.js';
 import { mergeResultRecord } from './mergeResultRecord.js';
 import { saveParticipants } from './participants.js';
+import { deleteEarlierPlay } from './replayedMatches.js';
 
 /** Serializes the writers of each match until the transaction ends, whether or not its row exists yet. */
 export async function lockMatches(transaction: Transaction, matchIds: string[]): Promise<void> {
@@ -128,6 +129,7 @@ export async function saveChangedMatches(transaction: Transaction, changes: Matc
     changes.map(change => change.update),
   );
   await adoptFeedIds(transaction, changes);
+  await deleteEarlierPlay(transaction, changes);
   await saveStoredMatches(
     transaction,
     getLastChangePerMatch(changes).map(change => change.current.match),

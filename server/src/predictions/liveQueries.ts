@@ -54,7 +54,3 @@ export async function insertLivePrediction(
     [matchId, userId, cause, state, content, now],
   );
 }
-
-export async function deleteLivePredictions(database: Queryable, matchId: string): Promise<void> {
-  await database.query('delete from live_predictions where match_id = $1', [matchId]);
-}

@@ -7,7 +7,7 @@ import { createPrediction } from './createPrediction.js';
 import { getCurrentState } from './currentState.js';
 import type { TeamNames } from './factors.js';
 import { forecastFixture, markLeaguesStale } from './leagueModels.js';
-import { deleteLivePredictions, findSharedState, insertLivePrediction } from './liveQueries.js';
+import { findSharedState, insertLivePrediction } from './liveQueries.js';
 import type { Forecast } from './model/forecast.js';
 import type { MatchState } from './model/matchState.js';
 import type { SidePair } from './model/outcomes.js';
@@ -88,10 +88,7 @@ export async function updateMatchPredictions(
   change: MatchChange,
   now: Date,
 ): Promise<void> {
-  const { previous, current } = change;
-  const isRescheduled =
-    previous && previous.match.status !== 'scheduled' && current.match.status === 'scheduled';
-  if (isRescheduled) await deleteLivePredictions(transaction, current.match.id);
+  const { current } = change;
   const forecast = await ensureForecast(transaction, change, now);
   if (!forecast) return;
   if (current.timeline)
