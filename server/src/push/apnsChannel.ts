@@ -52,7 +52,9 @@ export function createApnsChannel(options: ApnsOptions): PushChannel {
 
   return async function sendToApns(deviceToken, message) {
     // The token comes from a client and becomes part of the request path.
-    if (!DEVICE_TOKEN_PATTERN.test(deviceToken)) return { outcome: 'deviceGone' };
+    if (!DEVICE_TOKEN_PATTERN.test(deviceToken)) {
+      return { outcome: 'deviceGone', reason: 'deviceToken is not hexadecimal' };
+    }
 
     const providerToken = getProviderToken();
     const headers = {
@@ -82,8 +84,8 @@ function buildPayload({ title, body, matchId, triggerId }: PushMessage): string 
 }
 
 function classifyError(status: number, apnsReason: string): PushResult {
-  if (DEVICE_GONE_REASONS.includes(apnsReason)) return { outcome: 'deviceGone' };
-  const isTransient = status === 429 || status >= 500 || RETRY_REASONS.includes(apnsReason);
   const reason = `APNs answered status=${status}, reason=${apnsReason}`;
+  if (DEVICE_GONE_REASONS.includes(apnsReason)) return { outcome: 'deviceGone', reason };
+  const isTransient = status === 429 || status >= 500 || RETRY_REASONS.includes(apnsReason);
   return { outcome: isTransient ? 'retry' : 'failed', reason };
 }

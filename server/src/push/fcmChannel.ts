@@ -66,9 +66,8 @@ function buildPayload(deviceToken: string, message: PushMessage, now: Date): str
 
 function classifyError({ status, headers }: Response, body: string): PushResult {
   const { error } = errorBodySchema.parse(parseErrorBody(body));
-  if (error.details.some(isDeviceTokenError)) return { outcome: 'deviceGone' };
-
   const reason = `FCM answered status=${status}: ${error.message}`;
+  if (error.details.some(isDeviceTokenError)) return { outcome: 'deviceGone', reason };
   if (status !== 429 && status < 500) return { outcome: 'failed', reason };
 
   const defaultSeconds = status === 429 ? QUOTA_RETRY_SECONDS : SERVER_ERROR_RETRY_SECONDS;

@@ -37,7 +37,8 @@ export function createHttp2Client(origin: string, timeoutMs: number) {
 
   function getSession(): ClientHttp2Session {
     if (currentSession && !currentSession.closed && !currentSession.destroyed) return currentSession;
-    currentSession = connect(origin);
+    // APNs permits one stream until the first request is authenticated; Node's default assumes 100.
+    currentSession = connect(origin, { peerMaxConcurrentStreams: 1 });
     // Each open request receives the same error.
     currentSession.on('error', () => undefined);
     // An idle connection must not keep the process alive at shutdown.

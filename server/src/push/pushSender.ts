@@ -11,7 +11,7 @@ export interface PushMessage {
 
 export type PushResult =
   | { outcome: 'sent' }
-  | { outcome: 'deviceGone' }
+  | { outcome: 'deviceGone'; reason: string }
   | { outcome: 'retry'; reason: string; retryAfterSeconds?: number }
   | { outcome: 'failed'; reason: string };
 
