@@ -24,13 +24,14 @@ const OUTAGE_GRACE_MS = 24 * 60 * MINUTE_MS;
 
 async function recordFailedCheck({ database, clock }: Services, due: DueSubscription): Promise<void> {
   const now = clock.now();
-  const graceEnd = new Date(Number(due.expiresAt) + OUTAGE_GRACE_MS);
-  const isOverdue = graceEnd <= now;
-  const retryAt = new Date(now.getTime() + 2 ** due.failedCheckCount * MINUTE_MS);
-  const finalCheckAt = isOverdue ? null : graceEnd;
+  const graceEndMs = Number(due.expiresAt) + OUTAGE_GRACE_MS;
+  const isOverdue = graceEndMs <= now.getTime();
+  const retryMs =
+    due.failedCheckCount < MAX_RETRY_COUNT ? now.getTime() + 2 ** due.failedCheckCount * MINUTE_MS : Infinity;
+  const nextCheckMs = isOverdue ? retryMs : Math.min(retryMs, graceEndMs);
+  const nextCheckAt = Number.isFinite(nextCheckMs) ? new Date(nextCheckMs) : null;
   await runInTransaction(database, async transaction => {
     await lockUserTier(transaction, due.userId);
-    const nextCheckAt = due.failedCheckCount < MAX_RETRY_COUNT ? retryAt : finalCheckAt;
     await scheduleCheck(transaction, due, nextCheckAt, due.failedCheckCount + 1);
     if (!isOverdue) return;
     await endSubscription(transaction, due);

@@ -117,6 +117,16 @@ describe('expiry', () => {
 
     expect(await getTier(user)).toBe(expectedTier);
   });
+
+  test('growing retry delays do not extend a plan beyond those 24 hours', async () => {
+    const { user, playStore, buyOnPlay, checkSubscriptionsAt } = await buildBillingApp();
+    await buyOnPlay('token');
+    playStore.fault.current = 503;
+
+    for (let hour = 0; hour <= 24; hour++) await checkSubscriptionsAt(PLAY_EXPIRY, hour * 60);
+
+    expect(await getTier(user)).toBe('free');
+  });
 });
 
 describe('downgrade', () => {
