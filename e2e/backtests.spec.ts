@@ -58,7 +58,7 @@ test('applying a tip and saving changes the alert', async ({ page, signIn }) => 
   await page.getByRole('button', { name: 'Apply tip' }).click();
   await page.getByRole('button', { name: 'Save alert' }).click();
 
-  await expect(page.getByText('The match has 9 or more corners · 60′–80′')).toBeVisible();
+  await expect(page.getByText('Total corners ≥ 9 · 60′–80′')).toBeVisible();
 });
 
 test('a tip applied to the builder’s draft shows in the builder', async ({ page, signIn }) => {
@@ -86,5 +86,5 @@ test('an example trigger opens the replay at its minute', async ({ page, signIn 
   await page.getByRole('button', { name: /^Arsenal 0–0 Chelsea/ }).click();
 
   await expect(page.getByText('Fires at 64′')).toBeVisible();
-  await expect(page.getByRole('img', { name: /8 or more corners: met in 27 of 90 minutes/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /Total corners ≥ 8: met in 27 of 90 minutes/ })).toBeVisible();
 });

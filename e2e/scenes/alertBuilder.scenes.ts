@@ -33,7 +33,7 @@ scene('alert builder, live matches', async ({ page, signIn, capture }) => {
   await signIn();
   await page.goto('/alerts/builder');
   await page.getByRole('textbox', { name: 'Value' }).fill('1');
-  await expect(page.getByText('1 or more corners')).toBeVisible();
+  await expect(page.getByText('Total corners ≥ 1')).toBeVisible();
   await page.getByRole('button', { name: /live match(es)? meets? this now/ }).click();
   await capture('builder-live-matches');
 });

@@ -12,20 +12,20 @@ function buildLastTrigger(home: string, away: string, minuteCount: number) {
 
 const buildAlerts = () => [
   buildAlert({
-    summary: 'A team has pressure of 70 or more, and the match has 8 or more corners · 60′–85′',
+    summary: 'Pressure ≥ 70, total corners ≥ 8 and team shots on target +2 in 10 min · 60′–85′',
     lastTrigger: buildLastTrigger('Arsenal', 'Man City', 1),
     recentTriggerCount: 3,
   }),
   buildAlert({
     id: buildId(2),
     name: 'Favourite in trouble',
-    summary: 'The match has 15 or more shots · favourite trailing · 70′–90′',
+    summary: 'Total shots ≥ 15 · favourite trailing · 70′–90′',
     lastTrigger: buildLastTrigger('Tottenham', 'Man United', 80),
   }),
   buildAlert({
     id: buildId(3),
     name: 'Heated first half',
-    summary: 'The match has 4 or more cards or 16 or more fouls · 0′–45′',
+    summary: 'Total cards ≥ 4 or total fouls ≥ 16 · 0′–45′',
     active: false,
     lastTrigger: buildLastTrigger('Lazio', 'Roma', 10_000),
   }),

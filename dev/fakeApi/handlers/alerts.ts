@@ -12,7 +12,7 @@ const RULE: Api.AlertRule = {
   halfTimeOnly: false,
 };
 
-const SUMMARY = 'A team has pressure of 70 or more · from 60′';
+const SUMMARY = 'Pressure ≥ 70 · from 60′';
 
 /** A valid UUID that ends in `serialNumber`. */
 export function buildId(serialNumber: number): string {

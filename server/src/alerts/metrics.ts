@@ -25,28 +25,22 @@ interface MetricDefinition {
   /** The metric is the sum of these stats. */
   stats: [] | [StatName] | [StatName, StatName];
   label: string;
-  singularLabel?: string;
 }
 
 export const METRICS: Record<Metric, MetricDefinition> = {
-  goals: { kind: 'count', stats: ['goals'], label: 'goals', singularLabel: 'goal' },
-  shotsOn: { kind: 'count', stats: ['shotsOn'], label: 'shots on target', singularLabel: 'shot on target' },
-  shots: { kind: 'count', stats: ['shotsOn', 'shotsOff'], label: 'shots', singularLabel: 'shot' },
-  attacks: { kind: 'count', stats: ['attacks'], label: 'attacks', singularLabel: 'attack' },
-  dangerousAttacks: {
-    kind: 'count',
-    stats: ['dangerousAttacks'],
-    label: 'dangerous attacks',
-    singularLabel: 'dangerous attack',
-  },
-  corners: { kind: 'count', stats: ['corners'], label: 'corners', singularLabel: 'corner' },
-  cards: { kind: 'count', stats: ['yellow', 'red'], label: 'cards', singularLabel: 'card' },
-  redCards: { kind: 'count', stats: ['red'], label: 'red cards', singularLabel: 'red card' },
-  fouls: { kind: 'count', stats: ['fouls'], label: 'fouls', singularLabel: 'foul' },
-  saves: { kind: 'count', stats: ['saves'], label: 'saves', singularLabel: 'save' },
+  goals: { kind: 'count', stats: ['goals'], label: 'goals' },
+  shotsOn: { kind: 'count', stats: ['shotsOn'], label: 'shots on target' },
+  shots: { kind: 'count', stats: ['shotsOn', 'shotsOff'], label: 'shots' },
+  attacks: { kind: 'count', stats: ['attacks'], label: 'attacks' },
+  dangerousAttacks: { kind: 'count', stats: ['dangerousAttacks'], label: 'dangerous attacks' },
+  corners: { kind: 'count', stats: ['corners'], label: 'corners' },
+  cards: { kind: 'count', stats: ['yellow', 'red'], label: 'cards' },
+  redCards: { kind: 'count', stats: ['red'], label: 'red cards' },
+  fouls: { kind: 'count', stats: ['fouls'], label: 'fouls' },
+  saves: { kind: 'count', stats: ['saves'], label: 'saves' },
   pressure: { kind: 'intensity', stats: ['pressure'], label: 'pressure' },
   momentum: { kind: 'intensity', stats: ['momentum'], label: 'momentum' },
   possession: { kind: 'percentage', stats: ['possession'], label: 'possession' },
   winProbability: { kind: 'percentage', stats: ['winProbability'], label: 'win probability' },
-  formPoints: { kind: 'form', stats: [], label: 'form points', singularLabel: 'form point' },
+  formPoints: { kind: 'form', stats: [], label: 'form points' },
 };

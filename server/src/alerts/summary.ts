@@ -9,16 +9,18 @@ export const summaryPartSchema = z
   .meta({ id: 'SummaryPart' });
 type SummaryPart = z.output<typeof summaryPartSchema>;
 
-const SUBJECTS: Record<Condition['side'], string> = {
-  home: 'the home team',
-  away: 'the away team',
-  either: 'a team',
-  total: 'the match',
-  favourite: 'the favourite',
-  underdog: 'the underdog',
-  leading: 'the leading team',
-  trailing: 'the trailing team',
+const SIDE_PREFIXES: Record<Condition['side'], string> = {
+  home: 'home ',
+  away: 'away ',
+  either: 'team ',
+  total: 'total ',
+  favourite: 'favourite’s ',
+  underdog: 'underdog’s ',
+  leading: 'leading team’s ',
+  trailing: 'trailing team’s ',
 };
+
+const OPERATOR_SYMBOLS = { gte: '≥', lte: '≤', eq: '=' };
 
 const SCORE_STATE_LABELS: Record<AlertRule['scoreState'], string> = {
   any: 'any score',
@@ -28,43 +30,32 @@ const SCORE_STATE_LABELS: Record<AlertRule['scoreState'], string> = {
   favTrailing: 'favourite trailing',
 };
 
-function describeBound({ metric, op, value }: Condition): string {
-  const isPercentage = METRICS[metric].kind === 'percentage';
-  if (op === 'deltaGte') return `${value}${isPercentage ? ' points' : ''} or more`;
-  const amount = `${value}${isPercentage ? '%' : ''}`;
-  if (op === 'eq') return `exactly ${amount}`;
-  return op === 'gte' ? `${amount} or more` : `${amount} or less`;
+/** A level such as pressure is one team's unless stated, and its `total` is not a sum. */
+function getSidePrefix({ metric, side }: Condition): string {
+  if (METRICS[metric].kind === 'count' || METRICS[metric].kind === 'form') return SIDE_PREFIXES[side];
+  if (side === 'either') return '';
+  return side === 'total' ? 'match ' : SIDE_PREFIXES[side];
 }
 
-function describeCount({ metric, op, value, relativeToOpponent }: Condition): string {
-  const { label, singularLabel = label } = METRICS[metric];
-  const noun = value === 1 ? singularLabel : label;
-  if (relativeToOpponent) {
-    const qualifier = op === 'eq' ? 'exactly' : op === 'lte' ? 'at most' : 'at least';
-    return value === 0
-      ? `${qualifier} as many ${label} as the opponent`
-      : `${qualifier} ${value} more ${noun} than the opponent`;
-  }
-  if (op === 'gte') return `${value} or more ${label}`;
-  if (value === 0) return `no ${label}`;
-  return op === 'eq' ? `exactly ${value} ${noun}` : `${value} or fewer ${label}`;
-}
-
-/** Completes "the match has ..." or "a team has ...". */
-export function describeCondition(condition: Condition): string {
-  const { metric, op, windowMin, relativeToOpponent } = condition;
+function describeComparison({ metric, op, value, windowMin, relativeToOpponent }: Condition): string {
   const { kind, label } = METRICS[metric];
-  if (op === 'deltaGte') {
-    return `${relativeToOpponent ? `its lead in ${label}` : label} up by ${describeBound(condition)} in ${windowMin} min`;
-  }
-  const window = windowMin ? ` in the last ${windowMin} min` : '';
-  if (kind === 'count' || kind === 'form') return `${describeCount(condition)}${window}`;
-  const quantity = windowMin ? `average ${label}` : label;
-  return `${relativeToOpponent ? `a lead in ${quantity}` : quantity} of ${describeBound(condition)}${window}`;
+  const difference = kind === 'percentage' ? `${value} points` : `${value}`;
+  const window = windowMin ? ` in ${windowMin} min` : '';
+  if (op === 'deltaGte') return `${relativeToOpponent ? 'lead in ' : ''}${label} +${difference}${window}`;
+
+  const quantity = windowMin && kind !== 'count' ? `average ${label}` : label;
+  const absoluteBound = kind === 'percentage' ? `${value}%` : `${value}`;
+  const relativeBound = value === 0 ? 'opponent’s' : `opponent’s + ${difference}`;
+  return `${quantity} ${OPERATOR_SYMBOLS[op]} ${relativeToOpponent ? relativeBound : absoluteBound}${window}`;
+}
+
+/** Such as "total corners ≥ 8". */
+export function describeCondition(condition: Condition): string {
+  return getSidePrefix(condition) + describeComparison(condition);
 }
 
 export function getConditionLabel(condition: Condition): string {
-  return capitalize(`${SUBJECTS[condition.side]} has ${describeCondition(condition)}`);
+  return capitalize(describeCondition(condition));
 }
 
 export function getScoreStateLabel(scoreState: AlertRule['scoreState']): string {
@@ -88,21 +79,16 @@ function listQualifiers(rule: AlertRule): string[] {
   ].filter(qualifier => typeof qualifier === 'string');
 }
 
-/** The one wording of a rule, split where the builder emphasizes it. Conditions are grouped by side. */
+/** The one wording of a rule, split where the builder emphasizes it.  */
 export function getSummaryParts(rule: AlertRule): SummaryPart[] {
   const conjunction = rule.logic === 'all' ? 'and' : 'or';
   const parts: SummaryPart[] = [];
   const addPart = (text: string, isEmphasized = false) => parts.push({ text, isEmphasized });
 
-  for (const side of new Set(rule.conditions.map(condition => condition.side))) {
-    const subject = `${SUBJECTS[side]} has `;
-    addPart(parts.length === 0 ? capitalize(subject) : `, ${conjunction} ${subject}`);
-    const conditions = rule.conditions.filter(condition => condition.side === side);
-    conditions.forEach((condition, index) => {
-      if (index > 0) addPart(index === conditions.length - 1 ? ` ${conjunction} ` : ', ');
-      addPart(describeCondition(condition), true);
-    });
-  }
+  rule.conditions.forEach((condition, index) => {
+    if (index > 0) addPart(index === rule.conditions.length - 1 ? ` ${conjunction} ` : ', ');
+    addPart(index === 0 ? getConditionLabel(condition) : describeCondition(condition), true);
+  });
   for (const qualifier of listQualifiers(rule)) addPart(` · ${qualifier}`);
   return parts;
 }

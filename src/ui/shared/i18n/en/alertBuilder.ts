@@ -105,7 +105,7 @@ export const alertBuilder = {
     apply_other: 'Use {{count}} leagues',
   },
   summary: {
-    title: 'In plain English',
+    title: 'Your alert',
     invalid: 'Fix the highlighted fields to read your alert back.',
     offline: 'The read-back needs a connection.',
     failed: 'The read-back didn’t load.',
