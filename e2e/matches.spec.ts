@@ -55,37 +55,52 @@ test('acceptance check 12: the value filter keeps only priced matches with an ed
   await expect(page.getByTestId('match-row')).toHaveAccessibleName(/^Leeds v Leeds Rovers.*Value: Leeds/);
 });
 
-test('the list keeps its position after a match is opened and closed', async ({ page, signIn, fakeApi }) => {
-  await signIn();
-  fakeApi.addHandlers(respondWithMatches(buildMatchDay(60)), respondWithMatchStats(buildMatchStats()));
-  await page.goto('/');
-  await dragScrollHandleToEnd(page);
-  await page.getByText('Home 59').click();
-
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-
-  await expect(page.getByText('Home 59')).toBeInViewport();
-});
+/** Returns a handle whose `maxRowCount` follows the largest number of rows that were mounted at once. */
+function observeRowCount(page: Page) {
+  return page.evaluateHandle(() => {
+    const observation = { maxRowCount: 0 };
+    new MutationObserver(() => {
+      const rowCount = document.querySelectorAll('[data-testid="match-row"]').length;
+      observation.maxRowCount = Math.max(observation.maxRowCount, rowCount);
+    }).observe(document.body, { childList: true, subtree: true });
+    return observation;
+  });
+}
 
 test.describe('with 1,000 matches', () => {
   test.beforeEach(async ({ page, signIn, fakeApi }) => {
     await signIn();
-    fakeApi.addHandlers(respondWithMatches(buildMatchDay(1000)));
+    fakeApi.addHandlers(respondWithMatches(buildMatchDay(1000)), respondWithMatchStats(buildMatchStats()));
     await page.goto('/');
-    await dragScrollHandleToEnd(page);
   });
 
   test('the fast-scroll handle reaches the last match', async ({ page }) => {
+    await dragScrollHandleToEnd(page);
+
     await expect(page.getByText('Home 999')).toBeInViewport();
   });
 
-  test('at most 40 rows are mounted after a fast scroll', async ({ page }) => {
-    await expect(page.getByText('Home 999')).toBeVisible();
+  test('at most 40 rows are mounted at any time during a fast scroll', async ({ page }) => {
+    const observation = await observeRowCount(page);
 
-    await expect.poll(() => page.getByTestId('match-row').count()).toBeLessThanOrEqual(40);
+    await dragScrollHandleToEnd(page);
+    await page.getByText('Home 999').waitFor();
+
+    expect((await observation.jsonValue()).maxRowCount).toBeLessThanOrEqual(40);
+  });
+
+  test('the list keeps its position after a match is opened and closed', async ({ page }) => {
+    await dragScrollHandleToEnd(page);
+    await page.getByText('Home 999').click();
+
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+    await expect(page.getByText('Home 999')).toBeInViewport();
   });
 
   test('Back to top returns to the first match', async ({ page }) => {
+    await dragScrollHandleToEnd(page);
+
     await page.getByRole('button', { name: 'Back to top' }).click();
 
     await expect(page.getByText('Home 0', { exact: true })).toBeInViewport();

@@ -55,3 +55,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone keeps the layout of a covered screen. Without one, FlashList measures its rows as 0 and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -21,7 +21,7 @@ interface FastScrollHandleProps {
   contentHeight: number;
   /** Names the part of the list at `fraction`, from 0 to 1. */
   getLabel: (fraction: number) => string;
-  onScrollTo: (offset: number) => void;
+  onScrollTo: (fraction: number) => void;
 }
 
 export function FastScrollHandle(props: FastScrollHandleProps) {
@@ -36,9 +36,9 @@ export function FastScrollHandle(props: FastScrollHandleProps) {
   const [labelFraction, setLabelFraction] = useState<number | null>(null);
   const followDrag = useMemo(
     () =>
-      throttle((fraction: number, offset: number) => {
+      throttle((fraction: number) => {
         setLabelFraction(fraction);
-        onScrollTo(offset);
+        onScrollTo(fraction);
       }, SCROLL_THROTTLE_MS),
     [onScrollTo],
   );
@@ -58,7 +58,7 @@ export function FastScrollHandle(props: FastScrollHandleProps) {
       'worklet';
       const fraction = clamp(getFraction() + event.changeY / trackLength, 0, 1);
       dragFraction.set(fraction);
-      scheduleOnRN(followDrag, fraction, fraction * maxOffset);
+      scheduleOnRN(followDrag, fraction);
     },
     onDeactivate: () => {
       'worklet';
@@ -90,7 +90,7 @@ export function FastScrollHandle(props: FastScrollHandleProps) {
           accessibilityActions={ADJUST_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => {
             const distance = nativeEvent.actionName === 'increment' ? viewportHeight : -viewportHeight;
-            onScrollTo(clamp(scrollOffset.get() + distance, 0, maxOffset));
+            onScrollTo(clamp((scrollOffset.get() + distance) / maxOffset, 0, 1));
           }}
           style={styles.target}
         >

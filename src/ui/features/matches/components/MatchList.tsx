@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ type Item = MatchListItem<Match>;
 const AnimatedFlashList = Animated.createAnimatedComponent(FlashList<Item>);
 
 const BACK_TO_TOP_CLEARANCE = 64;
-// During a fast drag FlashList mounts the rows that lie ahead, and by default keeps them all afterwards.
+// During a fling FlashList mounts the rows that lie ahead, and by default keeps them all afterwards.
 const MAX_SPARE_ROW_COUNT = 10;
 // FlashList chooses the sticky header in JavaScript, so its offset is driven there too and the two stay in step.
 const STICKY_HEADER_CONFIG = { useNativeDriver: false };
@@ -57,22 +57,6 @@ export function MatchList(props: MatchListProps) {
   const [contentHeight, setContentHeight] = useState(0);
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
-  // In a hidden container without a height, FlashList measures every row as 0 and mounts all of them.
-  const isListMounted = useIsFocused() || viewportHeight > 0;
-  const returnIndex = useRef(0);
-  const openMatch = useCallback(
-    (matchId: string) => {
-      returnIndex.current = listRef.current?.getFirstVisibleIndex() ?? 0;
-      onOpenMatch(matchId);
-    },
-    [onOpenMatch],
-  );
-  const restorePosition = () => {
-    if (returnIndex.current > 0)
-      void listRef.current?.scrollToIndex({ index: returnIndex.current, animated: false });
-    else scrollOffset.set(0);
-    returnIndex.current = 0;
-  };
 
   const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   useEffect(() => () => scrollOffset.set(0), [scrollOffset]);
@@ -87,47 +71,52 @@ export function MatchList(props: MatchListProps) {
         item={item}
         freshnessLabel={freshnessLabel}
         alwaysShowsValue={alwaysShowsValue}
-        onOpenMatch={openMatch}
+        onOpenMatch={onOpenMatch}
       />
     ),
-    [freshnessLabel, alwaysShowsValue, openMatch],
+    [freshnessLabel, alwaysShowsValue, onOpenMatch],
   );
-  const scrollTo = useCallback(
-    (offset: number) => listRef.current?.scrollToOffset({ offset, animated: false }),
-    [],
+  const lastIndex = items.length - 1;
+  // Unlike scrollToOffset, scrollToIndex does not mount the rows between the old and the new position.
+  const scrollToFraction = useCallback(
+    (fraction: number) =>
+      void listRef.current?.scrollToIndex({
+        index: Math.round(fraction * lastIndex),
+        viewPosition: fraction,
+        viewOffset: fraction * BACK_TO_TOP_CLEARANCE - (1 - fraction) * TITLE_BAR_HEIGHT,
+        animated: false,
+      }),
+    [lastIndex],
   );
   const getGroupLabel = (fraction: number) => {
-    const item = items[Math.round(fraction * (items.length - 1))];
+    const item = items[Math.round(fraction * lastIndex)];
     return item ? t(`matches.groups.${item.group}`) : '';
   };
 
   return (
     <View style={styles.fill} onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
       <View style={styles.fill} {...touchHandlers}>
-        {isListMounted && (
-          <AnimatedFlashList
-            ref={listRef}
-            testID="match-list"
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={getItemKey}
-            getItemType={getItemType}
-            maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
-            stickyHeaderIndices={groupIndices}
-            stickyHeaderConfig={STICKY_HEADER_CONFIG}
-            maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
-            onScroll={onScroll}
-            scrollEventThrottle={16}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
-            showsVerticalScrollIndicator={false}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            refreshControl={<RefreshControl {...refreshProps} progressViewOffset={TITLE_BAR_HEIGHT} />}
-            contentContainerStyle={styles.content}
-            onLoad={restorePosition}
-            {...dragHandlers}
-          />
-        )}
+        <AnimatedFlashList
+          ref={listRef}
+          testID="match-list"
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+          stickyHeaderIndices={groupIndices}
+          stickyHeaderConfig={STICKY_HEADER_CONFIG}
+          maintainVisibleContentPosition={VISIBLE_POSITION_CONFIG}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          showsVerticalScrollIndicator={false}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<RefreshControl {...refreshProps} progressViewOffset={TITLE_BAR_HEIGHT} />}
+          contentContainerStyle={styles.content}
+          {...dragHandlers}
+        />
       </View>
       {contentHeight > 1.5 * viewportHeight && viewportHeight > 0 && (
         <>
@@ -136,12 +125,12 @@ export function MatchList(props: MatchListProps) {
             viewportHeight={viewportHeight}
             contentHeight={contentHeight}
             getLabel={getGroupLabel}
-            onScrollTo={scrollTo}
+            onScrollTo={scrollToFraction}
           />
           <BackToTopButton
             scrollOffset={scrollOffset}
             threshold={viewportHeight}
-            onPress={() => scrollTo(0)}
+            onPress={() => scrollToFraction(0)}
           />
         </>
       )}
