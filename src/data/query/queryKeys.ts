@@ -34,6 +34,7 @@ export const queryKeys = {
   headToHead: (matchId: string, venue: string) => ['headToHead', matchId, venue],
 
   chat: (matchId: string) => ['chat', matchId],
+  unsentQuestion: (matchId: string) => ['unsentQuestion', matchId],
   summary: (timeZone: string, followedLeagueIds: string[] | undefined) => [
     'summary',
     timeZone,

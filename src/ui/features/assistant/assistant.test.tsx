@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '@ui/shared/testing/render';
 import { neverRespond, respondWithError, type Handler } from '../../../../dev/fakeApi/fakeApi';
 import { CHAT_URL, createChatHandlers, FAKE_ANSWER, REPORT_URL } from '../../../../dev/fakeApi/handlers/chat';
+import { buildMatch, respondWithMatches } from '../../../../dev/fakeApi/handlers/matches';
 
 const CHAT_PATH = 'matches/match-1?tab=askGuru';
 const guruBusyHandler = respondWithError('POST', CHAT_URL, { status: 503, code: 'guru_busy' });
@@ -38,6 +39,20 @@ test('an unsent question survives a visit to another tab', async () => {
 
   await user.press(screen.getByRole('tab', { name: 'Stats' }));
   await user.press(screen.getByRole('tab', { name: 'Ask Guru' }));
+
+  expect(screen.getByLabelText('Ask about this match')).toHaveDisplayValue('corners?');
+});
+
+test('an unsent question survives leaving the match', async () => {
+  const { user } = await openChat([
+    ...createChatHandlers(),
+    respondWithMatches([buildMatch({ id: 'match-1' })]),
+  ]);
+  await user.paste(screen.getByLabelText('Ask about this match'), 'corners?');
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(await screen.findByTestId('match-row'));
+  await user.press(await screen.findByRole('tab', { name: 'Ask Guru' }));
 
   expect(screen.getByLabelText('Ask about this match')).toHaveDisplayValue('corners?');
 });

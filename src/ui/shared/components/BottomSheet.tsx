@@ -6,6 +6,7 @@ import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-na
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useBottomInset } from '../hooks/useBottomInset';
 import {
   DENSE_FONT_SCALE,
   durationsMs,
@@ -87,6 +88,7 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { dismiss, dragGesture, scrimStyle, sheetStyle } = useSheetMotion(onClose);
   const closeButton = (
     <IconButton
@@ -118,7 +120,7 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
             style={[
               styles.sheet,
               !scrollable && styles.fill,
-              { paddingBottom: Math.max(insets.bottom, spacing.xl) },
+              { paddingBottom: Math.max(bottomInset, spacing.xl) },
               sheetStyle,
             ]}
           >

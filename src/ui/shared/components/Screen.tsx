@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { DENSE_FONT_SCALE, FontScaleLimit, spacing, useStyles, type Theme } from '../theme';
 import { SurfaceContext } from './SurfaceContext';
@@ -20,6 +21,7 @@ interface ScreenProps {
 export function Screen({ children, header, footer, scrollable = true, scrollRef, onRefresh }: ScreenProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(onRefresh);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -29,10 +31,7 @@ export function Screen({ children, header, footer, scrollable = true, scrollRef,
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
-          ]}
+          contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) }]}
         >
           {children}
         </ScrollView>
@@ -40,7 +39,7 @@ export function Screen({ children, header, footer, scrollable = true, scrollRef,
         <View style={styles.fill}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
           <FontScaleLimit value={DENSE_FONT_SCALE}>
             <SurfaceContext value>{footer}</SurfaceContext>
           </FontScaleLimit>

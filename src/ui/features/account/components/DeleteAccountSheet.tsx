@@ -3,7 +3,7 @@ import type { Account } from '@data/api/generated/types.gen';
 import { SUBSCRIPTION_SETTINGS_URLS } from '@domain/plans';
 import { Banner } from '@ui/shared/components/Banner';
 import { ConfirmationSheet } from '@ui/shared/components/ConfirmationSheet';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { useOpenUrl } from '../hooks/useOpenUrl';
 
 interface DeleteAccountSheetProps {
@@ -17,7 +17,7 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ subscription, error, ...sheetProps }: DeleteAccountSheetProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(error);
   const openUrl = useOpenUrl();
 
   return (
@@ -27,7 +27,7 @@ export function DeleteAccountSheet({ subscription, error, ...sheetProps }: Delet
       message={t('account.deletion.message')}
       cancelLabel={t('account.deletion.keep')}
       confirmLabel={t('account.deletion.confirm')}
-      error={error && getErrorMessage(error)}
+      error={error && errorMessage}
     >
       {subscription?.willRenew && (
         <Banner

@@ -8,7 +8,7 @@ import { FieldError } from '@ui/shared/components/FieldError';
 import { Select } from '@ui/shared/components/Select';
 import { SettingsRow } from '@ui/shared/components/SettingsRow';
 import { Toggle } from '@ui/shared/components/Toggle';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { spacing } from '@ui/shared/theme';
 
 interface QuietHoursCardProps extends Pick<Account, 'quietStart' | 'quietEnd'> {
@@ -23,7 +23,7 @@ function getTimeOptions(currentTime: string, otherEndTime: string) {
 
 export function QuietHoursCard({ quietStart, quietEnd, isOffline, error, onChange }: QuietHoursCardProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(error);
   const label = t('account.quietHours.label');
   const isEnabled = quietStart !== null && quietEnd !== null;
   const hint = t(isEnabled ? 'account.quietHours.enabledHint' : 'account.quietHours.disabledHint');
@@ -61,7 +61,7 @@ export function QuietHoursCard({ quietStart, quietEnd, isOffline, error, onChang
         <AppText variant="caption" color="textMuted">
           {isOffline ? t('account.quietHours.needsConnection') : hint}
         </AppText>
-        <FieldError message={error && getErrorMessage(error)} />
+        <FieldError message={error && errorMessage} />
       </View>
     </Card>
   );

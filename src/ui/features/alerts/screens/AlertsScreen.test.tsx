@@ -34,9 +34,9 @@ test('shows the server’s summary and the last trigger of an alert', async () =
     away: 'Roma',
     createdAt: '2020-01-09T12:00:00Z',
   };
-  await renderAlerts([buildAlert({ summary: 'The match has 4 or more cards', lastTrigger })]);
+  await renderAlerts([buildAlert({ summary: 'Total cards ≥ 4', lastTrigger })]);
 
-  expect(await screen.findByText('The match has 4 or more cards')).toBeOnTheScreen();
+  expect(await screen.findByText('Total cards ≥ 4')).toBeOnTheScreen();
   expect(screen.getByText('9 Jan · Lazio v Roma')).toBeOnTheScreen();
 });
 
@@ -58,6 +58,15 @@ test('a switch that fails moves back and says why', async () => {
 
   expect(await screen.findByText('Try later')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Late pressure' })).toBeChecked());
+});
+
+test('a rate-limited switch shows a countdown', async () => {
+  const refusal = { status: 429, code: 'rate_limited', message: 'Too many.', retryAfterSeconds: 600 };
+  const { user } = await renderAlerts([buildAlert()], respondWithError('PATCH', '/alerts/{id}', refusal));
+
+  await user.press(await screen.findByRole('switch', { name: 'Late pressure' }));
+
+  expect(await screen.findByText(/^Too many\. Try again in (10:00|9:\d\d)\.$/)).toBeOnTheScreen();
 });
 
 test('Delete asks before it deletes', async () => {

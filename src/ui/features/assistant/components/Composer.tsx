@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@ui/shared/components/AppText';
 import { Banner } from '@ui/shared/components/Banner';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { SurfaceContext } from '@ui/shared/components/SurfaceContext';
 import { TextField } from '@ui/shared/components/TextField';
 import { formatTime } from '@ui/shared/format/dates';
+import { useBottomInset } from '@ui/shared/hooks/useBottomInset';
 import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
 import type { ChatState } from '../hooks/useChat';
+import { useUnsentQuestion } from '../hooks/useUnsentQuestion';
 
 const MAX_QUESTION_LENGTH = 500;
 
@@ -37,26 +38,21 @@ function ComposerStatus({ chat }: { chat: ChatState }) {
   );
 }
 
-interface ComposerProps {
-  chat: ChatState;
-  text: string;
-  onChangeText: (text: string) => void;
-}
-
-export function Composer({ chat, text, onChangeText }: ComposerProps) {
+export function Composer({ matchId, chat }: { matchId: string; chat: ChatState }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const { text, changeText } = useUnsentQuestion(matchId);
   const canSend = chat.canAsk && text.trim() !== '';
 
   function sendQuestion() {
     if (!canSend) return;
     chat.ask(text.trim());
-    onChangeText('');
+    changeText('');
   }
 
   return (
-    <View style={[styles.composer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View style={[styles.composer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
       <FontScaleLimit value={DENSE_FONT_SCALE}>
         <SurfaceContext value>
           <View style={styles.row}>
@@ -69,7 +65,7 @@ export function Composer({ chat, text, onChangeText }: ComposerProps) {
               submitBehavior="submit"
               round
               style={styles.field}
-              onChangeText={onChangeText}
+              onChangeText={changeText}
               onSubmitEditing={sendQuestion}
             />
             <IconButton

@@ -6,14 +6,14 @@ import { BottomSheet } from '@ui/shared/components/BottomSheet';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { RadioRow } from '@ui/shared/components/RadioRow';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import type { ReportState } from '../hooks/useReportAnswer';
 
 const REASONS: ReportReason[] = ['wrong', 'misunderstood', 'inappropriate'];
 
 export function ReportSheet({ report }: { report: ReportState }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(report.error);
   return (
     <BottomSheet
       visible={report.isOpen}
@@ -36,7 +36,7 @@ export function ReportSheet({ report }: { report: ReportState }) {
           ))}
         </View>
       </Card>
-      {report.error && <Banner tone="danger" message={getErrorMessage(report.error)} />}
+      {report.error && <Banner tone="danger" message={errorMessage} />}
     </BottomSheet>
   );
 }

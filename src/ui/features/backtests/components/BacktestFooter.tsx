@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@ui/shared/components/Banner';
 import { Button } from '@ui/shared/components/Button';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { spacing } from '@ui/shared/theme';
 import type { BacktestScreenModel } from '../hooks/useBacktestScreen';
 
 export function BacktestFooter({ model }: { model: BacktestScreenModel }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const errorMessage = useErrorWithCountdown(model.saveError);
   const isOffline = useIsOffline();
   return (
     <>
@@ -24,7 +24,7 @@ export function BacktestFooter({ model }: { model: BacktestScreenModel }) {
       {model.canSave && isOffline && (
         <Banner tone="warning" icon="cloud-off-outline" message={t('backtests.saveOffline')} />
       )}
-      {model.saveError && <Banner tone="danger" message={getErrorMessage(model.saveError)} />}
+      {model.saveError && <Banner tone="danger" message={errorMessage} />}
       <View style={styles.buttons}>
         <Button
           variant="outlined"

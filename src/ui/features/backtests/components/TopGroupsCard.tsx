@@ -15,12 +15,18 @@ const SHOWN_GROUP_COUNT = 5;
 export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Backtest }) {
   const { t } = useTranslation();
   const maxTriggerCount = Math.max(...byLeague.map(group => group.triggerCount));
+  // An alert that repeats can fire more than once a match, which a percentage would misrepresent.
+  const isPerMatch = byLeague.some(group => group.rate > 1);
   const describeMatches = (count: number) => t('backtests.groups.matches', { count });
   const describeGroup = (name: string, triggers: number, matchCount: number) =>
     t('backtests.groups.summary', { name, triggers, matches: describeMatches(matchCount) });
 
   return (
-    <Card dense title={t('backtests.groups.leagues')} trailing={t('backtests.groups.leagueColumns')}>
+    <Card
+      dense
+      title={t('backtests.groups.leagues')}
+      trailing={t(isPerMatch ? 'backtests.groups.leagueColumnsPerMatch' : 'backtests.groups.leagueColumns')}
+    >
       {byLeague.slice(0, SHOWN_GROUP_COUNT).map(({ league, triggerCount, matchCount, rate }) => (
         <View
           key={league.id}
@@ -42,7 +48,7 @@ export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Ba
             {triggerCount}
           </AppText>
           <AppText variant="caption" color="textMuted" align="right" tabular style={styles.figure}>
-            {formatPercent(rate)}
+            {isPerMatch ? rate.toFixed(2) : formatPercent(rate)}
           </AppText>
         </View>
       ))}

@@ -14,7 +14,9 @@ export function TotalsCard({ backtest }: { backtest: Backtest }) {
   const totals = [
     { label: t('backtests.totals.scanned'), value: matchesScanned.toLocaleString('en') },
     { label: t('backtests.totals.triggers'), value: triggers.toLocaleString('en') },
-    { label: t('backtests.totals.rate'), value: formatPercent(rate, 1) },
+    rate > 1
+      ? { label: t('backtests.totals.perMatch'), value: rate.toFixed(2) }
+      : { label: t('backtests.totals.rate'), value: formatPercent(rate, 1) },
   ];
   const share = formatPercent(triggeredMatchShare);
 

@@ -46,6 +46,12 @@ test('a running backtest shows its progress', async () => {
   expect(await screen.findByText('340 of 548 matches scanned')).toBeOnTheScreen();
 });
 
+test('a rate above 1 is shown as triggers per match', async () => {
+  await runBacktest({ ...DONE, triggers: 202, rate: 1.01 });
+
+  expect(await screen.findByLabelText('Triggers per match: 1.01')).toBeOnTheScreen();
+});
+
 test('a failed backtest can be retried', async () => {
   const { user, fakeApi } = await runBacktest({ status: 'failed', failure: 'timeout' });
 

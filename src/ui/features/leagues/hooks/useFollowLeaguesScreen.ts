@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { searchLeagues } from '@domain/leagues';
 import { useUpdateAccount } from '@ui/features/account';
-import { showToast } from '@ui/shared/components/Toast';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { showErrorToast } from '@ui/shared/components/Toast';
 import { useLeagueChoices } from './useLeagueChoices';
 
 export function useFollowLeaguesScreen() {
   const choicesQuery = useLeagueChoices();
   const accountUpdate = useUpdateAccount();
-  const getErrorMessage = useErrorMessage();
+
   const [searchText, setSearchText] = useState('');
 
   const pendingIds = accountUpdate.isPending ? accountUpdate.variables.followedLeagueIds : undefined;
@@ -19,7 +18,7 @@ export function useFollowLeaguesScreen() {
     // Unlike mutate's callbacks, the promise also reports a failure after the user has left the screen.
     accountUpdate
       .mutateAsync({ followedLeagueIds: isFollowed ? [...otherIds, leagueId] : otherIds })
-      .catch((error: unknown) => showToast(getErrorMessage(error), 'danger'));
+      .catch(showErrorToast);
   }
 
   const matchingLeagues = searchLeagues(choicesQuery.data?.leagues ?? [], searchText);

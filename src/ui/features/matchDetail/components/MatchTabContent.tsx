@@ -22,13 +22,6 @@ export function MatchTabContent({ match, screen }: { match: Match; screen: Match
     case 'headToHead':
       return <HeadToHeadTab match={match} />;
     case 'askGuru':
-      return (
-        <AskGuruTab
-          match={match}
-          question={screen.question}
-          typedText={screen.typedQuestion}
-          onChangeTypedText={screen.setTypedQuestion}
-        />
-      );
+      return <AskGuruTab match={match} question={screen.question} />;
   }
 }

@@ -35,15 +35,13 @@ export function useMatchScreen({ route, navigation }: RootStackScreenProps<'Matc
     subscribed: useIsFocused(),
   });
   const listedMatch = useListedMatch(matchId);
-  const [typedQuestion, setTypedQuestion] = useState('');
 
   return {
     statsQuery,
     match: statsQuery.data?.match ?? listedMatch,
     triggerId,
     question,
-    typedQuestion,
-    setTypedQuestion,
+
     // A link can carry any text as `tab`.
     tab: MATCH_TABS.find(tab => tab === route.params.tab) ?? 'stats',
     selectTab: (tab: MatchTab) => navigation.setParams({ tab, question: undefined }),

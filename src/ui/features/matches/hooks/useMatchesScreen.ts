@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterMatches, searchMatches } from '@domain/matchFilters';
 import { buildMatchList } from '@domain/matchList';
@@ -8,6 +8,7 @@ import { formatTime, toIsoDay } from '@ui/shared/format/dates';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useDayMatches } from './useDayMatches';
+import { useSearchText } from './useSearchText';
 import { useSelectedDay } from './useSelectedDay';
 import { useStoredFilters } from './useStoredFilters';
 
@@ -21,8 +22,7 @@ export function useMatchesScreen() {
   const now = useNow(MINUTE_MS);
   const today = toIsoDay(now);
   const { day, selectDay } = useSelectedDay(today);
-  // Null while the search field is closed.
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const { searchText, setSearchText } = useSearchText();
 
   const matchesQuery = useDayMatches(day, now);
   const { data: matches, dataUpdatedAt } = matchesQuery;

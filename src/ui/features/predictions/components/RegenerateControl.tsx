@@ -11,7 +11,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { TextLink } from '@ui/shared/components/TextLink';
 import { formatCountdown } from '@ui/shared/format/dates';
 import { useCountdown } from '@ui/shared/hooks/useCountdown';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
 import { COMPACT_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
 import { useRegenerate } from '../hooks/useRegenerate';
@@ -66,9 +66,10 @@ interface RegenerateControlProps {
 
 export function RegenerateControl({ matchId, regeneration, fetchedAt }: RegenerateControlProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+
   const isOffline = useIsOffline();
   const { regenerate, isPending, error } = useRegenerate(matchId);
+  const errorMessage = useErrorWithCountdown(error);
   const { state, limit, usedCount, retryAfterSeconds } = regeneration;
   // Relative to `fetchedAt`, the deadline does not depend on the device's clock being correct.
   const cooldownSeconds = useCountdown(retryAfterSeconds && fetchedAt + retryAfterSeconds * 1000);
@@ -87,7 +88,7 @@ export function RegenerateControl({ matchId, regeneration, fetchedAt }: Regenera
 
   return (
     <>
-      {error && !disabledReason && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {error && !disabledReason && <Banner tone="danger" message={errorMessage} />}
       <Button
         label={disabledReason?.label ?? t('predictions.regenerate.action')}
         icon={disabledReason?.icon ?? 'refresh'}

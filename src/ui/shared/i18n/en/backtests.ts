@@ -35,6 +35,7 @@ export const backtests = {
     scanned: 'Matches scanned',
     triggers: 'Triggers',
     rate: 'Trigger rate',
+    perMatch: 'Triggers per match',
     share: 'Fired in {{share}} of matches ({{count, number}}).',
     never: 'It never fired.',
     skipped_one: '{{count}} match lacked the stats and was skipped.',
@@ -73,6 +74,7 @@ export const backtests = {
   groups: {
     leagues: 'Top leagues',
     leagueColumns: 'Triggers · rate',
+    leagueColumnsPerMatch: 'Triggers · per match',
     teams: 'Top teams',
     teamColumns: 'Triggers',
     matches_one: '{{count}} match',
