@@ -1,22 +1,14 @@
 import { getOnlyRow, type Queryable } from '../database/database.js';
-import { compileRule, type CompiledRule } from './evaluator.js';
+import { AlertIndex, type ActiveAlert } from './alertIndex.js';
+import { compileRule } from './evaluator.js';
 import type { AlertRule } from './schemas.js';
-
-/** An edit replaces the object, so its identity stands for one version of the alert. */
-export interface ActiveAlert {
-  id: string;
-  rule: AlertRule;
-  compiledRule: CompiledRule;
-}
+import type { SnapshotReader } from './snapshotReader.js';
 
 interface AlertRow {
   id: string;
   rule: AlertRule;
   active: boolean;
 }
-
-/** No league has an empty id. */
-const ALL_LEAGUES_KEY = '';
 
 /** The transactions whose changes a PostgreSQL snapshot does not see. */
 interface UnseenTransactions {
@@ -52,18 +44,14 @@ async function listChangedAlerts(
   return rows;
 }
 
-function listIndexKeys({ leagueIds }: AlertRule): string[] {
-  return leagueIds.length > 0 ? leagueIds : [ALL_LEAGUES_KEY];
-}
-
 /**
- * The active alerts, compiled and indexed by league. A deleted row leaves nothing to poll, so its alert stays
+ * The active alerts, compiled and indexed. A deleted row leaves nothing to poll, so its alert stays
  * until it is next met: `recordTriggers` then finds no row, and the caller removes it.
  */
 export class ActiveAlertCache {
   private readonly alertsById = new Map<string, ActiveAlert>();
-  /** Keyed by rule, so that a pass over a league reads one object per alert. */
-  private readonly alertsByLeagueId = new Map<string, Map<CompiledRule, ActiveAlert>>();
+  private readonly inPlayIndex = new AlertIndex();
+  private readonly halfTimeIndex = new AlertIndex();
   private unseenTransactions: UnseenTransactions | undefined;
   private lastRefresh: Promise<unknown> = Promise.resolve();
 
@@ -74,34 +62,30 @@ export class ActiveAlertCache {
     return refresh;
   }
 
-  filterLeagueAlerts(leagueId: string, predicate: (rule: CompiledRule) => boolean): ActiveAlert[] {
-    const alerts: ActiveAlert[] = [];
-    for (const key of [ALL_LEAGUES_KEY, leagueId]) {
-      this.alertsByLeagueId.get(key)?.forEach((alert, rule) => {
-        if (predicate(rule)) alerts.push(alert);
-      });
-    }
-    return alerts;
+  /** The alerts that the reader's snapshot meets, without the half-time ones. */
+  listMetAlerts(reader: SnapshotReader): ActiveAlert[] {
+    return this.inPlayIndex.listMetAlerts(reader);
+  }
+
+  listMetHalfTimeAlerts(reader: SnapshotReader): ActiveAlert[] {
+    return this.halfTimeIndex.listMetAlerts(reader);
   }
 
   removeAlert(alertId: string): void {
     const alert = this.alertsById.get(alertId);
     if (!alert) return;
     this.alertsById.delete(alertId);
-    for (const key of listIndexKeys(alert.rule)) {
-      const leagueAlerts = this.alertsByLeagueId.get(key);
-      leagueAlerts?.delete(alert.compiledRule);
-      if (leagueAlerts?.size === 0) this.alertsByLeagueId.delete(key);
-    }
+    this.getIndex(alert.rule).removeAlert(alert);
   }
 
   private addAlert({ id, rule }: AlertRow): void {
     const alert = { id, rule, compiledRule: compileRule(rule) };
     this.alertsById.set(id, alert);
-    for (const key of listIndexKeys(rule)) {
-      const leagueAlerts = this.alertsByLeagueId.get(key) ?? new Map<CompiledRule, ActiveAlert>();
-      this.alertsByLeagueId.set(key, leagueAlerts.set(alert.compiledRule, alert));
-    }
+    this.getIndex(rule).addAlert(alert);
+  }
+
+  private getIndex({ halfTimeOnly }: AlertRule): AlertIndex {
+    return halfTimeOnly ? this.halfTimeIndex : this.inPlayIndex;
   }
 
   private async applyChanges(database: Queryable): Promise<void> {

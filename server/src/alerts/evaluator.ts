@@ -15,7 +15,7 @@ export interface CompiledCondition extends Record<TeamSide, Measure> {
 
 export interface CompiledRule extends Omit<AlertRule, 'conditions' | 'scoreState'> {
   scoreStateBit: number;
-  /** With logic `all`, the first condition. It rejects most snapshots without a cache miss on `conditions`. */
+  /** A condition without which the rule cannot hold. It rejects most snapshots without a read of `conditions`. */
   requiredCondition: CompiledCondition | undefined;
   conditions: CompiledCondition[];
   hasEitherSide: boolean;
@@ -47,7 +47,7 @@ export function compileRule(rule: AlertRule): CompiledRule {
     minuteFrom: rule.halfTimeOnly ? 0 : rule.minuteFrom,
     minuteTo: rule.halfTimeOnly ? LAST_MINUTE : rule.minuteTo,
     scoreStateBit: SCORE_STATE_BITS[rule.scoreState],
-    requiredCondition: rule.logic === 'all' ? conditions[0] : undefined,
+    requiredCondition: rule.logic === 'all' || conditions.length === 1 ? conditions[0] : undefined,
     conditions,
     hasEitherSide: rule.conditions.some(condition => condition.side === 'either'),
     logic: rule.logic,

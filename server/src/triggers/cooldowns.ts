@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { ActiveAlert } from '../alerts/activeAlertCache.js';
+import type { ActiveAlert } from '../alerts/alertIndex.js';
 import { getCooldownEnd } from '../alerts/evaluator.js';
 import type { Queryable } from '../database/database.js';
 import type { MatchTime } from '../timeline/matchClock.js';

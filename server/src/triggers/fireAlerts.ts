@@ -1,7 +1,7 @@
-import type { ActiveAlert } from '../alerts/activeAlertCache.js';
+import type { ActiveAlertCache } from '../alerts/activeAlertCache.js';
+import type { ActiveAlert } from '../alerts/alertIndex.js';
 import { findMatchedTeam, getConditionResults } from '../alerts/conditionResults.js';
 import { loadEvaluatedMatch } from '../alerts/evaluatedMatches.js';
-import { isRuleMet, type CompiledRule } from '../alerts/evaluator.js';
 import type { EvaluatedMatch } from '../alerts/measures.js';
 import { SnapshotReader } from '../alerts/snapshotReader.js';
 import type { Caches } from '../caches.js';
@@ -18,20 +18,32 @@ function canTrigger({ previous, current }: MatchChange): boolean {
   return isInPlay(current.match.status) || (wasInPlay && current.match.status === 'finished');
 }
 
-/** Returns a function that gives the snapshot at which this change evaluates a rule, if it does. */
-function createReaderLookup(match: EvaluatedMatch, { previous, current }: MatchChange) {
-  const bringsHalfTime = current.match.hasReachedHalfTime && !previous?.match.hasReachedHalfTime;
-  const halfTimeIndex = bringsHalfTime ? findHalfTimeIndex(match.timeline) : -1;
-  const halfTimeReader = halfTimeIndex >= 0 ? new SnapshotReader(match, halfTimeIndex) : undefined;
-  const newestReader = new SnapshotReader(match, getLastIndex(match.timeline));
-  return (rule: CompiledRule) => (rule.halfTimeOnly ? halfTimeReader : newestReader);
+interface MetAlert {
+  alert: ActiveAlert;
+  /** The snapshot that meets it. */
+  reader: SnapshotReader;
 }
 
-function createTrigger(
-  { id, rule, compiledRule }: ActiveAlert,
-  reader: SnapshotReader,
-  match: StoredMatch,
-): NewTrigger {
+/** Half-time alerts are evaluated once, by the change that brings half-time; the others on the newest snapshot. */
+function listMetAlerts(
+  cache: ActiveAlertCache,
+  match: EvaluatedMatch,
+  { previous, current }: MatchChange,
+): MetAlert[] {
+  const reader = new SnapshotReader(match, getLastIndex(match.timeline));
+  const metAlerts = cache.listMetAlerts(reader).map(alert => ({ alert, reader }));
+
+  const bringsHalfTime = current.match.hasReachedHalfTime && !previous?.match.hasReachedHalfTime;
+  const halfTimeIndex = findHalfTimeIndex(match.timeline);
+  if (!bringsHalfTime || halfTimeIndex < 0) return metAlerts;
+  const halfTimeReader = new SnapshotReader(match, halfTimeIndex);
+  return metAlerts.concat(
+    cache.listMetHalfTimeAlerts(halfTimeReader).map(alert => ({ alert, reader: halfTimeReader })),
+  );
+}
+
+function createTrigger({ alert, reader }: MetAlert, match: StoredMatch): NewTrigger {
+  const { id, rule, compiledRule } = alert;
   const { timeline } = reader.match;
   return {
     alertId: id,
@@ -56,27 +68,19 @@ export async function fireAlerts(
 ): Promise<void> {
   const { match, timeline } = change.current;
   if (!timeline || !canTrigger(change)) return;
-  const findReader = createReaderLookup(await loadEvaluatedMatch(transaction, match, timeline), change);
+  const evaluatedMatch = await loadEvaluatedMatch(transaction, match, timeline);
   const cooldownEnds = cooldownCache.getCooldownEnds(match.id);
-  const isCooldownOver = (alert: ActiveAlert) => {
-    const playingMinute = timeline.playingMinutes[findReader(alert.compiledRule)?.index ?? 0] ?? 0;
-    return playingMinute >= (cooldownEnds.get(alert) ?? 0);
-  };
+  const isCooldownOver = ({ alert, reader }: MetAlert) =>
+    (timeline.playingMinutes[reader.index] ?? 0) >= (cooldownEnds.get(alert) ?? 0);
 
-  const metAlerts = activeAlertCache.filterLeagueAlerts(match.leagueId, rule => {
-    const reader = findReader(rule);
-    return reader !== undefined && isRuleMet(rule, reader);
-  });
-  const candidates = metAlerts.filter(isCooldownOver);
+  const candidates = listMetAlerts(activeAlertCache, evaluatedMatch, change).filter(isCooldownOver);
   if (candidates.length === 0) return;
 
-  for (const [alert, cooldownEnd] of await loadCooldownEnds(transaction, match.id, timeline, candidates)) {
+  const alerts = candidates.map(({ alert }) => alert);
+  for (const [alert, cooldownEnd] of await loadCooldownEnds(transaction, match.id, timeline, alerts)) {
     cooldownEnds.set(alert, cooldownEnd);
   }
-  const triggers = candidates.filter(isCooldownOver).flatMap(alert => {
-    const reader = findReader(alert.compiledRule);
-    return reader ? createTrigger(alert, reader, match) : [];
-  });
+  const triggers = candidates.filter(isCooldownOver).map(candidate => createTrigger(candidate, match));
   const { deletedAlertIds } = await recordTriggers(transaction, match.id, triggers, now);
   for (const alertId of deletedAlertIds) activeAlertCache.removeAlert(alertId);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { generateMatches } from '../../dev/simulator/simulateMatch.js';
+import { AlertIndex } from '../../src/alerts/alertIndex.js';
 import { getConditionResults } from '../../src/alerts/conditionResults.js';
 import { compileRule, isRuleMet } from '../../src/alerts/evaluator.js';
 import { SnapshotReader } from '../../src/alerts/snapshotReader.js';
@@ -85,4 +86,23 @@ test('swapping home and away in both the rule and the match leaves the triggers 
     ).toEqual(findTriggerIndexes(compileRule(rule), createMatch(snapshots)));
   });
   fc.assert(property, OPTIONS);
+});
+
+test('the index finds the same alerts as evaluating each one', () => {
+  const property = fc.property(
+    fc.array(ruleArbitrary, { minLength: 20 }),
+    snapshotsArbitrary,
+    indexArbitrary,
+    (rules, snapshots, index) => {
+      const alerts = rules.map((rule, id) => ({ id, rule, compiledRule: compileRule(rule) }));
+      const alertIndex = new AlertIndex();
+      for (const alert of alerts) alertIndex.addAlert(alert);
+      const reader = new SnapshotReader(createMatch(snapshots), index);
+
+      expect(new Set(alertIndex.listMetAlerts(reader))).toEqual(
+        new Set(alerts.filter(alert => isRuleMet(alert.compiledRule, reader))),
+      );
+    },
+  );
+  fc.assert(property, { ...OPTIONS, numRuns: 50 });
 });
