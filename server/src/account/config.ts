@@ -2,10 +2,17 @@ import { z } from 'zod';
 import { serviceAccountSettingSchema } from '../google/accessToken.js';
 import { listSchema, privateKeySchema } from '../settingSchemas.js';
 
+const MAX_OPERATOR_NAME_LENGTH = 200;
+
 export const accountConfigSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be the public http(s) address of this server' }),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.email('must be an e-mail address'),
+  OPERATOR_NAME: z
+    .string()
+    .trim()
+    .min(1, 'must name the company or person that runs the service')
+    .max(MAX_OPERATOR_NAME_LENGTH),
   APPLICATION_ID: z.string().default('com.pitchwire.app'),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.optional(),

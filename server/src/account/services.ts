@@ -88,6 +88,7 @@ export function createAccountServices(
     authSecret: config.AUTH_SECRET,
     site: {
       publicUrl: config.PUBLIC_URL,
+      operatorName: config.OPERATOR_NAME,
       contactEmail: config.MAIL_FROM,
       applicationId: config.APPLICATION_ID,
       appleTeamId: config.APPLE_TEAM_ID,

@@ -14,6 +14,7 @@ await runCommand(async () => {
     PUBLIC_URL: 'https://unused.invalid',
     SMTP_URL: 'smtp://unused.invalid',
     MAIL_FROM: 'unused@unused.invalid',
+    OPERATOR_NAME: 'Unused',
     AUTH_SECRET: generateToken(),
     INGEST_TOKEN: generateToken(),
   });

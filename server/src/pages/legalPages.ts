@@ -1,17 +1,23 @@
 import { html, type SafeHtml } from './html.js';
 import type { Page } from './layout.js';
 
+export interface Operator {
+  operatorName: string;
+  contactEmail: string;
+}
+
 function renderMailLink(contactEmail: string): SafeHtml {
   return html`<a href="mailto:${contactEmail}">${contactEmail}</a>`;
 }
 
-export function buildPrivacyPage(contactEmail: string): Page {
+export function buildPrivacyPage({ operatorName, contactEmail }: Operator): Page {
   return {
     title: 'Privacy Policy',
     content: html`<p>
         Pitchwire keeps only what it needs to run your alerts. There are no adverts, no tracking and no
         promotional notifications, and your data is never sold.
       </p>
+      <p>${operatorName} runs Pitchwire and is responsible for your data.</p>
       <h2>What we keep</h2>
       <ul>
         <li>Your e-mail address, and your Apple or Google account id if you sign in that way.</li>
@@ -38,10 +44,11 @@ export function buildPrivacyPage(contactEmail: string): Page {
   };
 }
 
-export function buildTermsPage(contactEmail: string): Page {
+export function buildTermsPage({ operatorName, contactEmail }: Operator): Page {
   return {
     title: 'Terms of Use',
-    content: html`<h2>The service</h2>
+    content: html`<p>These terms are between you and ${operatorName} (“we”).</p>
+      <h2>The service</h2>
       <p>
         Pitchwire shows football scores, statistics, alerts and predictions for information and entertainment.
         It offers no betting and no betting advice. Predictions are estimates, and match data and
@@ -67,10 +74,11 @@ export function buildTermsPage(contactEmail: string): Page {
   };
 }
 
-export function buildDeletionPage(contactEmail: string): Page {
+export function buildDeletionPage({ operatorName, contactEmail }: Operator): Page {
   return {
     title: 'Delete your account',
-    content: html`<h2>In the app</h2>
+    content: html`<p>${operatorName} runs Pitchwire. There are two ways to delete your account.</p>
+      <h2>In the app</h2>
       <p>
         Open <strong>Account</strong>, choose <strong>Delete account</strong> and confirm. It takes effect at
         once.

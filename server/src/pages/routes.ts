@@ -4,11 +4,10 @@ import type { RegisterRoutes } from '../http/api.js';
 import { NotFoundError } from '../http/errors.js';
 import { html } from './html.js';
 import { sendPage, type Page } from './layout.js';
-import { buildDeletionPage, buildPrivacyPage, buildTermsPage } from './legalPages.js';
+import { buildDeletionPage, buildPrivacyPage, buildTermsPage, type Operator } from './legalPages.js';
 
-export interface Site {
+export interface Site extends Operator {
   publicUrl: string;
-  contactEmail: string;
   /** The bundle id on iOS and the package name on Android. */
   applicationId: string;
   appleTeamId?: string;
@@ -43,10 +42,10 @@ export const registerPageRoutes: RegisterRoutes = (api, { site }) => {
       : sendPage(reply.status(400), INCOMPLETE_LINK_PAGE);
   });
 
-  api.get('/privacy', { schema }, (_request, reply) => sendPage(reply, buildPrivacyPage(site.contactEmail)));
-  api.get('/terms', { schema }, (_request, reply) => sendPage(reply, buildTermsPage(site.contactEmail)));
+  api.get('/privacy', { schema }, (_request, reply) => sendPage(reply, buildPrivacyPage(site)));
+  api.get('/terms', { schema }, (_request, reply) => sendPage(reply, buildTermsPage(site)));
   api.get('/delete-account', { schema }, (_request, reply) =>
-    sendPage(reply, buildDeletionPage(site.contactEmail)),
+    sendPage(reply, buildDeletionPage(site)),
   );
 
   api.get('/.well-known/apple-app-site-association', { schema }, () => {

@@ -9,6 +9,7 @@ function createServicesWith(settings = {}) {
   const required = {
     PUBLIC_URL: 'https://pitchwire.test',
     SMTP_URL: 'smtp://mail.test',
+    OPERATOR_NAME: 'Test operator',
     MAIL_FROM: 'a@pitchwire.test',
   };
   const config = parseConfig(accountConfigSchema, { ...required, ...settings });

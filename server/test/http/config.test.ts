@@ -7,6 +7,7 @@ const VALID_SETTINGS = {
   PUBLIC_URL: 'https://pitchwire.test',
   SMTP_URL: 'smtp://mail.test',
   MAIL_FROM: 'hello@pitchwire.test',
+  OPERATOR_NAME: 'Test operator',
   INGEST_TOKEN: '9f86d081884c7d659a2feaa0c55ad015',
   AUTH_SECRET: 'n4bQgYhMfWWaL-qgxVrQFaO_TxsrC4Is0V1sFbDwCgg',
 };
@@ -26,6 +27,7 @@ test.each([
   ['AUTH_SECRET', '0123456789'.repeat(4), 'is too repetitive'],
   ['METRICS_TOKEN', 'please-change-me-before-the-first-release', 'is a development or placeholder value'],
   ['AUTH_SECRET', VALID_SETTINGS.INGEST_TOKEN, 'must differ from INGEST_TOKEN'],
+  ['OPERATOR_NAME', ' ', 'must name the company or person that runs the service'],
   ['APNS_PRIVATE_KEY', '-----BEGIN PRIVATE KEY-----', 'must be the text of a .p8 key file'],
 ])('%s=%s is refused: it %s', (name, value, problem) => {
   expect(() => parseSettings({ [name]: value })).toThrow(`${name} ${problem}`);

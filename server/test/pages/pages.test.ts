@@ -21,6 +21,12 @@ test.each(['/privacy', '/terms', '/delete-account'])(
   },
 );
 
+test.each(['/privacy', '/terms', '/delete-account'])('%s names the operator', async url => {
+  const { app } = await buildTestApp({ site: { ...site, operatorName: 'A & B' } });
+
+  expect((await app.inject(url)).body).toContain('A &amp; B');
+});
+
 test('the sign-in page passes the token to the app', async () => {
   const { app } = await buildTestApp();
 

@@ -32,6 +32,7 @@ export async function buildTestApp(overrides = {}) {
     authSecret: 'test-auth-secret',
     site: {
       publicUrl: 'https://pitchwire.test',
+      operatorName: 'Test operator',
       contactEmail: 'hello@pitchwire.test',
       applicationId: 'com.pitchwire.app',
     },
