@@ -8,6 +8,8 @@ export type NativeMessage = { title: string; body: string; matchId: string; trig
 export interface Spec extends TurboModule {
   /** `apns:<token>`, `apns-sandbox:<token>` or `fcm:<token>`; null in a build without push credentials. */
   getDeviceId(): Promise<string | null>;
+  /** Stops pushes to the current device id. The next `getDeviceId` registers again. */
+  unregister(): void;
   /** Empties the queue of taps, which includes the tap that launched the app. */
   takeQueuedTaps(): Promise<NativeTap[]>;
   /** No event is emitted before this call, because emitting to a module that is not loaded crashes. */

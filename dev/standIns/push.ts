@@ -11,7 +11,7 @@ export interface FakePush extends Push {
 /** Grants permission when asked, unless `storage` already holds an answer. */
 export function createFakePush(storage: KeyValueStorage): FakePush {
   const tapQueue = createTapQueue();
-  const deviceId = loadDeviceId(storage);
+  let deviceId = loadDeviceId(storage);
 
   async function getPermission() {
     return ((await storage.getItem(PUSH_PERMISSION_KEY)) ?? 'undetermined') as PushPermission;
@@ -27,6 +27,9 @@ export function createFakePush(storage: KeyValueStorage): FakePush {
     },
     openSettings: grantPermission,
     getDeviceId: () => deviceId,
+    unregister() {
+      deviceId = storage.removeItem(DEVICE_ID_KEY).then(() => loadDeviceId(storage));
+    },
     onDeviceIdChange: () => () => {},
     onOpen: tapQueue.subscribe,
     emitTap: tapQueue.add,

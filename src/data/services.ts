@@ -26,6 +26,8 @@ export interface Push {
   requestPermission(): Promise<PushPermission>;
   /** Opaque to the app. Null when the build has no push credentials. */
   getDeviceId(): Promise<string | null>;
+  /** Stops pushes to this phone without the server's help, until the next `getDeviceId`. */
+  unregister(): void;
   onDeviceIdChange(listener: (deviceId: string) => void): Unsubscribe;
   /** Taps that happened before the subscription, such as the one that launched the app, are delivered too. */
   onOpen(listener: (tap: PushTap) => void): Unsubscribe;

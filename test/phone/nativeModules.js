@@ -37,6 +37,7 @@ function createNativeModules() {
     },
     NativePush: {
       getDeviceId: jest.fn(async () => null),
+      unregister: jest.fn(),
       takeQueuedTaps: jest.fn(async () => phone.queuedTaps.splice(0)),
       startEvents: jest.fn(),
       onDeviceIdChange: createEvent(),

@@ -39,6 +39,12 @@ test('reports a refreshed device id', () => {
   expect(listener).toHaveBeenCalledWith('fcm:new');
 });
 
+test('unregisters through the native module', () => {
+  createDeviceServices().push.unregister();
+
+  expect(NativePush.unregister).toHaveBeenCalledTimes(1);
+});
+
 test('reports the permission as undetermined before the first request', async () => {
   phone.authorizationStatus = isAndroid ? AuthorizationStatus.DENIED : AuthorizationStatus.NOT_DETERMINED;
 

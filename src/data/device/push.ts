@@ -33,6 +33,8 @@ export function createDevicePush(settings: KeyValueStorage, crashReporter: Crash
 
     getDeviceId: () => NativePush.getDeviceId(),
 
+    unregister: () => NativePush.unregister(),
+
     onDeviceIdChange(listener) {
       const subscription = NativePush.onDeviceIdChange(listener);
       return () => subscription.remove();

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { renderApp } from '@ui/shared/testing/render';
-import { respondWithError } from '../../../dev/fakeApi/fakeApi';
+import { refuseConnection, respondWithError } from '../../../dev/fakeApi/fakeApi';
 import { createFakePush } from '../../../dev/standIns/push';
 import { createMemoryStorage } from '../../../dev/standIns/storage';
 
@@ -27,6 +27,22 @@ test('signing out empties the offline cache', async () => {
 
   await screen.findByLabelText('Email address');
   await waitFor(async () => expect(await readCache()).not.toContain('"account"'));
+});
+
+test('signing out offline gives up the push device id that the server still holds', async () => {
+  const { push, user } = await renderApp({
+    path: 'account',
+    isConnected: false,
+    handlers: [refuseConnection('POST', '/auth/sign-out')],
+  });
+  const registeredDeviceId = await push.getDeviceId();
+
+  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+  await user.press(confirmButton);
+
+  await screen.findByLabelText('Email address');
+  expect(await push.getDeviceId()).not.toBe(registeredDeviceId);
 });
 
 test('a quota refusal opens Plans', async () => {
