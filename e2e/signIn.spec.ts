@@ -11,7 +11,7 @@ async function requestSignInMail(page: Page) {
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
   const { link, code } = await readSignInMail(email);
   const { pathname, search } = new URL(link);
-  return { code, linkPath: pathname + search };
+  return { email, code, linkPath: pathname + search };
 }
 
 const getMatchesTab = (page: Page) => page.getByRole('tab', { name: 'Matches', selected: true });
@@ -36,6 +36,17 @@ test('the session and the answered prompt survive a restart', async ({ page }) =
   await page.goto('/');
 
   await expect(getMatchesTab(page)).toBeVisible();
+});
+
+test('a link that another phone requested names its address before it signs in', async ({ page }) => {
+  const { email, linkPath } = await requestSignInMail(page);
+  await page.evaluate(() => localStorage.clear());
+
+  await page.goto(linkPath);
+  await expect(page.getByText(`This link signs you in as ${email}.`)).toBeVisible();
+  await page.getByRole('button', { name: 'Yes, sign me in' }).click();
+
+  await expect(getPermissionButton(page)).toBeVisible();
 });
 
 test('a magic link works only once', async ({ page }) => {

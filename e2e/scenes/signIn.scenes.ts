@@ -32,8 +32,12 @@ scene('magic link', async ({ page, fakeApi, capture }) => {
   await expect(page.getByText('This link has expired')).toBeVisible();
   await capture('sign-in-link-expired');
 
-  fakeApi.addHandlers(neverRespond('POST', '/auth/verify'));
+  fakeApi.addHandlers(...signInHandlers, neverRespond('POST', '/auth/verify'));
   await page.goto('/auth/link?token=pending');
+  await expect(page.getByText('Is this your address?')).toBeVisible();
+  await capture('sign-in-link-confirm');
+
+  await page.getByRole('button', { name: 'Yes, sign me in' }).click();
   await expect(page.getByText('Signing you in')).toBeVisible();
   await capture('sign-in-link-pending');
 });

@@ -19,6 +19,7 @@ function buildBacktest(fields: Partial<Api.Backtest> = {}): Api.Backtest {
     createdAt: '2027-01-10T12:00:00.000Z',
     matchesScanned: 0,
     matchesSkipped: 0,
+    matchesPending: 0,
     triggers: 0,
     rate: 0,
     triggeredMatchCount: 0,

@@ -4,6 +4,8 @@ import type {
   GetHealthData,
   GetHealthResponse,
   GetSignInProvidersData,
+  InspectMagicLinkData,
+  InspectMagicLinkResponse,
   RequestMagicLinkData,
   RequestMagicLinkResponse,
   Session,
@@ -17,6 +19,8 @@ import { respondWith } from '../fakeApi';
 
 export const FAKE_SESSION: Session = { token: 'new-session-token' };
 
+export const FAKE_LINK_EMAIL = 'fan@example.com';
+
 export const FAKE_NONCE = 'fake-nonce';
 
 export const signInHandlers = [
@@ -27,6 +31,9 @@ export const signInHandlers = [
   })),
   respondWith<RequestMagicLinkData, RequestMagicLinkResponse>('POST', '/auth/magic', () => ({
     expiresAt: new Date(Date.now() + 15 * 60_000).toISOString(),
+  })),
+  respondWith<InspectMagicLinkData, InspectMagicLinkResponse>('POST', '/auth/inspect', () => ({
+    email: FAKE_LINK_EMAIL,
   })),
   respondWith<VerifyMagicLinkData, Session>('POST', '/auth/verify', () => FAKE_SESSION),
   respondWith<CreateSignInNonceData, CreateSignInNonceResponse>('POST', '/auth/nonce', () => ({

@@ -13,6 +13,7 @@ export const LINK_PATH = '/auth/link';
 export const CODE_LENGTH = 6;
 export const MAX_CODE_ATTEMPTS = 5;
 const LIFETIME_MINUTES = 15;
+const INVALID_LINK_MESSAGE = 'This link has expired or was already used. Ask for a new one.';
 
 /** Returns the link's expiry. Earlier links stay valid, since mail can arrive out of order. */
 export async function sendMagicLink(services: Services, email: string): Promise<Date> {
@@ -59,10 +60,20 @@ function consumeMagicLink({ database, clock }: Services, tokenHash: Buffer): Pro
   });
 }
 
+/** The address that the link signs in. Reading it does not consume the link. */
+export async function getLinkEmail({ database, clock }: Services, token: string): Promise<string> {
+  const { rows } = await database.query<{ email: string }>(
+    'select email from magic_links where token_hash = $1 and expires_at > $2',
+    [hashToken(token), clock.now()],
+  );
+  const [link] = rows;
+  if (!link) throw new InvalidSignInError(INVALID_LINK_MESSAGE);
+  return link.email;
+}
+
 export async function signInWithLink(services: Services, token: string): Promise<string> {
   const sessionToken = await consumeMagicLink(services, hashToken(token));
-  if (!sessionToken)
-    throw new InvalidSignInError('This link has expired or was already used. Ask for a new one.');
+  if (!sessionToken) throw new InvalidSignInError(INVALID_LINK_MESSAGE);
   return sessionToken;
 }
 

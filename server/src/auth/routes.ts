@@ -4,11 +4,12 @@ import type { RegisterRoutes } from '../http/api.js';
 import { getClientAddress } from '../http/requestLimit.js';
 import { errorResponses, timestampSchema } from '../http/schemas.js';
 import { createNonce, signInWithApple, signInWithGoogle } from './identitySignIn.js';
-import { sendMagicLink, signInWithCode, signInWithLink } from './magicLinks.js';
+import { getLinkEmail, sendMagicLink, signInWithCode, signInWithLink } from './magicLinks.js';
 import { enforceRateLimit } from './rateLimits.js';
 import {
   appleSignInSchema,
   googleSignInSchema,
+  linkTokenSchema,
   magicLinkRequestSchema,
   sessionSchema,
   signInProvidersSchema,
@@ -35,6 +36,15 @@ export const registerSignInRoutes: RegisterRoutes = (api, services) => {
     const expiresAt = await sendMagicLink(services, body.email);
     return reply.status(202).send({ expiresAt: expiresAt.toISOString() });
   });
+
+  const inspectSchema = {
+    operationId: 'inspectMagicLink',
+    body: linkTokenSchema,
+    response: { 200: z.object({ email: z.string() }), ...errorResponses },
+  };
+  api.post('/auth/inspect', { schema: inspectSchema, preHandler }, async ({ body }) => ({
+    email: await getLinkEmail(services, body.token),
+  }));
 
   const verifySchema = {
     operationId: 'verifyMagicLink',

@@ -15,10 +15,12 @@ export const emailSchema = z
 
 export const magicLinkRequestSchema = z.object({ email: emailSchema }).meta({ id: 'MagicLinkRequest' });
 
+export const linkTokenSchema = z.object({ token: createTextSchema(MAX_TOKEN_LENGTH) });
+
 export const verifyRequestSchema = z
   .union(
     [
-      z.object({ token: createTextSchema(MAX_TOKEN_LENGTH) }),
+      linkTokenSchema,
       z.object({ email: emailSchema, code: z.string().regex(new RegExp(`^\\d{${CODE_LENGTH}}$`)) }),
     ],
     `Expected either token, or email and a ${CODE_LENGTH}-digit code`,

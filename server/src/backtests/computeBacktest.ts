@@ -9,7 +9,13 @@ import { getTriggerOutcomes, OUTCOME_NAMES, OUTCOME_STATS } from '../triggers/ou
 import { Baseline, createPerOutcome, toScannedMatch, type ScannedMatch } from './baseline.js';
 import { rankBlockers } from './blockers.js';
 import { findTriggerIndexes, hasRuleData } from './findTriggers.js';
-import { findDataRange, findLeagues, listFinishedMatchIds, streamMatches } from './matchQueries.js';
+import {
+  countPendingMatches,
+  findDataRange,
+  findLeagues,
+  listFinishedMatchIds,
+  streamMatches,
+} from './matchQueries.js';
 import { estimateLift, toOutcomeReport, TriggerLog } from './outcomeStatistics.js';
 import type { Backtest, BacktestExample, BacktestResult } from './schemas.js';
 import { buildTips } from './tips.js';
@@ -21,6 +27,8 @@ const BLOCKER_MATCH_COUNT = 500;
 const TOP_LEAGUE_COUNT = 50;
 const TOP_TEAM_COUNT = 10;
 const EXAMPLE_COUNT = 8;
+const PENDING_TIP =
+  'Guru is still computing win probability for these newly added matches. Try again in a few minutes.';
 
 export type BacktestRequest = Pick<Backtest, 'draft' | 'from' | 'to' | 'timeZone' | 'leagueIds'>;
 type ReportProgress = (processedCount: number, matchCount: number) => Promise<void>;
@@ -35,6 +43,7 @@ export function createEmptyResult(): BacktestResult {
   return {
     matchesScanned: 0,
     matchesSkipped: 0,
+    matchesPending: 0,
     triggers: 0,
     rate: 0,
     triggeredMatchCount: 0,
@@ -139,6 +148,7 @@ export async function computeBacktest(
   const { draft, from, to, timeZone, leagueIds } = request;
   const rule = { ...draft, leagueIds };
   const matchIds = await listFinishedMatchIds(database, getDayRange(from, to, timeZone), leagueIds);
+  const matchesPending = await countPendingMatches(database, matchIds, rule);
   const { tally, outcomes, latestMatches, latestTriggers } = await scanMatches(
     database,
     rule,
@@ -146,6 +156,9 @@ export async function computeBacktest(
     reportProgress,
   );
   const matchesSkipped = matchIds.length - tally.matchCount;
+  if (tally.matchCount === 0 && matchesPending > 0) {
+    return { ...createEmptyResult(), matchesSkipped, matchesPending, tips: [PENDING_TIP] };
+  }
   if (tally.matchCount === 0) return explainEmptyScan(database, request, matchesSkipped);
 
   const topTeams = rankGroups(tally.byTeamId, TOP_TEAM_COUNT);
@@ -158,6 +171,7 @@ export async function computeBacktest(
   return {
     matchesScanned: tally.matchCount,
     matchesSkipped,
+    matchesPending,
     triggers: tally.triggerCount,
     rate: tally.triggerCount / tally.matchCount,
     triggeredMatchCount: tally.triggeredMatchCount,

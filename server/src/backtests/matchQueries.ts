@@ -5,7 +5,7 @@ import {
 } from '../alerts/evaluatedMatches.js';
 import type { EvaluatedMatch } from '../alerts/measures.js';
 import type { AlertRule } from '../alerts/schemas.js';
-import type { Queryable } from '../database/database.js';
+import { getOnlyRow, type Queryable } from '../database/database.js';
 import { getLocalDay, type TimeRange } from '../matches/days.js';
 import type { League } from '../matches/schemas.js';
 import type { StatName } from '../timeline/timeline.js';
@@ -32,6 +32,20 @@ export async function listFinishedMatchIds(
     [start, end, leagueIds],
   );
   return rows.map(row => row.id);
+}
+
+/** Counts those of `matchIds` that wait for the refresh job's `winProbability`, when `rule` reads it. */
+export async function countPendingMatches(
+  database: Queryable,
+  matchIds: string[],
+  rule: AlertRule,
+): Promise<number> {
+  if (!rule.conditions.some(({ metric }) => metric === 'winProbability')) return 0;
+  const result = await database.query<{ matchCount: number }>(
+    'select count(*)::integer as "matchCount" from match_timelines where match_id = any($1) and win_probability is null',
+    [matchIds],
+  );
+  return getOnlyRow(result).matchCount;
 }
 
 async function loadBatch(

@@ -26,7 +26,7 @@ export async function getBacktest(
   const [row] = rows;
   if (!row) throw new NotFoundError(`No backtest with id=${backtestId}`);
   const { result, createdAt, ...fields } = row;
-  return { ...fields, ...(result ?? createEmptyResult()), createdAt: createdAt.toISOString() };
+  return { ...fields, ...createEmptyResult(), ...result, createdAt: createdAt.toISOString() };
 }
 
 export async function countUnfinishedBacktests(database: Queryable, userId: string): Promise<number> {

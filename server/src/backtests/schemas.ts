@@ -115,6 +115,9 @@ const resultSchema = z.object({
   matchesSkipped: z
     .int()
     .describe('Finished and in scope, but without the snapshots or stats that the alert needs.'),
+  matchesPending: z
+    .int()
+    .describe('Newly imported matches whose win probability, which the alert needs, is not computed yet.'),
   triggers: z.int(),
   rate: z.number().describe('triggers / matchesScanned; it can pass 1.'),
   triggeredMatchCount: z.int(),

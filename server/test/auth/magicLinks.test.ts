@@ -13,6 +13,32 @@ const EMAIL = 'fan@example.com';
 
 const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
 
+describe('inspecting a link', () => {
+  test('gives the address that it signs in', async () => {
+    const context = await buildTestApp();
+    const { token } = await requestMagicLink(context, EMAIL);
+
+    expect((await post(context, '/auth/inspect', { token })).json()).toEqual({ email: EMAIL });
+  });
+
+  test('does not consume it', async () => {
+    const context = await buildTestApp();
+    const { token } = await requestMagicLink(context, EMAIL);
+
+    await post(context, '/auth/inspect', { token });
+
+    expect((await post(context, '/auth/verify', { token })).statusCode).toBe(200);
+  });
+
+  test('is refused once it has expired', async () => {
+    const context = await buildTestApp();
+    const { token } = await requestMagicLink(context, EMAIL);
+    context.clock.advanceSeconds(15 * 60);
+
+    expect((await post(context, '/auth/inspect', { token })).json().code).toBe('invalid_sign_in');
+  });
+});
+
 describe('link', () => {
   test('a link delivered over SMTP signs a new user in on the Free tier', async ({ onTestFinished }) => {
     const smtpServer = await startSmtpServer();

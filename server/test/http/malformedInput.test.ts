@@ -52,6 +52,7 @@ const FEED_MATCH = createFeedMatch({
 /** By operation id. An operation without a documented body gets mutations of an empty object. */
 const VALID_BODIES = {
   requestMagicLink: { email: 'fan@example.com' },
+  inspectMagicLink: { token: 'token' },
   verifyMagicLink: { email: 'fan@example.com', code: '123456' },
   signInWithApple: { identityToken: 'a.b.c', authorizationCode: 'code', nonce: 'nonce' },
   signInWithGoogle: { identityToken: 'a.b.c' },

@@ -1,9 +1,23 @@
 import type { ApiClient } from '@data/api/client';
 import type { AppleSignInInput, GoogleSignInInput, VerifyRequestInput } from '@data/api/generated/types.gen';
-import { zCreateSignInNonceResponse, zSession, zSignInProviders } from '@data/api/generated/zod.gen';
+import {
+  zCreateSignInNonceResponse,
+  zInspectMagicLinkResponse,
+  zSession,
+  zSignInProviders,
+} from '@data/api/generated/zod.gen';
 
 export function requestMagicLink(api: ApiClient, email: string) {
   return api.request({ method: 'POST', path: '/auth/magic', body: { email } });
+}
+
+export function inspectMagicLink(api: ApiClient, token: string) {
+  return api.request({
+    method: 'POST',
+    path: '/auth/inspect',
+    body: { token },
+    schema: zInspectMagicLinkResponse,
+  });
 }
 
 export function verifySignIn(api: ApiClient, body: VerifyRequestInput) {

@@ -2,12 +2,16 @@ import { createStore } from 'zustand';
 import type { Services } from '@data/services';
 
 export const NOTIFICATION_PROMPT_KEY = 'hasAnsweredNotificationPrompt';
+export const REQUESTED_EMAIL_KEY = 'requestedSignInEmail';
 
 export interface Session {
   isRestored: boolean;
   token: string | null;
   hasAnsweredNotificationPrompt: boolean;
   restore(): Promise<void>;
+  /** Records the address for which this phone asked for a sign-in link, until a session starts. */
+  saveRequestedEmail(email: string): Promise<void>;
+  hasRequestedEmail(email: string): Promise<boolean>;
   start(token: string): Promise<void>;
   end(): Promise<void>;
   completeNotificationPrompt(): Promise<void>;
@@ -34,7 +38,12 @@ export function createSessionStore(
       }
     },
 
+    saveRequestedEmail: email => settings.setItem(REQUESTED_EMAIL_KEY, email.toLowerCase()),
+
+    hasRequestedEmail: async email => (await settings.getItem(REQUESTED_EMAIL_KEY)) === email.toLowerCase(),
+
     async start(token) {
+      await settings.removeItem(REQUESTED_EMAIL_KEY);
       // A request of the previous session may have completed after `end`.
       await clearUserData();
       await tokenStore.write(token);

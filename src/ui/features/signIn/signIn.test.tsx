@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NOTIFICATION_PROMPT_KEY, REQUESTED_EMAIL_KEY } from '@data/session/sessionStore';
 import { renderApp } from '@ui/shared/testing/render';
 import { refuseConnection, respondWith, respondWithError } from '../../../../dev/fakeApi/fakeApi';
-import { FAKE_NONCE, FAKE_SESSION } from '../../../../dev/fakeApi/handlers/signIn';
+import { FAKE_LINK_EMAIL, FAKE_NONCE, FAKE_SESSION } from '../../../../dev/fakeApi/handlers/signIn';
 import { createFakePush } from '../../../../dev/standIns/push';
 import { createMemoryStorage } from '../../../../dev/standIns/storage';
 
@@ -89,19 +90,59 @@ describe('typed code', () => {
 });
 
 describe('magic link', () => {
-  test('verifies the token of the link that opened the app', async () => {
-    const { fakeApi } = await renderApp({ isSignedIn: false, path: 'auth/link?token=link-token' });
+  function openLink(requestedEmail: string, handlers = []) {
+    const settings = createMemoryStorage({
+      [NOTIFICATION_PROMPT_KEY]: 'true',
+      [REQUESTED_EMAIL_KEY]: requestedEmail,
+    });
+    return renderApp({
+      isSignedIn: false,
+      path: 'auth/link?token=link-token',
+      services: { settings },
+      handlers,
+    });
+  }
+
+  test('signs in at once when this phone requested it', async () => {
+    const { fakeApi } = await openLink(FAKE_LINK_EMAIL);
 
     await findMatchesTab();
     expect(fakeApi.getRequests('POST', '/auth/verify')).toMatchObject([{ body: { token: 'link-token' } }]);
   });
 
-  test('leads from an expired link back to the form', async () => {
-    const { user } = await renderApp({
-      isSignedIn: false,
-      path: 'auth/link?token=old',
-      handlers: [rejectVerification],
-    });
+  test('names the address of a link that this phone did not request, and waits', async () => {
+    const { fakeApi } = await openLink('owner@example.com');
+
+    expect(await screen.findByText(/This link signs you in as fan@example\.com\./)).toBeVisible();
+    expect(fakeApi.getRequests('POST', '/auth/verify')).toEqual([]);
+  });
+
+  test('signs in once the user confirms the address', async () => {
+    const { user } = await openLink('owner@example.com');
+
+    await user.press(await screen.findByRole('button', { name: 'Yes, sign me in' }));
+
+    expect(await findMatchesTab()).toBeVisible();
+  });
+
+  test('returns to the form when the address is another person’s', async () => {
+    const { user } = await openLink('owner@example.com');
+
+    await user.press(await screen.findByText('That’s not me'));
+
+    expect(await screen.findByLabelText('Email address')).toBeVisible();
+  });
+
+  test('forgets the requested address after signing in', async () => {
+    const { services } = await openLink(FAKE_LINK_EMAIL);
+
+    await findMatchesTab();
+    expect(await services.settings.getItem(REQUESTED_EMAIL_KEY)).toBeNull();
+  });
+
+  test.each(['/auth/inspect', '/auth/verify'])('leads back to the form when %s rejects it', async path => {
+    const rejectLink = respondWithError('POST', path, { status: 400, code: 'invalid_sign_in' });
+    const { user } = await openLink(FAKE_LINK_EMAIL, [rejectLink]);
 
     await user.press(await screen.findByRole('button', { name: 'Get a new link' }));
 

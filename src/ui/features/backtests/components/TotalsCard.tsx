@@ -9,8 +9,15 @@ import { COMPACT_FONT_SCALE, spacing, useStyles, type Theme } from '@ui/shared/t
 export function TotalsCard({ backtest }: { backtest: Backtest }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { matchesScanned, matchesSkipped, triggers, rate, triggeredMatchCount, triggeredMatchShare } =
-    backtest;
+  const {
+    matchesScanned,
+    matchesSkipped,
+    matchesPending,
+    triggers,
+    rate,
+    triggeredMatchCount,
+    triggeredMatchShare,
+  } = backtest;
   const totals = [
     { label: t('backtests.totals.scanned'), value: matchesScanned.toLocaleString('en') },
     { label: t('backtests.totals.triggers'), value: triggers.toLocaleString('en') },
@@ -50,6 +57,7 @@ export function TotalsCard({ backtest }: { backtest: Backtest }) {
           ? t('backtests.totals.share', { share, count: triggeredMatchCount })
           : t('backtests.totals.never')}
         {matchesSkipped > 0 && ` ${t('backtests.totals.skipped', { count: matchesSkipped })}`}
+        {matchesPending > 0 && ` ${t('backtests.totals.pending', { count: matchesPending })}`}
       </AppText>
     </Card>
   );

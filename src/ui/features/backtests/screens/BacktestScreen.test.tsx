@@ -40,6 +40,12 @@ test('the default range is the 90 days up to the last day with data', async () =
   ]);
 });
 
+test('says how many matches still wait for their win probability', async () => {
+  await runBacktest({ ...DONE, matchesSkipped: 380, matchesPending: 380 });
+
+  expect(await screen.findByText(/still computing win probability for 380 new matches/)).toBeOnTheScreen();
+});
+
 test('a running backtest shows its progress', async () => {
   await runBacktest({ status: 'running', matchCount: 548, processedCount: 340 });
 

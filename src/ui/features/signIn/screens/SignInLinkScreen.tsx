@@ -13,7 +13,9 @@ import { useSignInLink } from '../hooks/useSignInLink';
 export function SignInLinkScreen({ route, navigation }: RootStackScreenProps<'SignInLink'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isLinkRejected, error, retry } = useSignInLink(route.params?.token ?? '');
+  const { unconfirmedEmail, confirmEmail, isLinkRejected, error, retry } = useSignInLink(
+    route.params?.token ?? '',
+  );
   const openSignIn = () => navigation.popTo('SignIn');
 
   if (isLinkRejected) {
@@ -44,6 +46,21 @@ export function SignInLinkScreen({ route, navigation }: RootStackScreenProps<'Si
           onAction={retry}
         />
         <TextLink label={t('signIn.link.otherWay')} onPress={openSignIn} />
+      </Screen>
+    );
+  }
+
+  if (unconfirmedEmail !== undefined) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="account-question-outline"
+          title={t('signIn.link.confirmTitle')}
+          message={t('signIn.link.confirmMessage', { email: unconfirmedEmail })}
+          actionLabel={t('signIn.link.confirm')}
+          onAction={confirmEmail}
+        />
+        <TextLink label={t('signIn.link.decline')} onPress={openSignIn} />
       </Screen>
     );
   }

@@ -40,6 +40,10 @@ export const backtests = {
     never: 'It never fired.',
     skipped_one: '{{count}} match lacked the stats and was skipped.',
     skipped_other: '{{count, number}} matches lacked the stats and were skipped.',
+    pending_one:
+      'Guru is still computing win probability for {{count}} new match, so try again in a few minutes.',
+    pending_other:
+      'Guru is still computing win probability for {{count, number}} new matches, so try again in a few minutes.',
   },
   outcomes: { goal: 'Goal', corner: 'Corner', card: 'Card' },
   next: {

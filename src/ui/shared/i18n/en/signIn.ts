@@ -34,6 +34,11 @@ export const signIn = {
   },
   link: {
     signingIn: 'Signing you in…',
+    confirmTitle: 'Is this your address?',
+    confirmMessage:
+      'This link signs you in as {{email}}. This phone didn’t ask for it, so continue only if that’s you.',
+    confirm: 'Yes, sign me in',
+    decline: 'That’s not me',
     expiredTitle: 'This link has expired',
     expiredMessage: 'A sign-in link works once, and only for a few minutes. Ask for a new one to continue.',
     requestNew: 'Get a new link',
