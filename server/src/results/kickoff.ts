@@ -10,7 +10,7 @@ const DEFAULT_TIME = { hour: 15, minute: 0 };
 const MIN_YEAR = 1850;
 const MAX_YEAR = 2199;
 
-const NUMERIC_DATE = /^(\d{1,2})([/-])(\d{1,2})[/-](?:\d{2}|\d{4})$/;
+const NUMERIC_DATE = /^(\d{1,2})[/-](\d{1,2})[/-](?:\d{2}|\d{4})$/;
 const SOURCE_DATE = /^\d{2}\/\d{2}\//;
 const TIME_SUFFIX = /[ T](\d{1,2}:\d{2}(?::\d{2})?(?: ?[ap]m)?)$/i;
 const TIME = /^(\d{1,2})[:.](\d{2})(?::\d{2})?(?: ?([ap])m)?$/i;
@@ -33,7 +33,7 @@ export function detectDateOrder(rows: TableRow[]): DateOrder {
   const dates = rows.flatMap(row => {
     const text = getDateText(row);
     const parts = NUMERIC_DATE.exec(text);
-    return parts ? [{ line: row.line, text, first: Number(parts[1]), second: Number(parts[3]) }] : [];
+    return parts ? [{ line: row.line, text, first: Number(parts[1]), second: Number(parts[2]) }] : [];
   });
   if (dates.some(({ first, second }) => first > 12 && second <= 12)) return 'dayFirst';
   if (dates.some(({ first, second }) => first <= 12 && second > 12)) return 'monthFirst';
@@ -68,7 +68,13 @@ function parseTime(text: string): { hour: number; minute: number } {
   return { hour: meridiem ? (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : hour, minute };
 }
 
+/** A spreadsheet writes a date without a time as midnight, so midnight in the Date cell is not a kickoff time. */
+function parseKickoffTime(row: TableRow): { hour: number; minute: number } {
+  if (row.getCell('Time') !== '') return parseTime(row.getCell('Time'));
+  const time = parseTime(TIME_SUFFIX.exec(row.getCell('Date'))?.[1] ?? '00:00');
+  return time.hour === 0 && time.minute === 0 ? DEFAULT_TIME : time;
+}
+
 export function parseKickoff(row: TableRow, dateOrder: DateOrder): DateTime<true> {
-  const timeText = row.getCell('Time');
-  return parseDate(getDateText(row), dateOrder).set(timeText === '' ? DEFAULT_TIME : parseTime(timeText));
+  return parseDate(getDateText(row), dateOrder).set(parseKickoffTime(row));
 }

@@ -13,9 +13,14 @@ import { parseTable, type TableRow } from './table.js';
 const MAX_GOALS = 99;
 const MAX_STAT_COUNT = 200;
 const MAX_NAME_LENGTH = 60;
+/** What the UTF-8 decoder writes for a byte of another encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 function parseName(row: TableRow, columnName: string): string {
   const name = row.getCell(columnName);
+  if (name.includes(REPLACEMENT_CHARACTER)) {
+    throw new ResultsRowError(`${columnName} "${name}" has an unreadable character. Save the file as UTF-8.`);
+  }
   if (toSlug(name) === '' || name.length > MAX_NAME_LENGTH) {
     throw new ResultsRowError(`${columnName} "${name}" is not a name of 1 to ${MAX_NAME_LENGTH} characters.`);
   }

@@ -36,6 +36,13 @@ describe('the main layout', () => {
     expect(parseFirstRecord(FILE.replace('17/08', '17/12')).kickoff).toBe('2019-12-17T14:30:00.000Z');
   });
 
+  test.each([
+    ['2019-12-17 12:30', '2019-12-17T12:30:00.000Z'],
+    ['2019-12-17 00:00:00', '2019-12-17T15:00:00.000Z'],
+  ])('without a Time column, the date %s kicks off at %s', (date, expectedKickoff) => {
+    expect(parseFirstRecord(createFile(date)).kickoff).toBe(expectedKickoff);
+  });
+
   test('takes the next best prices when a closing price is missing', () => {
     expect(parseFirstRecord(FILE.replace(',2.05,', ',,')).market).toEqual({
       home: 2.1,
@@ -116,6 +123,7 @@ test.each([
   [',2,1,1,0,', ',two,1,1,0,', 'FTHG "two"'],
   [',2,1,1,0,', ',2,,1,0,', 'FTAG ""'],
   ['Schalke 04', '', 'AwayTeam ""'],
+  ['Schalke 04', Buffer.from('Köln', 'latin1').toString(), 'Save the file as UTF-8'],
   ['Schalke 04', "M'gladbach", 'are both'],
 ])('replacing %s with %s skips that row alone, with its line and reason', (cell, replacement, reason) => {
   expect(parseResults(`${HEADER}\n\n${ROW.replace(cell, replacement)}\n${ROW}`)).toEqual([
