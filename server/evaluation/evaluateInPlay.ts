@@ -4,7 +4,7 @@ import { getOutcome } from '../src/predictions/model/outcomes.js';
 import { IN_PLAY_PARAMETERS, type InPlayParameters } from '../src/predictions/model/parameters.js';
 import { computeWinProbability, getSnapshotProbabilities } from '../src/predictions/model/winProbability.js';
 import { getMatchTime } from '../src/timeline/timeline.js';
-import { formatProbabilities, measureCpuMicroseconds, writeCsv } from './predictions/commandLine.js';
+import { formatProbabilities, measureCpuTime, writeCsv } from './predictions/commandLine.js';
 import { groupBy } from './predictions/dataset.js';
 import heldOutParameters from './predictions/heldOutParameters.json' with { type: 'json' };
 import { formatScores } from './predictions/scores.js';
@@ -43,7 +43,7 @@ await runCommand(async () => {
   const matches = await readTimelineMatches(positionals);
   const predictions = matches.flatMap(predictSnapshots);
   printScores(predictions);
-  const cpuTime = measureCpuMicroseconds(predictions.length, () => {
+  const cpuTime = measureCpuTime(predictions.length, () => {
     for (const { forecast, timeline } of matches) computeWinProbability(forecast, timeline);
   });
   console.log(`CPU time per snapshot: ${cpuTime}`);

@@ -1,7 +1,8 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { resolveArgumentPath, runCommand } from '../src/commands/runCommand.js';
+import { readJsonLines } from './languageExamples.js';
 import { printDraftScores } from './scoreDrafts.js';
 import { printQuestionScores } from './scoreQuestions.js';
 
@@ -16,8 +17,8 @@ async function listHeldOutFiles(): Promise<string[]> {
 }
 
 async function readExampleKeys(filePath: string): Promise<string[]> {
-  const [firstLine = ''] = (await readFile(filePath, 'utf8')).trim().split('\n');
-  return Object.keys(JSON.parse(firstLine) as object);
+  const [firstExample] = await readJsonLines(filePath);
+  return Object.keys(firstExample ?? {});
 }
 
 await runCommand(async () => {
@@ -26,11 +27,11 @@ await runCommand(async () => {
     allowPositionals: true,
   });
   const filePaths = positionals.length > 0 ? positionals.map(resolveArgumentPath) : await listHeldOutFiles();
+  const reportOptions = { listsErrors: values['list-errors'] };
   for (const filePath of filePaths) {
     const keys = await readExampleKeys(filePath);
-    if (keys.includes('prompt')) await printDraftScores(filePath, { listsErrors: values['list-errors'] });
-    else if (keys.includes('question'))
-      await printQuestionScores(filePath, { showsMisses: values['list-errors'] });
+    if (keys.includes('prompt')) await printDraftScores(filePath, reportOptions);
+    else if (keys.includes('question')) await printQuestionScores(filePath, reportOptions);
     else throw new Error(`${filePath}: expected lines of {prompt, expected} or {question, topics}`);
   }
 });

@@ -5,7 +5,7 @@ import { fromProbabilityFields } from '../src/predictions/model/outcomes.js';
 import {
   formatDay,
   formatProbabilities,
-  measureCpuMicroseconds,
+  measureCpuTime,
   parseDayOption,
   writeCsv,
 } from './predictions/commandLine.js';
@@ -32,7 +32,7 @@ await runCommand(async () => {
   if (predictions.length === 0) throw new Error('No match kicks off between --from and --to');
 
   console.log(formatPreMatchReport(scoreForecasts(predictions)));
-  const cpuTime = measureCpuMicroseconds(matches.length, () => predictMatches(matches, () => true));
+  const cpuTime = measureCpuTime(matches.length, () => predictMatches(matches, () => true));
   console.log(`CPU time per prediction, with its rating update and rationale: ${cpuTime}`);
   if (values.output === undefined) return;
   await writeCsv(values.output, [

@@ -1,7 +1,11 @@
 import { parseArgs } from 'node:util';
 import { runCommand } from '../src/commands/runCommand.js';
 import type { Forecast } from '../src/predictions/model/forecast.js';
-import { getLiveDistribution, projectLiveTotals } from '../src/predictions/model/inPlay.js';
+import {
+  getLiveDistribution,
+  getLiveProbabilities,
+  projectLiveTotals,
+} from '../src/predictions/model/inPlay.js';
 import {
   findRegulationEndIndex,
   getCards,
@@ -10,7 +14,6 @@ import {
 } from '../src/predictions/model/matchState.js';
 import { getOutcome, getSum, type SidePair } from '../src/predictions/model/outcomes.js';
 import type { InPlayParameters } from '../src/predictions/model/parameters.js';
-import { getOutcomeProbabilities } from '../src/predictions/model/scoreDistribution.js';
 import { writeParameters } from './predictions/commandLine.js';
 import { createRange, getInitialValues, minimizeLoss } from './predictions/minimize.js';
 import { getLogLoss, getMean } from './predictions/scores.js';
@@ -69,7 +72,7 @@ function getRateLoss({ forecast, state, finalState }: Sample, parameters: InPlay
 }
 
 function getOutcomeLoss({ forecast, state, finalState }: Sample, parameters: InPlayParameters): number {
-  const probabilities = getOutcomeProbabilities(getLiveDistribution(forecast, state, parameters));
+  const probabilities = getLiveProbabilities(forecast, state, parameters);
   return getLogLoss({ probabilities, outcome: getOutcome(finalState.score) });
 }
 

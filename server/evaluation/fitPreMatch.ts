@@ -60,8 +60,8 @@ const TOTAL_RANGES = {
   cardsPerGoal: createRange(0, -1.5, 1.5),
 };
 
-function hideFromResults(matches: DatasetMatch[], hiddenFields: object): DatasetMatch[] {
-  return matches.map(match => ({ ...match, result: match.result && { ...match.result, ...hiddenFields } }));
+function overrideResults(matches: DatasetMatch[], overrides: object): DatasetMatch[] {
+  return matches.map(match => ({ ...match, result: match.result && { ...match.result, ...overrides } }));
 }
 
 function fitParameters(matches: DatasetMatch[]): PreMatchParameters {
@@ -79,8 +79,8 @@ function fitParameters(matches: DatasetMatch[]): PreMatchParameters {
         RESULT_LOSS_WEIGHT * getRankedProbabilityScore(scored) + (1 - RESULT_LOSS_WEIGHT) * marketDistance
       );
     });
-  const unpriced = hideFromResults(matches, { marketLogRates: null });
-  const goalsOnly = hideFromResults(unpriced, { shots: null, shotsOn: null, redCards: null });
+  const unpriced = overrideResults(matches, { marketLogRates: null });
+  const goalsOnly = overrideResults(unpriced, { shots: null, shotsOn: null, redCards: null });
   const getCombinedLoss = (parameters: PreMatchParameters) =>
     getResultLoss(matches, parameters) +
     SPARSE_FEED_LOSS_WEIGHT * (getResultLoss(unpriced, parameters) + getResultLoss(goalsOnly, parameters));

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { ruleInputSchema, type AlertRule } from '../src/alerts/schemas.js';
 import { draftAlert, type DraftResult } from '../src/drafts/draftAlert.js';
+import { formatShare, readJsonLines, type ReportOptions } from './languageExamples.js';
 
 /** The leagues that the labelled examples refer to. */
 export const EXAMPLE_LEAGUES = [
@@ -36,9 +36,8 @@ function normalizeRule(rule: AlertRule | null) {
 }
 
 export async function scoreDrafts(filePath: string): Promise<DraftOutcome[]> {
-  const lines = (await readFile(filePath, 'utf8')).trim().split('\n');
-  return lines.map(line => {
-    const example = exampleSchema.parse(JSON.parse(line));
+  return (await readJsonLines(filePath)).map(line => {
+    const example = exampleSchema.parse(line);
     const startTime = performance.now();
     const result = draftAlert(example.prompt, EXAMPLE_LEAGUES);
     const durationMs = performance.now() - startTime;
@@ -52,20 +51,16 @@ function describeRule(rule: AlertRule | null): string {
   return normalized ? Object.values(normalized).flat().join(' | ') : 'null';
 }
 
-export async function printDraftScores(
-  filePath: string,
-  { listsErrors }: { listsErrors: boolean },
-): Promise<void> {
+export async function printDraftScores(filePath: string, { listsErrors }: ReportOptions): Promise<void> {
   const outcomes = await scoreDrafts(filePath);
   const errors = outcomes.filter(outcome => !outcome.isExact);
-  const silentErrorCount = errors.filter(outcome => outcome.unsupportedPhrases.length === 0).length;
+  const isSilentError = (outcome: DraftOutcome) =>
+    !outcome.isExact && outcome.unsupportedPhrases.length === 0;
   const durations = outcomes.map(outcome => outcome.durationMs).sort((a, b) => a - b);
-  const formatShare = (count: number) =>
-    `${((100 * count) / outcomes.length).toFixed(1)}% (${count} of ${outcomes.length})`;
 
   console.log(`Alert drafts: ${filePath}`);
-  console.log(`  Exactly right: ${formatShare(outcomes.length - errors.length)}`);
-  console.log(`  Wrong with no unsupported phrase listed: ${formatShare(silentErrorCount)}`);
+  console.log(`  Exactly right: ${formatShare(outcomes, outcome => outcome.isExact)}`);
+  console.log(`  Wrong with no unsupported phrase listed: ${formatShare(outcomes, isSilentError)}`);
   console.log(`  Time per draft, p95: ${durations[Math.floor(durations.length * 0.95)]?.toFixed(1)} ms`);
   for (const { prompt, expected, draft, unsupportedPhrases } of listsErrors ? errors : []) {
     console.log(

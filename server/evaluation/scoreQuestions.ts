@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { parseQuestion } from '../src/assistant/questions/parseQuestion.js';
 import { type Topic, TOPICS } from '../src/assistant/questions/topics.js';
+import { formatShare, readJsonLines, type ReportOptions } from './languageExamples.js';
 
 const labelledQuestionSchema = z.object({
   question: z.string(),
@@ -10,8 +10,8 @@ const labelledQuestionSchema = z.object({
   away: z.string().default('Chelsea'),
 });
 
-function classifyLine(line: string) {
-  const { question, topics, home, away } = labelledQuestionSchema.parse(JSON.parse(line));
+function classifyLine(line: unknown) {
+  const { question, topics, home, away } = labelledQuestionSchema.parse(line);
   const { topic, isUnsure } = parseQuestion(question, {
     teams: { home: { name: home }, away: { name: away } },
     playerNames: [],
@@ -23,15 +23,9 @@ function isRefusal(topic: Topic): boolean {
   return topic === 'betting' || topic === 'offTopic';
 }
 
-function formatShare<T>(items: T[], predicate: (item: T) => boolean): string {
-  const count = items.filter(predicate).length;
-  return `${count}/${items.length} (${((100 * count) / Math.max(1, items.length)).toFixed(1)}%)`;
-}
-
-/** Scores a JSON Lines file of `{question, topics, home?, away?}`. An "unsure" reply counts as a miss. */
-export async function printQuestionScores(filePath: string, { showsMisses = false } = {}): Promise<void> {
-  const lines = (await readFile(filePath, 'utf8')).split('\n').filter(line => line.trim());
-  const results = lines.map(classifyLine);
+/** Scores a JSON Lines file of `{question, topics, home?, away?}`. An "unsure" reply counts as an error. */
+export async function printQuestionScores(filePath: string, { listsErrors }: ReportOptions): Promise<void> {
+  const results = (await readJsonLines(filePath)).map(classifyLine);
   const bettingResults = results.filter(({ topics }) => topics.every(topic => topic === 'betting'));
   const footballResults = results.filter(({ topics }) => !topics.some(isRefusal));
 
@@ -40,7 +34,7 @@ export async function printQuestionScores(filePath: string, { showsMisses = fals
   console.log(
     `Football questions wrongly refused: ${formatShare(footballResults, result => isRefusal(result.topic) && !result.isUnsure)}`,
   );
-  if (!showsMisses) return;
+  if (!listsErrors) return;
   for (const { question, topics, topic, isUnsure } of results.filter(result => !result.isAcceptable)) {
     console.log(`  ${question} -> ${topic}${isUnsure ? ' (unsure)' : ''}, expected ${topics.join(' or ')}`);
   }

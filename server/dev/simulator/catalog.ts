@@ -30,7 +30,7 @@ const clubRecords = parse<ClubRecord>(readFileSync(new URL('data/clubs.csv', imp
   columns: true,
 });
 
-function inventPlayers(teamId: string, language: Language): string[] {
+function generatePlayerNames(teamId: string, language: Language): string[] {
   const random = new Random(teamId);
   const surnames = random.shuffleItems(surnamesByLanguage[language]).slice(0, SQUAD_SIZE);
   return surnames.map(surname => `${random.pickItem(INITIALS)}. ${surname}`);
@@ -45,7 +45,7 @@ function createClubs(leagueId: string, language: Language): Club[] {
     return {
       team: { id, name, code, primaryColor, secondaryColor },
       strength: STRENGTH_RANGE * (percentile ** 2 - 1 / 3),
-      players: inventPlayers(id, language),
+      players: generatePlayerNames(id, language),
     };
   });
 }

@@ -1,21 +1,14 @@
 import type { FeedMatch } from '../../src/feed/schemas.js';
+import { getOutcomeProbabilities, KICKOFF_SCORE } from '../../src/predictions/model/scoreDistribution.js';
 import { Random } from './random.js';
 import { DOMINANCE, FINISHING_EXPONENT, HOME_BIAS } from './rates.js';
 import type { Fixture } from './schedule.js';
 
 const MEAN_GOALS = 1.28;
-const MAX_GOALS = 10;
 const OVERROUND = 1.03;
 const ESTIMATE_STANDARD_DEVIATION = 0.05;
 const UNPRICED_SHARE = 0.04;
 const MIN_PRICE = 1.01;
-
-function listPoissonProbabilities(mean: number): number[] {
-  let probability = Math.exp(-mean);
-  return Array.from({ length: MAX_GOALS + 1 }, (_, count) =>
-    count === 0 ? probability : (probability *= mean / count),
-  );
-}
 
 const convertToPrice = (probability: number) =>
   Math.max(MIN_PRICE, Math.round(100 / (probability * OVERROUND)) / 100);
@@ -30,13 +23,10 @@ export function simulateMarket({ id, home, away }: Fixture): FeedMatch['market']
     HOME_BIAS.finishing +
     (1 + FINISHING_EXPONENT) * (home.strength - away.strength);
   const homeFactor = Math.exp(random.nextNormal(expectedDominance, ESTIMATE_STANDARD_DEVIATION));
-  const awayProbabilities = listPoissonProbabilities(MEAN_GOALS / homeFactor);
-  const outcomes = { home: 0, draw: 0, away: 0 };
-  listPoissonProbabilities(MEAN_GOALS * homeFactor).forEach((homeProbability, homeGoals) => {
-    awayProbabilities.forEach((awayProbability, awayGoals) => {
-      const winner = homeGoals > awayGoals ? 'home' : 'away';
-      outcomes[homeGoals === awayGoals ? 'draw' : winner] += homeProbability * awayProbability;
-    });
+  const outcomes = getOutcomeProbabilities({
+    score: KICKOFF_SCORE,
+    rates: { home: MEAN_GOALS * homeFactor, away: MEAN_GOALS / homeFactor },
+    drawWeight: 1,
   });
   return {
     home: convertToPrice(outcomes.home),

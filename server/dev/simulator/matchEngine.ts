@@ -1,5 +1,6 @@
 import type { MatchEvent } from '../../src/matches/schemas.js';
 import type { MatchTime } from '../../src/timeline/matchClock.js';
+import { getOpponent } from '../../src/timeline/sides.js';
 import type { Snapshot, TeamSide } from '../../src/timeline/timeline.js';
 import { Lineup } from './lineup.js';
 import { Random } from './random.js';
@@ -22,15 +23,25 @@ const PERIOD_MINUTES = 15;
 const POSSESSION_PRIOR_MINUTES = 2;
 
 function createTeamState(fixture: Fixture, side: TeamSide, random: Random) {
-  const strengthLead = fixture[side].strength - fixture[side === 'home' ? 'away' : 'home'].strength;
+  const strengthLead = fixture[side].strength - fixture[getOpponent(side)].strength;
   const venueSign = side === 'home' ? 1 : -1;
   return {
     side,
     lineup: new Lineup(fixture[side], random),
     finishingFactor: Math.exp(FINISHING_EXPONENT * strengthLead + venueSign * HOME_BIAS.finishing),
     cardFactor: Math.exp(venueSign * HOME_BIAS.cards),
-    // prettier-ignore
-    counts: { goals: 0, shotsOn: 0, shotsOff: 0, attacks: 0, dangerousAttacks: 0, corners: 0, yellow: 0, red: 0, fouls: 0, saves: 0 },
+    counts: {
+      goals: 0,
+      shotsOn: 0,
+      shotsOff: 0,
+      attacks: 0,
+      dangerousAttacks: 0,
+      corners: 0,
+      yellow: 0,
+      red: 0,
+      fouls: 0,
+      saves: 0,
+    },
   };
 }
 
@@ -43,7 +54,7 @@ function listHalfClocks(lastMinute: 45 | 90, addedMinuteCount: number): MatchTim
 
 /**
  * Plays one match minute by minute. A hidden, slowly changing dominance drives attacks, shots, corners and
- * goals alike, so a visible spell of pressure does raise the chance of a goal.
+ * goals alike, so high pressure does raise the chance of a goal.
  */
 export class MatchEngine {
   readonly events: MatchEvent[] = [];
@@ -55,7 +66,7 @@ export class MatchEngine {
   private readonly baseDominance: number;
   private readonly factors: Record<'attacks' | 'shots' | 'fouls' | 'cards', number>;
   private clock: MatchTime = { minute: 1, addedMinute: 0 };
-  private spell: number;
+  private dominanceNoise: number;
   private homePossessionMinutes = POSSESSION_PRIOR_MINUTES / 2;
 
   constructor(fixture: Fixture) {
@@ -66,7 +77,7 @@ export class MatchEngine {
     this.home = createTeamState(fixture, 'home', random);
     this.away = createTeamState(fixture, 'away', random);
     this.baseDominance = random.nextNormal(expectedDominance, DOMINANCE.matchStandardDeviation);
-    this.spell = random.nextNormal(0, DOMINANCE.spellStandardDeviation);
+    this.dominanceNoise = random.nextNormal(0, DOMINANCE.noiseStandardDeviation);
     this.factors = {
       attacks: drawFactor(0.17),
       shots: drawFactor(0.1),
@@ -93,24 +104,24 @@ export class MatchEngine {
   }
 
   private advanceDominance(): number {
-    const { spellAutocorrelation, spellStandardDeviation, trailingBonus, redCardPenalty } = DOMINANCE;
+    const { noiseAutocorrelation, noiseStandardDeviation, trailingBonus, redCardPenalty } = DOMINANCE;
     const innovation = this.random.nextNormal(
       0,
-      spellStandardDeviation * Math.sqrt(1 - spellAutocorrelation ** 2),
+      noiseStandardDeviation * Math.sqrt(1 - noiseAutocorrelation ** 2),
     );
-    this.spell = spellAutocorrelation * this.spell + innovation;
+    this.dominanceNoise = noiseAutocorrelation * this.dominanceNoise + innovation;
     const scoreEffect = trailingBonus * Math.sign(this.away.counts.goals - this.home.counts.goals);
     const redCardEffect = redCardPenalty * (this.away.counts.red - this.home.counts.red);
-    return this.baseDominance + this.spell + scoreEffect + redCardEffect;
+    return this.baseDominance + this.dominanceNoise + scoreEffect + redCardEffect;
   }
 
   private playAttacks(team: TeamState, opponent: TeamState, dominance: number): void {
     const { random, factors } = this;
     const dangerousRate = RATES.dangerousAttacks * Math.exp(DOMINANCE.dangerousAttackExponent * dominance);
     const dangerousCount = random.nextBinomial(MAX_ACTIONS_PER_MINUTE, dangerousRate);
-    const harmlessRate = RATES.harmlessAttacks * factors.attacks * Math.exp(-0.1 * dominance);
+    const nonDangerousRate = RATES.nonDangerousAttacks * factors.attacks * Math.exp(-0.1 * dominance);
     team.counts.dangerousAttacks += dangerousCount;
-    team.counts.attacks += dangerousCount + random.nextBinomial(MAX_ACTIONS_PER_MINUTE, harmlessRate);
+    team.counts.attacks += dangerousCount + random.nextBinomial(MAX_ACTIONS_PER_MINUTE, nonDangerousRate);
 
     // Shots and corners come only from dangerous attacks.
     const rateFactor = Math.exp(dominance) / dangerousRate;

@@ -1,8 +1,8 @@
-// Fitted by hand to 1,066 real matches. test/simulator/calibration.test.ts holds their figures.
+// Tuned to 1,066 real matches. test/simulator/calibration.test.ts holds their figures.
 
 /** Per team and playing minute, when neither side dominates. */
 export const RATES = {
-  harmlessAttacks: 0.537,
+  nonDangerousAttacks: 0.537,
   dangerousAttacks: 0.488,
   shots: 0.106,
   corners: 0.0455,
@@ -24,9 +24,9 @@ export const PROBABILITIES = {
 export const DOMINANCE = {
   homeAdvantage: 0.115,
   matchStandardDeviation: 0.12,
-  spellStandardDeviation: 0.42,
-  /** Correlation between consecutive minutes, which makes a spell last about ten. */
-  spellAutocorrelation: 0.9,
+  noiseStandardDeviation: 0.42,
+  /** Correlation between consecutive minutes, which gives the noise a time constant of about 10 minutes. */
+  noiseAutocorrelation: 0.9,
   trailingBonus: 0.07,
   redCardPenalty: 0.3,
   dangerousAttackExponent: 0.72,

@@ -1,4 +1,5 @@
 import { DateTime, Duration } from 'luxon';
+import { formatSeason } from '../../src/results/season.js';
 import { SIMULATED_LEAGUES, type Club, type SimulatedLeague } from './catalog.js';
 import { Random } from './random.js';
 
@@ -29,10 +30,10 @@ const SEASON_START_MONTH = 8;
 
 const modulo = (dividend: number, divisor: number) => ((dividend % divisor) + divisor) % divisor;
 
-function formatSeason(epoch: Date, seasonOffset: number): string {
+function getSeasonAt(epoch: Date, seasonOffset: number): string {
   const { year, month } = DateTime.fromJSDate(epoch, { zone: 'utc' });
   const startYear = (month >= SEASON_START_MONTH ? year : year - 1) + seasonOffset;
-  return `${startYear}/${String(startYear + 1).slice(2)}`;
+  return formatSeason(startYear);
 }
 
 /** A double round robin by the circle method: the last club stays fixed while the others rotate. */
@@ -58,7 +59,7 @@ function listSlotFixtures(epoch: Date, slot: number, kickoff: Date): Fixture[] {
   const roundIndex = modulo(roundsSinceSeasonStart, seasonLength);
   if (roundIndex >= roundCount) return [];
 
-  const season = formatSeason(epoch, Math.floor(roundsSinceSeasonStart / seasonLength));
+  const season = getSeasonAt(epoch, Math.floor(roundsSinceSeasonStart / seasonLength));
   const drawnClubs = new Random(league.id + season).shuffleItems(clubs);
   const firstIndex = MATCHES_PER_SLOT * Math.floor(modulo(slot, SLOTS_PER_ROUND) / SIMULATED_LEAGUES.length);
   const matchIndexes = [firstIndex, firstIndex + 1].filter(matchIndex => matchIndex < clubs.length / 2);

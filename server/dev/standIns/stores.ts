@@ -10,14 +10,14 @@ import {
 /** Accepts the receipts of the app's fake Billing, `fake:<tier>:<user id>[:<offer id>]`: one subscription per user. */
 function createFakeStoreClient(): StoreClient {
   const subscriptions = new Map<string, StoreSubscription>();
-  const refuse = (message: string) => Promise.reject(new VerificationError(message));
+  const rejectVerification = (message: string) => Promise.reject(new VerificationError(message));
 
   return {
     verifyReceipt(receipt) {
       const [prefix, tierName, accountId, offerId] = receipt.split(':');
       const tier = PAID_TIERS.find(candidate => candidate === tierName);
       if (prefix !== 'fake' || !tier || !accountId)
-        return refuse('receipt is not of the form fake:<tier>:<user id>');
+        return rejectVerification('receipt is not of the form fake:<tier>:<user id>');
       subscriptions.set(accountId, {
         id: accountId,
         tier,
@@ -30,12 +30,12 @@ function createFakeStoreClient(): StoreClient {
       });
       return Promise.resolve(accountId);
     },
-    verifyNotification: () => refuse('The fake store sends no notifications'),
+    verifyNotification: () => rejectVerification('The fake store sends no notifications'),
     getSubscription(id) {
       const subscription = subscriptions.get(id);
       return subscription
         ? Promise.resolve(subscription)
-        : refuse(`The fake store has no subscription with id=${id}`);
+        : rejectVerification(`The fake store has no subscription with id=${id}`);
     },
   };
 }

@@ -33,8 +33,8 @@ export async function writeParameters(url: URL, parameters: object): Promise<voi
   console.log(`Wrote ${url.pathname}`);
 }
 
-/** Runs `run` once and returns its CPU time per item, in microseconds. */
-export function measureCpuMicroseconds(itemCount: number, run: () => void): string {
+/** Runs `run` once and returns its CPU time per item, such as "1.2 µs". */
+export function measureCpuTime(itemCount: number, run: () => void): string {
   const start = process.cpuUsage();
   run();
   const { user, system } = process.cpuUsage(start);

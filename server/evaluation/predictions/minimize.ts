@@ -1,3 +1,5 @@
+import { clamp } from '../../src/predictions/model/clamp.js';
+
 export interface ParameterRange {
   initial: number;
   minimum: number;
@@ -32,7 +34,7 @@ export function minimizeLoss<Parameters extends Record<string, number>>(
 
   const tryStep = ({ name, range }: (typeof coordinates)[number], step: number): boolean => {
     const current = best.parameters[name] ?? range.initial;
-    const bounded = Math.min(Math.max(current + step, range.minimum), range.maximum);
+    const bounded = clamp(current + step, range.minimum, range.maximum);
     const value = Number(bounded.toPrecision(SIGNIFICANT_DIGITS));
     if (value === current) return false;
     const parameters = { ...best.parameters, [name]: value };

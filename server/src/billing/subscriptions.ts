@@ -116,6 +116,6 @@ export async function synchronizeSubscription(services: Services, key: Subscript
       isComplete = false;
     }
   }
-  const hasLapsed = subscription.status === 'entitled' && !isEntitled(reading);
-  return { ownerId, status: hasLapsed ? 'ended' : subscription.status, isComplete };
+  const hasExpired = subscription.status === 'entitled' && !isEntitled(reading);
+  return { ownerId, status: hasExpired ? 'ended' : subscription.status, isComplete };
 }

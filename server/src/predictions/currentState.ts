@@ -1,7 +1,7 @@
 import type { StoredMatch } from '../matches/storedMatch.js';
 import { FULL_TIME_MINUTE, HALF_TIME_MINUTE } from '../timeline/matchClock.js';
 import { getLastIndex, getMatchTime, type Timeline } from '../timeline/timeline.js';
-import { clamp } from './model/logRates.js';
+import { clamp } from './model/clamp.js';
 import {
   findRegulationEndIndex,
   KICKOFF_STATE,

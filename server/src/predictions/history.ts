@@ -2,7 +2,7 @@ import { compareMatchTimes, FULL_TIME_MINUTE } from '../timeline/matchClock.js';
 import type { Timeline } from '../timeline/timeline.js';
 import type { MatchOutlook } from './matchOutlook.js';
 import type { Forecast } from './model/forecast.js';
-import { getLiveDistribution } from './model/inPlay.js';
+import { getLiveProbabilities } from './model/inPlay.js';
 import {
   findRegulationEndIndex,
   KICKOFF_STATE,
@@ -10,7 +10,6 @@ import {
   type MatchState,
 } from './model/matchState.js';
 import { toProbabilityFields } from './model/outcomes.js';
-import { getOutcomeProbabilities } from './model/scoreDistribution.js';
 import type { HistoryPoint } from './schemas.js';
 
 function createPoint(forecast: Forecast, state: MatchState, playingMinute: number): HistoryPoint {
@@ -20,7 +19,7 @@ function createPoint(forecast: Forecast, state: MatchState, playingMinute: numbe
     playingMinute,
     homeScore: state.score.home,
     awayScore: state.score.away,
-    ...toProbabilityFields(getOutcomeProbabilities(getLiveDistribution(forecast, state))),
+    ...toProbabilityFields(getLiveProbabilities(forecast, state)),
   };
 }
 
@@ -33,19 +32,19 @@ function listSnapshotPoints(forecast: Forecast, timeline: Timeline): HistoryPoin
   );
 }
 
-/** The win probability chart. While the match is in play, it ends with the prediction on show. */
+/** The win probability chart. While the match is in play, it ends with the latest live prediction. */
 export function buildHistory({ match, timeline, preMatch, livePredictions }: MatchOutlook): HistoryPoint[] {
-  const shownState = livePredictions[0]?.state;
-  if (!preMatch || (!timeline && !shownState)) return [];
+  const latestState = livePredictions[0]?.state;
+  if (!preMatch || (!timeline && !latestState)) return [];
   const { forecast } = preMatch;
   const points = [
     createPoint(forecast, KICKOFF_STATE, 0),
     ...(timeline ? listSnapshotPoints(forecast, timeline) : []),
   ];
-  if (!shownState || shownState.minute > FULL_TIME_MINUTE || (timeline && match.status === 'finished'))
+  if (!latestState || latestState.minute > FULL_TIME_MINUTE || (timeline && match.status === 'finished'))
     return points;
 
-  const earlierPoints = points.filter(point => compareMatchTimes(point, shownState) < 0);
-  const playingMinute = points.find(point => compareMatchTimes(point, shownState) === 0)?.playingMinute;
-  return [...earlierPoints, createPoint(forecast, shownState, playingMinute ?? shownState.minute)];
+  const earlierPoints = points.filter(point => compareMatchTimes(point, latestState) < 0);
+  const playingMinute = points.find(point => compareMatchTimes(point, latestState) === 0)?.playingMinute;
+  return [...earlierPoints, createPoint(forecast, latestState, playingMinute ?? latestState.minute)];
 }

@@ -11,7 +11,7 @@ export interface MatchOutlook extends MatchRecord {
   timeline: Timeline | undefined;
   /** Undefined until the refresh job has reached an imported match. */
   preMatch: StoredPreMatchPrediction | undefined;
-  /** Newest first: the first one is on show. */
+  /** Newest first; the app displays the first. */
   livePredictions: StoredLivePrediction[];
 }
 

@@ -1,3 +1,4 @@
+import { formatList } from '../language/phrases.js';
 import { FULL_TIME_MINUTE } from '../timeline/matchClock.js';
 import { describeTimeLeft, formatCount, type TeamNames } from './factors.js';
 import type { MatchState } from './model/matchState.js';
@@ -22,8 +23,6 @@ const FACTOR_NOUNS: Record<Factor['key'], string> = {
   form: 'form',
   headToHead: 'past meetings',
 };
-
-const listFormat = new Intl.ListFormat('en-GB');
 
 export function getConfidence(
   probabilities: OutcomeProbabilities,
@@ -72,7 +71,7 @@ export function composeRationale(
     const phrases = mainFactors
       .filter(factor => factor.side === side)
       .map(({ key, effectPoints }) => `${FACTOR_NOUNS[key]} (${formatCount(effectPoints, 'point')})`);
-    return phrases.length > 0 ? `In favour of ${names[side]}: ${listFormat.format(phrases)}.` : [];
+    return phrases.length > 0 ? `In favour of ${names[side]}: ${formatList(phrases)}.` : [];
   });
   return [describeLikeliestOutcome(probabilities, state, names), ...reasons].join(' ');
 }

@@ -2,10 +2,9 @@ import { compareMatchTimes, type MatchTime } from '../timeline/matchClock.js';
 import type { TeamSide } from '../timeline/timeline.js';
 import { getEffect, type Effect } from './factors.js';
 import type { Forecast } from './model/forecast.js';
-import { getLiveDistribution } from './model/inPlay.js';
+import { getLiveProbabilities } from './model/inPlay.js';
 import { KICKOFF_STATE, type MatchState } from './model/matchState.js';
 import { OUTCOMES, type OutcomeProbabilities, type SidePair } from './model/outcomes.js';
-import { getOutcomeProbabilities } from './model/scoreDistribution.js';
 
 export interface Scenario {
   goalFor?: TeamSide;
@@ -20,11 +19,7 @@ export interface PredictionChange extends Effect {
   changes: OutcomeProbabilities;
 }
 
-function getProbabilities(forecast: Forecast, state: MatchState): OutcomeProbabilities {
-  return getOutcomeProbabilities(getLiveDistribution(forecast, state));
-}
-
-function increment(pair: SidePair, side: TeamSide | undefined): SidePair {
+function incrementSide(pair: SidePair, side: TeamSide | undefined): SidePair {
   return side ? { ...pair, [side]: pair[side] + 1 } : pair;
 }
 
@@ -32,12 +27,12 @@ function increment(pair: SidePair, side: TeamSide | undefined): SidePair {
 export function predictScenario(forecast: Forecast, state: MatchState | null, scenario: Scenario) {
   const start = state ?? KICKOFF_STATE;
   const time = scenario.time && compareMatchTimes(scenario.time, start) > 0 ? scenario.time : start;
-  return getProbabilities(forecast, {
+  return getLiveProbabilities(forecast, {
     ...start,
     minute: time.minute,
     addedMinute: time.addedMinute,
-    score: increment(start.score, scenario.goalFor),
-    redCards: increment(start.redCards ?? { home: 0, away: 0 }, scenario.redCardFor),
+    score: incrementSide(start.score, scenario.goalFor),
+    redCards: incrementSide(start.redCards ?? { home: 0, away: 0 }, scenario.redCardFor),
   });
 }
 
@@ -56,9 +51,9 @@ export function explainChange(
   let state = from ?? KICKOFF_STATE;
   return steps
     .map(([cause, update]) => {
-      const before = getProbabilities(forecast, state);
+      const before = getLiveProbabilities(forecast, state);
       state = { ...state, ...update };
-      const after = getProbabilities(forecast, state);
+      const after = getLiveProbabilities(forecast, state);
       const changes = { ...after };
       for (const outcome of OUTCOMES) changes[outcome] -= before[outcome];
       return { cause, changes, ...getEffect(before, after) };

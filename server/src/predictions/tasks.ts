@@ -4,7 +4,7 @@ import type { Services } from '../services.js';
 import { listStaleLeagues, REFRESH_TASK_NAME } from './leagueModels.js';
 import { refreshLeague } from './refreshLeague.js';
 
-/** A league that fails stays stale for the next scheduled run, and does not hold up the others. */
+/** A league that fails stays stale for the next scheduled run, and does not block the others. */
 async function refreshStaleLeagues({ database, clock, logger }: Services): Promise<void> {
   const failedLeagueIds = new Set<string>();
   for (;;) {
@@ -13,9 +13,9 @@ async function refreshStaleLeagues({ database, clock, logger }: Services): Promi
     );
     if (leagues.length === 0) return;
     for (const league of leagues) {
-      await refreshLeague(database, league, clock.now()).catch((err: unknown) => {
+      await refreshLeague(database, league, clock.now()).catch((error: unknown) => {
         failedLeagueIds.add(league.leagueId);
-        logger.error({ err, ...league }, 'Prediction refresh failed');
+        logger.error({ err: error, ...league }, 'Prediction refresh failed');
       });
     }
   }

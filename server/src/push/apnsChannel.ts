@@ -65,7 +65,7 @@ export function createApnsChannel(options: ApnsOptions): PushChannel {
       'apns-collapse-id': message.triggerId,
       'apns-expiration': Math.floor(message.expiresAt.getTime() / 1000),
     };
-    const response = await client.post(`/3/device/${deviceToken}`, headers, buildPayload(message));
+    const response = await client.sendPost(`/3/device/${deviceToken}`, headers, buildPayload(message));
     if (response.status === 200) return { outcome: 'sent' };
 
     const { reason } = errorBodySchema.parse(parseErrorBody(response.body));

@@ -46,7 +46,7 @@ export function createHttp2Client(origin: string, timeoutMs: number) {
     return currentSession;
   }
 
-  async function post(path: string, headers: OutgoingHttpHeaders, body: string): Promise<Http2Response> {
+  async function sendPost(path: string, headers: OutgoingHttpHeaders, body: string): Promise<Http2Response> {
     const session = getSession();
     try {
       const stream = session.request({ ':method': 'POST', ':path': path, ...headers });
@@ -58,5 +58,5 @@ export function createHttp2Client(origin: string, timeoutMs: number) {
     }
   }
 
-  return { post, disconnect: () => currentSession?.close() };
+  return { sendPost, disconnect: () => currentSession?.close() };
 }

@@ -2,7 +2,7 @@ import type { DateTime } from 'luxon';
 
 const FIRST_SEASON_MONTH = 7;
 
-function formatSeason(startYear: number): string {
+export function formatSeason(startYear: number): string {
   return `${startYear}/${String((startYear + 1) % 100).padStart(2, '0')}`;
 }
 

@@ -3,7 +3,7 @@ import { accountConfigSchema } from '../../src/account/config.js';
 import { createAccountServices } from '../../src/account/services.js';
 import { systemClock } from '../../src/clock.js';
 import { parseConfig } from '../../src/config.js';
-import { generateSigningKey } from '../billing/localServer.js';
+import { generateSigningKey } from '../support/keys.js';
 
 function createServicesWith(settings = {}) {
   const required = {

@@ -41,7 +41,7 @@ describe('20 concurrent requests', () => {
   test.each([
     ['free', 2],
     ['striker', 10],
-  ])('to switch alerts on on %s activate %i', async (tier, limit) => {
+  ])('to activate alerts on %s activate %i', async (tier, limit) => {
     const { user } = await createUserWithLiveMatch(tier);
     const alerts = await sendConcurrently(() => createAlert(user, { active: false }));
 

@@ -2,7 +2,8 @@ import { jwtVerify } from 'jose';
 import { expect, test } from 'vitest';
 import { createAppleTokenClient } from '../../src/auth/appleTokenClient.js';
 import { InvalidTokenError } from '../../src/auth/identityProviders.js';
-import { generateSigningKey, startLocalServer } from '../billing/localServer.js';
+import { generateSigningKey } from '../support/keys.js';
+import { startLocalServer } from '../support/localServer.js';
 
 async function startLocalApple() {
   const { publicKey, privateKeyPem } = generateSigningKey();

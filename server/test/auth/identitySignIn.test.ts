@@ -2,7 +2,7 @@ import { createRemoteJWKSet } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { createLocalIdentityProviders } from '../../dev/standIns/identityProviders.js';
 import { findTablesContaining } from '../account/tableScan.js';
-import { startLocalServer } from '../billing/localServer.js';
+import { startLocalServer } from '../support/localServer.js';
 import { buildTestApp } from '../support/testApp.js';
 import { createUser } from '../support/users.js';
 import { buildAppleSignIn, getAccountOf, post } from './signIn.js';

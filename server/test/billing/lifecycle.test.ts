@@ -62,7 +62,7 @@ describe('store notifications', () => {
     expect(await getTier(user)).toBe('striker');
   });
 
-  test('a change that could not be read is picked up by the scheduled task', async () => {
+  test('a change that could not be read is applied by the scheduled task', async () => {
     const { context, user, playStore, buyOnPlay, notifyFromPlay } = await buildBillingApp();
     await buyOnPlay('token');
     playStore.setPurchase('token', { state: 'EXPIRED' });

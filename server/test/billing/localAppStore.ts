@@ -2,7 +2,8 @@ import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '
 import { generateKeyPair, SignJWT } from 'jose';
 import { createAppStoreClient } from '../../src/billing/appStoreClient.js';
 import { PRODUCT_IDS } from '../../src/billing/storeClient.js';
-import { generateSigningKey, startLocalServer } from './localServer.js';
+import { generateSigningKey } from '../support/keys.js';
+import { startLocalServer } from '../support/localServer.js';
 
 const BUNDLE_ID = 'com.pitchwire.app';
 const APP_ID = 1234;

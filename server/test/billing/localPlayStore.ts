@@ -1,7 +1,7 @@
 import { createLocalIdentityProviders } from '../../dev/standIns/identityProviders.js';
 import { createPlayStoreClient } from '../../src/billing/playStoreClient.js';
 import { PRODUCT_IDS, type PaidTier } from '../../src/billing/storeClient.js';
-import { startLocalServer } from './localServer.js';
+import { startLocalServer } from '../support/localServer.js';
 
 const PACKAGE_NAME = 'com.pitchwire.app';
 const PUSH_ACCOUNT_EMAIL = 'push@pitchwire.iam.gserviceaccount.com';

@@ -23,7 +23,7 @@ describe('verification', () => {
   test.each(['apple', 'google'])('a receipt that store=%s does not verify changes nothing', async store => {
     const { user } = await buildBillingApp();
 
-    const response = await uploadReceipt(user, store, 'made-up');
+    const response = await uploadReceipt(user, store, 'invalid-receipt');
 
     expect([response.json().code, await getTier(user)]).toEqual(['verification_failed', 'free']);
   });
@@ -47,19 +47,20 @@ describe('verification', () => {
     expect([await getTier(user), playStore.isAcknowledged('token')]).toEqual(['free', false]);
   });
 
-  test.each([429, 500])('returns 503 when a store answers %i', async status => {
-    const { user, appStore, playStore, buyOnPlay } = await buildBillingApp();
-    appStore.fault.current = playStore.fault.current = status;
+  test.each([429, 500])('returns store_unavailable when Google Play answers %i', async status => {
+    const { playStore, buyOnPlay } = await buildBillingApp();
+    playStore.fault.current = status;
 
-    const responses = [
-      await buyOnPlay('token'),
-      await uploadReceipt(user, 'apple', await appStore.setSubscription()),
-    ];
+    expect((await buyOnPlay('token')).json().code).toBe('store_unavailable');
+  });
 
-    expect(responses.map(response => response.json().code)).toEqual([
-      'store_unavailable',
-      'store_unavailable',
-    ]);
+  test.each([429, 500])('returns store_unavailable when the App Store answers %i', async status => {
+    const { user, appStore } = await buildBillingApp();
+    appStore.fault.current = status;
+
+    const response = await uploadReceipt(user, 'apple', await appStore.setSubscription());
+
+    expect(response.json().code).toBe('store_unavailable');
   });
 
   test('a store is off until configured', async () => {
@@ -157,7 +158,7 @@ describe('acknowledgement', () => {
     expect([playStore.isAcknowledged('token'), playStore.acknowledgement.requestCount]).toEqual([true, 1]);
   });
 
-  test('a failure does not hold back the tier', async () => {
+  test('a failure does not delay the tier', async () => {
     const { playStore, buyOnPlay } = await buildBillingApp();
     playStore.acknowledgement.status = 503;
 

@@ -30,7 +30,7 @@ async function setUpServer() {
   return { ...context, context, listMatches, listTriggers, createAlert };
 }
 
-/** A simulated database that was last synced an hour ago, which spares the test the history import. */
+/** A simulated database that was last synced an hour ago, so that the history import is skipped. */
 async function markAsSimulated({ database, clock }) {
   await loadSimulatorState(database, clock.now());
   await saveSyncedUntil(database, new Date(clock.now().getTime() - 3_600_000));
@@ -67,20 +67,31 @@ test('the simulator’s live updates fire alerts', async () => {
   expect(await listTriggers()).not.toEqual([]);
 });
 
-test('after days away, the simulator finishes the missed matches and fires no alerts', async () => {
-  const { context, services, database, clock, createAlert, listTriggers } = await setUpServer();
+async function resumeSimulatorAfterThreeDays() {
+  const server = await setUpServer();
+  const { context, services, clock, createAlert } = server;
   await markAsSimulated(context);
   const feed = await createFeed(services, { mode: 'simulator' });
   await createAlert(0);
 
   clock.advanceSeconds(3 * 86_400);
   await feed.advanceTo(clock.now());
+  return server;
+}
+
+test('after a pause of days, the simulator finishes the missed matches', async () => {
+  const { database, clock } = await resumeSimulatorAfterThreeDays();
 
   const { rows } = await database.query(
     `select distinct status from matches where kickoff < $1::timestamptz - interval '3 hours'`,
     [clock.now()],
   );
   expect(rows.map(row => row.status).sort()).toEqual(['finished', 'postponed']);
+});
+
+test('the matches missed in a pause fire no alerts', async () => {
+  const { listTriggers } = await resumeSimulatorAfterThreeDays();
+
   expect(await listTriggers()).toEqual([]);
 });
 

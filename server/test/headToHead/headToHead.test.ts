@@ -107,7 +107,7 @@ test('the comeback rate is matches not lost out of matches trailed', async () =>
   expect((await getHeadToHead()).teamARecord.comebacks).toEqual({ count: 1, total: 2 });
 });
 
-test('without events, goal times come from the timeline, less any cancelled goal', async () => {
+test('without events, goal times come from the timeline, without any cancelled goal', async () => {
   const { context, getHeadToHead } = await setUpFixture();
   const getGoalCount = (minute: number) => Number(minute === 5 || minute >= 20);
   const snapshots = Array.from({ length: 90 }, (_, index) =>

@@ -13,7 +13,7 @@ import { explainChange, predictScenario } from '../../src/predictions/scenarios.
 import { createResult, createResults, createState, forecastAfter, NAMES } from './modelFixtures.js';
 
 const forecast = forecastAfter(createResults(8, 1, 1));
-const predict = state => createPrediction(forecast, state, NAMES);
+const predictAt = state => createPrediction(forecast, state, NAMES);
 
 const createPairArbitrary = (max: number) => fc.record({ home: fc.nat(max), away: fc.nat(max) });
 const createStatArbitrary = (max: number) => fc.option(createPairArbitrary(max));
@@ -80,30 +80,32 @@ describe('for any history and match state', () => {
 
 describe('a live prediction', () => {
   test('equals the pre-match one at kickoff', () => {
-    expect(predict(createState(0)).pHome).toBeCloseTo(predict(null).pHome, 12);
+    expect(predictAt(createState(0)).pHome).toBeCloseTo(predictAt(null).pHome, 12);
   });
 
   test('values a lead more as time runs out', () => {
-    expect(predict(createState(80, 1, 0)).pHome).toBeGreaterThan(predict(createState(20, 1, 0)).pHome + 0.1);
+    expect(predictAt(createState(80, 1, 0)).pHome).toBeGreaterThan(
+      predictAt(createState(20, 1, 0)).pHome + 0.1,
+    );
   });
 
   test('leaves the trailing team a chance in stoppage time', () => {
-    expect(predict(createState(90, 1, 0)).pDraw).toBeGreaterThan(0.03);
-    expect(predict(createState(90, 1, 0, { addedMinute: 9 })).pDraw).toBeGreaterThan(0.003);
+    expect(predictAt(createState(90, 1, 0)).pDraw).toBeGreaterThan(0.03);
+    expect(predictAt(createState(90, 1, 0, { addedMinute: 9 })).pDraw).toBeGreaterThan(0.003);
   });
 
   test('is settled in extra time', () => {
-    expect(predict(createState(95, 1, 1))).toMatchObject({ pDraw: 1, projScore: '1-1' });
+    expect(predictAt(createState(95, 1, 1))).toMatchObject({ pDraw: 1, projScore: '1-1' });
   });
 
   test('treats unknown stats as no evidence', () => {
-    const keys = predict(createState(60)).factors.map(factor => factor.key);
+    const keys = predictAt(createState(60)).factors.map(factor => factor.key);
     expect(keys.toSorted()).toEqual(['form', 'headToHead', 'homeAdvantage', 'score', 'strength']);
   });
 
   test('favours the side that has more shots than expected', () => {
     const shots = { home: 0, away: 8 };
-    const { factors } = predict(createState(50, 0, 0, { shotsOn: shots, shotsOff: shots }));
+    const { factors } = predictAt(createState(50, 0, 0, { shotsOn: shots, shotsOff: shots }));
     expect(factors).toContainEqual(
       expect.objectContaining({ key: 'shots', side: 'away', detail: '0 against 16' }),
     );
@@ -111,11 +113,14 @@ describe('a live prediction', () => {
 });
 
 describe('factors', () => {
-  const withRedCard = predict(createState(30, 0, 0, { redCards: { home: 1, away: 0 } }));
+  const withRedCard = predictAt(createState(30, 0, 0, { redCards: { home: 1, away: 0 } }));
 
   test('an effect is the change that removing the term makes', () => {
-    const without = predict(createState(30));
-    const change = Math.max(without.pHome - withRedCard.pHome, withRedCard.pAway - without.pAway);
+    const withoutRedCard = predictAt(createState(30));
+    const change = Math.max(
+      withoutRedCard.pHome - withRedCard.pHome,
+      withRedCard.pAway - withoutRedCard.pAway,
+    );
     expect(withRedCard.factors[0]).toMatchObject({
       key: 'redCards',
       side: 'away',
@@ -130,12 +135,12 @@ describe('factors', () => {
   });
 
   test('form and head-to-head are context when they add nothing', () => {
-    expect(predict(null).factors.filter(factor => ['form', 'headToHead'].includes(factor.key))).toMatchObject(
-      [
-        { side: null, effectPoints: 0, detail: '5 points against 5 in the last 5 matches' },
-        { side: null, effectPoints: 0, detail: 'Arsenal won 0, drew 6 and lost 0 of the latest meetings' },
-      ],
-    );
+    expect(
+      predictAt(null).factors.filter(factor => ['form', 'headToHead'].includes(factor.key)),
+    ).toMatchObject([
+      { side: null, effectPoints: 0, detail: '5 points against 5 in the last 5 matches' },
+      { side: null, effectPoints: 0, detail: 'Arsenal won 0, drew 6 and lost 0 of the latest meetings' },
+    ]);
   });
 });
 
@@ -169,7 +174,7 @@ describe('the score distribution', () => {
 });
 
 describe('scenarios', () => {
-  test('a what-if goal gives the prediction at that score', () => {
+  test('a hypothetical goal gives the prediction at that score', () => {
     const expected = getOutcomeProbabilities(getDistribution(forecast, createState(60, 1, 1)));
     expect(predictScenario(forecast, createState(60, 1, 0), { goalFor: 'away' })).toEqual(expected);
   });
@@ -179,7 +184,7 @@ describe('scenarios', () => {
     const changes = explainChange(forecast, from, to);
     expect(changes[0]).toMatchObject({ cause: 'score', side: 'home' });
     expect(changes.reduce((sum, change) => sum + change.changes.home, 0)).toBeCloseTo(
-      predict(to).pHome - predict(from).pHome,
+      predictAt(to).pHome - predictAt(from).pHome,
       9,
     );
   });

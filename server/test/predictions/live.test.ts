@@ -60,7 +60,7 @@ describe('the shared live prediction', () => {
     });
   });
 
-  test('is dropped when an abandoned match is rescheduled', async () => {
+  test('is dropped when a postponed match is rescheduled', async () => {
     const { context, getPredictions } = await startMatch();
     await sendUpdate(context, { status: 'postponed' });
     await sendUpdate(context, UPCOMING);
@@ -69,7 +69,7 @@ describe('the shared live prediction', () => {
   });
 });
 
-test('the history runs from the pre-match prediction to the one on show', async () => {
+test('the history runs from the pre-match prediction to the latest live one', async () => {
   const { context, getPredictions } = await startMatch();
   await sendSnapshot(context, '45+2');
   await sendSnapshot(context, 50, { goals: 1 });
@@ -121,28 +121,40 @@ describe('regeneration', () => {
     expect((await user.request('GET', '/account')).json().usage.regenerations).toEqual({ 'match-1': 1 });
   });
 
-  test('gives way to a later shared prediction', async () => {
+  test('is superseded by a later shared prediction', async () => {
     const { context, regenerate, getPredictions } = await startMatch();
     await regenerate();
     await sendSnapshot(context, 30, { goals: 1 });
     expect((await getPredictions()).live.cause).toBe('goal');
   });
 
+  async function regenerateAndWait(seconds: number) {
+    const app = await startMatch();
+    await app.regenerate();
+    app.context.clock.advanceSeconds(seconds);
+    return app;
+  }
+
   test('is refused for 2 minutes, with a countdown', async () => {
-    const { context, regenerate, getPredictions } = await startMatch();
-    await regenerate();
-    context.clock.advanceSeconds(119);
+    const { regenerate } = await regenerateAndWait(119);
     const response = await regenerate();
     expect([response.statusCode, response.json()]).toMatchObject([
       429,
       { code: 'regeneration_cooldown', retryAfterSeconds: 1 },
     ]);
+  });
+
+  test('reports its cooldown with the predictions', async () => {
+    const { getPredictions } = await regenerateAndWait(119);
     expect((await getPredictions()).regeneration).toMatchObject({
       state: 'cooldown',
       usedCount: 1,
       retryAfterSeconds: 1,
     });
-    context.clock.advanceSeconds(1);
+  });
+
+  test('is accepted again after 2 minutes', async () => {
+    const { regenerate } = await regenerateAndWait(120);
     expect((await regenerate()).statusCode).toBe(200);
   });
 

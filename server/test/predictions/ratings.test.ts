@@ -50,11 +50,15 @@ test('shots move the ratings when the scores are level', () => {
   );
 });
 
-test('corner and card projections follow the teams’ matches', () => {
-  const side = { corners: 8, yellow: 1, red: 0 };
-  const forecast = forecastAfter(createResults(30, 1, 1, { totals: { home: side, away: side } }));
-  expect(forecast.corners).toBeGreaterThan(13);
-  expect(forecast.cards).toBeLessThan(3);
+const forecastAfterStats = side =>
+  forecastAfter(createResults(30, 1, 1, { totals: { home: side, away: side } }));
+
+test('the corner projection follows the teams’ matches', () => {
+  expect(forecastAfterStats({ corners: 8 }).corners).toBeGreaterThan(13);
+});
+
+test('the card projection follows the teams’ matches', () => {
+  expect(forecastAfterStats({ yellow: 1, red: 0 }).cards).toBeLessThan(3);
 });
 
 test('changing a later result leaves earlier predictions unchanged', () => {

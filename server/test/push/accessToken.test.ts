@@ -2,11 +2,12 @@ import { createServer } from 'node:http';
 import { jwtVerify } from 'jose';
 import { expect, test } from 'vitest';
 import { createAccessTokenProvider } from '../../src/google/accessToken.js';
+import { generateSigningKey } from '../support/keys.js';
 import { createTestClock } from '../support/testApp.js';
-import { generateKeys, startGateway } from './gatewayStandIn.js';
+import { startGateway } from './gatewayStandIn.js';
 
-const { publicKey, privateKey } = generateKeys('rsa');
-const serviceAccount = { project_id: 'demo', client_email: 'push@demo.example', private_key: privateKey };
+const { publicKey, privateKeyPem } = generateSigningKey('rsa');
+const serviceAccount = { project_id: 'demo', client_email: 'push@demo.example', private_key: privateKeyPem };
 const TOKEN_REPLY = { status: 200, body: { access_token: 'access-token', expires_in: 3600 } };
 
 async function setUpProvider(reply = TOKEN_REPLY) {

@@ -3,12 +3,13 @@ import { jwtVerify } from 'jose';
 import { expect, test } from 'vitest';
 import { createApnsChannel } from '../../src/push/apnsChannel.js';
 import { createChannelRouter } from '../../src/push/channelRouter.js';
+import { generateSigningKey } from '../support/keys.js';
 import { createTestClock } from '../support/testApp.js';
-import { buildMessage, generateKeys, startGateway } from './gatewayStandIn.js';
+import { buildMessage, startGateway } from './gatewayStandIn.js';
 
 const LONGER_THAN_TEST_MS = 600_000;
 
-const { publicKey, privateKey } = generateKeys('ec');
+const { publicKey, privateKeyPem: privateKey } = generateSigningKey();
 const message = buildMessage('apns:00ff');
 
 /** Like APNs, the stand-in permits one stream on a new connection until it has answered a request. */

@@ -24,7 +24,7 @@ test('after repeated timeouts, one push tries the gateway and the others are def
   expect(await sendTwoPushes(await createRecoveredChannel(10))).toEqual(['sent', 'retry']);
 });
 
-test('one answer from the gateway lets every push through again', async () => {
+test('one answer from the gateway closes the circuit', async () => {
   const send = await createRecoveredChannel(10);
   await send('token', {});
 

@@ -89,7 +89,7 @@ test('a temporary gateway failure is retried', async () => {
   expect(await getDeliveryStates()).toEqual(['sent']);
 });
 
-test('a push whose worker died is sent by the recovery task', async () => {
+test('a push whose worker was killed is sent by the recovery task', async () => {
   const { context } = await setUpDevice();
   await sendSnapshot(context, 10, { goals: 1 });
   await claimDuePushes(context.database, 'match-1', 1, context.clock.now());

@@ -1,4 +1,3 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
@@ -21,11 +20,6 @@ export async function startGateway(server, reply) {
   });
   gateway.origin = `http://127.0.0.1:${server.address().port}`;
   return gateway;
-}
-
-export function generateKeys(type: 'ec' | 'rsa') {
-  const { publicKey, privateKey } = generateKeyPairSync(type, { namedCurve: 'P-256', modulusLength: 2048 });
-  return { publicKey, privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }) };
 }
 
 export function buildMessage(deviceId: string) {

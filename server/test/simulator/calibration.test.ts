@@ -61,10 +61,10 @@ test.each([
 });
 
 test.each([
-  { spell: '8 or more', minimum: 8, maximum: Infinity, expectedRate: 0.164 },
-  { spell: '3 or fewer', minimum: 0, maximum: 3, expectedRate: 0.108 },
+  { range: '8 or more', minimum: 8, maximum: Infinity, expectedRate: 0.164 },
+  { range: '3 or fewer', minimum: 0, maximum: 3, expectedRate: 0.108 },
 ])(
-  'after $spell dangerous attacks in 10 minutes, a team scores in the next 10 as often as in real matches',
+  'after $range dangerous attacks in 10 minutes, a team scores in the next 10 as often as in real matches',
   ({ minimum, maximum, expectedRate }) => {
     const samples = matches.flatMap(({ snapshots }) =>
       [10, 20, 30, 40, 50, 60, 70].flatMap(index =>
@@ -74,9 +74,11 @@ test.each([
         })),
       ),
     );
-    const spells = samples.filter(({ attackCount }) => attackCount >= minimum && attackCount <= maximum);
+    const samplesInRange = samples.filter(
+      ({ attackCount }) => attackCount >= minimum && attackCount <= maximum,
+    );
 
-    const goalRate = getMean(spells.map(({ hasScored }) => Number(hasScored)));
+    const goalRate = getMean(samplesInRange.map(({ hasScored }) => Number(hasScored)));
 
     expect(getRelativeError(goalRate, expectedRate)).toBeLessThan(0.1);
   },

@@ -1,4 +1,4 @@
-/** A normally distributed belief about one rating. */
+/** The normal distribution of one rating. */
 export interface Estimate {
   mean: number;
   variance: number;

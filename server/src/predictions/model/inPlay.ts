@@ -1,18 +1,18 @@
 import { FULL_TIME_MINUTE } from '../../timeline/matchClock.js';
+import { clamp } from './clamp.js';
 import type { Forecast } from './forecast.js';
-import { clamp } from './logRates.js';
 import { getCards, type MatchState } from './matchState.js';
-import { addPairs, getDifference, getSum, type SidePair } from './outcomes.js';
+import { addPairs, getDifference, getSum, type OutcomeProbabilities, type SidePair } from './outcomes.js';
 import { IN_PLAY_PARAMETERS, type InPlayParameters } from './parameters.js';
 import { getRemainingShare } from './remainingTime.js';
-import type { ScoreDistribution } from './scoreDistribution.js';
+import { getOutcomeProbabilities, type ScoreDistribution } from './scoreDistribution.js';
 
 const MAX_RED_CARD_DIFFERENCE = 2;
 const MAX_LEAD = 2;
 
 /**
  * `shareSlope` turns the forecast's goal share into the stat's expected share. `priorCount` is the count at
- * which the observed share is half trusted.
+ * which the observed share gets half of its full weight.
  */
 const SHOTS = { shareSlope: 0.7, priorCount: 15 };
 const DANGEROUS_ATTACKS = { shareSlope: 0.5, priorCount: 40 };
@@ -31,16 +31,20 @@ function getBalance(pair: SidePair): number {
 }
 
 /** How far a count's balance is from the one that the forecast expects, shrunk while the count is small. */
-function getSurprise(counts: SidePair | null, goalBalance: number, { shareSlope, priorCount }: typeof SHOTS) {
+function getCountResidual(
+  counts: SidePair | null,
+  goalBalance: number,
+  { shareSlope, priorCount }: typeof SHOTS,
+) {
   if (!counts) return 0;
   const total = getSum(counts);
   return (getDifference(counts) - shareSlope * goalBalance * total) / (total + priorCount);
 }
 
-function getPossessionSurprise({ possession, minute }: MatchState, goalBalance: number): number {
+function getPossessionResidual({ possession, minute }: MatchState, goalBalance: number): number {
   if (!possession) return 0;
-  const trust = minute / (minute + POSSESSION.priorMinutes);
-  return trust * (getBalance(possession) - POSSESSION.shareSlope * goalBalance);
+  const weight = minute / (minute + POSSESSION.priorMinutes);
+  return weight * (getBalance(possession) - POSSESSION.shareSlope * goalBalance);
 }
 
 export function getLiveTerms(forecast: Forecast, state: MatchState, parameters: InPlayParameters): LiveTerms {
@@ -51,10 +55,11 @@ export function getLiveTerms(forecast: Forecast, state: MatchState, parameters: 
     lead: parameters.leadWeight * clamp(getDifference(state.score), -MAX_LEAD, MAX_LEAD),
     redCards:
       -parameters.redCardWeight * clamp(redCardDifference, -MAX_RED_CARD_DIFFERENCE, MAX_RED_CARD_DIFFERENCE),
-    shots: parameters.shotsWeight * getSurprise(shots, goalBalance, SHOTS),
+    shots: parameters.shotsWeight * getCountResidual(shots, goalBalance, SHOTS),
     dangerousAttacks:
-      parameters.dangerousAttacksWeight * getSurprise(state.dangerousAttacks, goalBalance, DANGEROUS_ATTACKS),
-    possession: parameters.possessionWeight * getPossessionSurprise(state, goalBalance),
+      parameters.dangerousAttacksWeight *
+      getCountResidual(state.dangerousAttacks, goalBalance, DANGEROUS_ATTACKS),
+    possession: parameters.possessionWeight * getPossessionResidual(state, goalBalance),
     pressure: state.pressure ? (parameters.pressureWeight * getDifference(state.pressure)) / 100 : 0,
   };
 }
@@ -82,7 +87,15 @@ export function getLiveDistribution(
   };
 }
 
-/** The count so far plus the forecast's remaining share, nudged towards this match's pace. */
+export function getLiveProbabilities(
+  forecast: Forecast,
+  state: MatchState,
+  parameters = IN_PLAY_PARAMETERS,
+): OutcomeProbabilities {
+  return getOutcomeProbabilities(getLiveDistribution(forecast, state, parameters));
+}
+
+/** The count so far plus the forecast's remaining share, adjusted towards this match's pace. */
 function projectCount(
   counts: SidePair | null,
   forecastCount: number,

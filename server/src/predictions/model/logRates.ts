@@ -1,4 +1,5 @@
 import type { Market } from '../../matches/market.js';
+import { clamp } from './clamp.js';
 import { getDifference, getImpliedProbabilities, type SidePair } from './outcomes.js';
 import { getOutcomeProbabilities, KICKOFF_SCORE } from './scoreDistribution.js';
 
@@ -17,11 +18,7 @@ const SOLVER_ITERATION_COUNT = 20;
 const SUPREMACY_STEP = 0.35;
 const SCORING_STEP = 0.6;
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
-/** Keeps freak results and mistyped prices from producing rates that no football match has. */
+/** Keeps outliers and mistyped prices from producing rates that no football match has. */
 function clampLogRates({ supremacy, scoring }: LogRates): LogRates {
   return {
     supremacy: clamp(supremacy, -MAX_SUPREMACY, MAX_SUPREMACY),

@@ -1,6 +1,7 @@
+import { clamp } from './clamp.js';
 import { addDrift, applyObservation } from './estimate.js';
 import { FORM_MATCH_COUNT, getLogRates, getMatchup, MEETING_COUNT, type Matchup } from './forecast.js';
-import { clamp, toGoalRates, type LogRates } from './logRates.js';
+import { toGoalRates, type LogRates } from './logRates.js';
 import type { MatchResult } from './matchResult.js';
 import { getDifference, getSum } from './outcomes.js';
 import type { PreMatchParameters } from './parameters.js';
@@ -12,7 +13,7 @@ const HOME_ADVANTAGE_DRIFT = 0.001;
 const LEAGUE_SCORING_DRIFT = 0.0005;
 /** A newcomer's strength after this many matches informs the prior of later newcomers. */
 const NEWCOMER_MATCH_COUNT = 10;
-/** Limits what one freak result or feed error does to a rating. */
+/** Limits what one outlier or feed error does to a rating. */
 const MAX_RELATIVE_ERROR = 2;
 
 function observeLogRates({ ratings, home, away }: Matchup, errors: LogRates, noise: LogRates): void {
@@ -34,7 +35,7 @@ function observeMarket(matchup: Matchup, market: LogRates, parameters: PreMatchP
   );
 }
 
-/** The goal difference and total that the sides' play deserved: goals, blended with shots at the league's conversion. */
+/** The goal difference and total that the sides' play implies: goals, blended with shots at the league's conversion. */
 function getPerformance(result: MatchResult, averages: LeagueAverages, parameters: PreMatchParameters) {
   const { goals, shotsOn, shots, redCards } = result;
   const redCardAllowance = redCards ? parameters.redCardGoals * getDifference(redCards) : 0;

@@ -40,7 +40,7 @@ export interface LeagueAverages {
   shots: number;
 }
 
-/** What one league's finished matches have taught the model. */
+/** The model's state after one league's finished matches. */
 export interface LeagueRatings {
   teams: Map<string, TeamRating>;
   /** Goal differences of a pair's latest meetings, for the team whose id sorts first. */

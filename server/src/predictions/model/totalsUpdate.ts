@@ -1,5 +1,5 @@
+import { clamp } from './clamp.js';
 import { getExpectedTotals, type Matchup } from './forecast.js';
-import { clamp } from './logRates.js';
 import type { MatchResult } from './matchResult.js';
 import { getSum } from './outcomes.js';
 import type { PreMatchParameters } from './parameters.js';
@@ -13,7 +13,7 @@ const MAX_CORNERS_ERROR = 4;
 const MAX_CARDS_ERROR = 8;
 const MAX_SHOTS_ERROR = 25;
 
-function limitError(error: number, maximum: number): number {
+function clampError(error: number, maximum: number): number {
   return clamp(error, -maximum, maximum);
 }
 
@@ -22,7 +22,7 @@ function updateShots(
   { goals, shotsOn, shots }: MatchResult,
 ): void {
   if (!shotsOn || !shots) return;
-  const error = limitError(getSum(shots) - averages.shots - home.shots - away.shots, MAX_SHOTS_ERROR);
+  const error = clampError(getSum(shots) - averages.shots - home.shots - away.shots, MAX_SHOTS_ERROR);
   for (const team of [home, away]) team.shots += TEAM_SHOTS_RATE * error;
   averages.goals += CONVERSION_AVERAGE_RATE * (getSum(goals) - averages.goals);
   averages.shotsOn += CONVERSION_AVERAGE_RATE * (getSum(shotsOn) - averages.shotsOn);
@@ -36,7 +36,7 @@ export function updateTotals(matchup: Matchup, result: MatchResult, parameters: 
   const expected = getExpectedTotals(matchup, parameters);
   const leagueRate = Math.max(parameters.leagueAverageRate, 1 / (ratings.matchCount + PRIOR_MATCH_COUNT));
   if (result.cornerCount !== null) {
-    const error = limitError(result.cornerCount - expected.corners, MAX_CORNERS_ERROR);
+    const error = clampError(result.cornerCount - expected.corners, MAX_CORNERS_ERROR);
     const sameVenueStep = parameters.cornersRate * error;
     const otherVenueStep = parameters.otherVenueCornersRate * error;
     home.corners = { home: home.corners.home + sameVenueStep, away: home.corners.away + otherVenueStep };
@@ -44,11 +44,11 @@ export function updateTotals(matchup: Matchup, result: MatchResult, parameters: 
     averages.corners += leagueRate * error;
   }
   if (result.cardCount !== null) {
-    const error = limitError(result.cardCount - expected.cards, MAX_CARDS_ERROR);
+    const error = clampError(result.cardCount - expected.cards, MAX_CARDS_ERROR);
     // Fouls are six times as frequent as cards, so they show a team's discipline sooner.
     const cardsFromFouls =
       result.foulCount === null ? expected.cards : (result.foulCount * averages.cards) / averages.fouls;
-    const foulError = limitError(cardsFromFouls - expected.cards, MAX_CARDS_ERROR);
+    const foulError = clampError(cardsFromFouls - expected.cards, MAX_CARDS_ERROR);
     for (const team of [home, away])
       team.cards += parameters.cardsRate * error + parameters.foulsRate * foulError;
     averages.cards += leagueRate * error;

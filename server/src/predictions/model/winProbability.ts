@@ -1,11 +1,10 @@
 import { FULL_TIME_MINUTE } from '../../timeline/matchClock.js';
 import { UNKNOWN, type StatName, type StatSeries, type Timeline } from '../../timeline/timeline.js';
 import type { Forecast } from './forecast.js';
-import { getLiveDistribution } from './inPlay.js';
+import { getLiveProbabilities } from './inPlay.js';
 import { readMatchState } from './matchState.js';
 import type { OutcomeProbabilities } from './outcomes.js';
 import { IN_PLAY_PARAMETERS } from './parameters.js';
-import { getOutcomeProbabilities } from './scoreDistribution.js';
 
 export const MODEL_STAT_NAMES: StatName[] = [
   'goals',
@@ -26,7 +25,7 @@ export function getSnapshotProbabilities(
 ): OutcomeProbabilities | null {
   const state = readMatchState(timeline, index);
   if (!state || state.minute > FULL_TIME_MINUTE) return null;
-  return getOutcomeProbabilities(getLiveDistribution(forecast, state, parameters));
+  return getLiveProbabilities(forecast, state, parameters);
 }
 
 /** The `winProbability` alert metric, in whole percent. */

@@ -1,4 +1,3 @@
-import { generateKeyPairSync } from 'node:crypto';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { onTestFinished } from 'vitest';
 
@@ -14,9 +13,4 @@ export async function startLocalServer(addRoutes: (server: FastifyInstance) => v
   const origin = await server.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => server.close());
   return { origin, fault };
-}
-
-export function generateSigningKey() {
-  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  return { publicKey, privateKeyPem: privateKey.export({ type: 'pkcs8', format: 'pem' }).toString() };
 }
