@@ -1,3 +1,4 @@
+import type { Backtest } from '../../src/data/api/generated/types.gen';
 import { createBacktestHandlers } from '../../dev/fakeApi/handlers/backtests';
 import { expect, scene } from '../support/scene';
 
@@ -43,11 +44,11 @@ scene('backtest of an alert that never fires', async ({ page, signIn, capture })
   await capture('backtest-tip-applied');
 });
 
-const STATES = [
+const STATES: [name: string, fields: Partial<Backtest>, expectedText: string][] = [
   ['running', { status: 'running', matchCount: 548, processedCount: 340 }, 'Replaying matches'],
   ['failed', { status: 'failed', failure: 'timeout' }, 'took too long'],
   ['empty', { status: 'done', tips: ['No match finished in this range.'] }, 'No matches to scan'],
-] as const;
+];
 
 for (const [name, fields, expectedText] of STATES) {
   scene(`backtest ${name}`, async ({ page, signIn, fakeApi, capture }) => {

@@ -45,7 +45,7 @@ async function postLopsidedMatch() {
       side: 'home',
       detail: index % 2 === 0 ? 'K. Papadopoulos-Lindqvist' : 'B. Adeyemi (penalty)',
     })),
-  } as object);
+  });
   const postponedMatch = buildMatch({
     id: POSTPONED_MATCH_ID,
     league: LEAGUE,

@@ -41,7 +41,7 @@ async function signIn(context: BrowserContext, options: SignInOptions = {}) {
   };
 }
 
-async function answerFromFake(fakeApi: FakeApi, route: Route) {
+async function fulfillFromFakeApi(fakeApi: FakeApi, route: Route) {
   const request = route.request();
   if (!fakeApi.findHandler(request.method(), new URL(request.url()).pathname)) return route.fallback();
 
@@ -64,26 +64,27 @@ interface AppFixtures {
 
 /** The preview against the dev server. A console warning or an uncaught error fails the test. */
 export const appTest = base.extend<AppFixtures>({
+  // Playwright requires a destructured first parameter, and ESLint rejects an empty one.
   baseURL: ({ browserName: _browserName }, use) => use(process.env.PREVIEW_URL),
 
   page: async ({ page }, use) => {
-    const problems: string[] = [];
-    page.on('pageerror', error => problems.push(error.stack ?? error.message));
+    const errorMessages: string[] = [];
+    page.on('pageerror', error => errorMessages.push(error.stack ?? error.message));
     page.on('console', message => {
-      const isProblem =
+      const isUnexpected =
         ['warning', 'error'].includes(message.type()) &&
         !IGNORED_LOG_PATTERNS.some(pattern => pattern.test(message.text()));
-      if (isProblem) problems.push(message.text());
+      if (isUnexpected) errorMessages.push(message.text());
     });
     await use(page);
-    expect(problems, 'console warnings and uncaught errors').toEqual([]);
+    expect(errorMessages, 'console warnings and uncaught errors').toEqual([]);
   },
 
   signIn: ({ context }, use) => use(options => signIn(context, options)),
 
   fakeApi: async ({ page }, use) => {
     const fakeApi = createFakeApi([]);
-    await page.route(`${process.env.API_URL}/**`, route => answerFromFake(fakeApi, route));
+    await page.route(`${process.env.API_URL}/**`, route => fulfillFromFakeApi(fakeApi, route));
     await use(fakeApi);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },

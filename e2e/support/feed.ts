@@ -20,8 +20,20 @@ export function buildMatch(overrides = {}) {
   };
 }
 
+interface LiveMatchOptions {
+  minute?: number;
+  homeStats?: Record<string, number>;
+  awayStats?: Record<string, number>;
+  [matchField: string]: unknown;
+}
+
 /** A live match at `minute`, with `homeStats` and `awayStats` such as `{ goals: 1, corners: 5 }`. */
-export function buildLiveMatch({ minute = 65, homeStats = {}, awayStats = {}, ...overrides } = {}) {
+export function buildLiveMatch({
+  minute = 65,
+  homeStats = {},
+  awayStats = {},
+  ...overrides
+}: LiveMatchOptions = {}) {
   const home = { goals: 0, ...homeStats };
   const away = { goals: 0, ...awayStats };
   return buildMatch({
