@@ -1,3 +1,6 @@
+// Tests assert local clock times and days. Jest's workers inherit this setting.
+process.env.TZ = 'UTC';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '@ui/shared/testing/render';
-import { neverRespond, respondWithError, type Handler } from '../../../../dev/fakeApi/fakeApi';
+import { respondWithError, type Handler } from '../../../../dev/fakeApi/fakeApi';
 import { CHAT_URL, createChatHandlers, FAKE_ANSWER, REPORT_URL } from '../../../../dev/fakeApi/handlers/chat';
 import { buildMatch, respondWithMatches } from '../../../../dev/fakeApi/handlers/matches';
 
@@ -66,12 +66,19 @@ test('a blank question cannot be sent', async () => {
 });
 
 test('no second question can be asked while one is pending', async () => {
-  const { user } = await openChat([...createChatHandlers(), neverRespond('POST', CHAT_URL)]);
+  let sendResponse;
+  const responseSignal = new Promise(resolve => (sendResponse = resolve));
+  const respond = (...request) => responseSignal.then(() => guruBusyHandler.respond(...request));
+  const { user } = await openChat([...createChatHandlers(), { ...guruBusyHandler, respond }]);
 
   await pressSuggestion(user);
 
   expect(await screen.findByLabelText('Guru is thinking')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Is another goal likely?' })).toBeDisabled();
+
+  // Unmounting does not abort a mutation, so its timeout would keep the test process alive.
+  sendResponse();
+  await screen.findByText('Guru is busy, try again');
 });
 
 test('the route’s question is asked once on arrival', async () => {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import throttle from 'lodash.throttle';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { hasErrorCode } from '@data/api/ApiError';
 import { regeneratePrediction } from '@data/endpoints/predictions';
 import { queryKeys } from '@data/query/queryKeys';
@@ -22,6 +22,7 @@ export function useRegenerate(matchId: string) {
     onError: () => void queryClient.invalidateQueries({ queryKey }),
   });
   const regenerate = useMemo(() => throttle(() => mutate(), TAP_THROTTLE_MS, { trailing: false }), [mutate]);
+  useEffect(() => regenerate.cancel, [regenerate]);
 
   // After these two errors, the refetched regeneration state explains the refusal.
   const isRefusal = hasErrorCode(error, 'regeneration_cooldown') || hasErrorCode(error, 'quota_exceeded');
