@@ -28,8 +28,9 @@ create table daily_usage (
   primary key (user_id, day, quota)
 );
 
+-- Feed ids compare bytewise, which is faster than a language's collation and equal on every server.
 create table leagues (
-  id text primary key,
+  id text collate "C" primary key,
   name text not null,
   country text not null,
   -- Null until the feed states one.
@@ -37,7 +38,7 @@ create table leagues (
 );
 
 create table league_seasons (
-  league_id text not null references leagues,
+  league_id text collate "C" not null references leagues,
   season text not null,
   points_adjustments jsonb,
   zones jsonb,
@@ -45,7 +46,7 @@ create table league_seasons (
 );
 
 create table teams (
-  id text primary key,
+  id text collate "C" primary key,
   name text not null,
   code text,
   primary_color text,
@@ -53,13 +54,13 @@ create table teams (
 );
 
 create table matches (
-  id text primary key,
+  id text collate "C" primary key,
   source text not null check (source in ('feed', 'resultsFile')),
-  league_id text not null references leagues,
+  league_id text collate "C" not null references leagues,
   season text not null,
   round text,
-  home_id text not null references teams,
-  away_id text not null references teams,
+  home_id text collate "C" not null references teams,
+  away_id text collate "C" not null references teams,
   kickoff timestamptz not null,
   status text not null check (status in ('scheduled', 'live', 'ht', 'finished', 'postponed', 'abandoned')),
   minute smallint,
@@ -107,7 +108,7 @@ $$;
 -- Each bytea holds two runs of little-endian Int16 values, one value per snapshot (src/timeline/packing.ts).
 -- The tuple target keeps a 6 kB row inline and uncompressed, which is what a backtest scan needs.
 create table match_timelines (
-  match_id text primary key references matches on update cascade on delete cascade,
+  match_id text collate "C" primary key references matches on update cascade on delete cascade,
   clock bytea not null,
   goals bytea,
   shots_on bytea,
@@ -141,7 +142,7 @@ create index on alerts (user_id);
 create table pushes (
   id uuid primary key,
   user_id uuid not null references users on delete cascade,
-  match_id text not null references matches on update cascade on delete cascade,
+  match_id text collate "C" not null references matches on update cascade on delete cascade,
   state text not null default 'pending'
     check (state in ('pending', 'sent', 'quietHours', 'noDevice', 'expired', 'failed')),
   attempt_count smallint not null default 0,
@@ -158,7 +159,7 @@ create table triggers (
   sequence_number bigint generated always as identity,
   alert_id uuid not null references alerts on delete cascade,
   user_id uuid not null references users on delete cascade,
-  match_id text not null references matches on update cascade on delete cascade,
+  match_id text collate "C" not null references matches on update cascade on delete cascade,
   push_id uuid not null references pushes on delete cascade,
   minute smallint not null,
   added_minute smallint not null,

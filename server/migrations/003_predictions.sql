@@ -2,7 +2,7 @@
 
 -- A league's predictions are stale while refreshed_revision is behind revision.
 create table league_models (
-  league_id text primary key references leagues,
+  league_id text collate "C" primary key references leagues,
   revision integer not null default 1,
   refreshed_revision integer not null default 0,
   -- The ratings after every result of this revision; null until they are computed.
@@ -11,7 +11,7 @@ create table league_models (
 );
 
 create table pre_match_predictions (
-  match_id text primary key references matches on update cascade on delete cascade,
+  match_id text collate "C" primary key references matches on update cascade on delete cascade,
   id uuid not null default gen_random_uuid(),
   -- Made after kickoff, so never frozen: it is recomputed when earlier results change.
   is_backfilled boolean not null,
@@ -27,7 +27,7 @@ create table pre_match_predictions (
 create table live_predictions (
   id uuid primary key default gen_random_uuid(),
   sequence_number bigint generated always as identity,
-  match_id text not null references matches on update cascade on delete cascade,
+  match_id text collate "C" not null references matches on update cascade on delete cascade,
   -- Null for the shared predictions that everyone sees.
   user_id uuid references users on delete cascade,
   cause text not null check (cause in ('kickoff', 'halfTime', 'goal', 'redCard', 'extraTime', 'regeneration')),

@@ -6,7 +6,7 @@ create table chat_exchanges (
   question_id uuid not null default gen_random_uuid(),
   sequence_number bigint generated always as identity,
   user_id uuid not null references users on delete cascade,
-  match_id text not null references matches on update cascade on delete cascade,
+  match_id text collate "C" not null references matches on update cascade on delete cascade,
   question_text text not null,
   -- The topic and slots, from which the next question's follow-ups are resolved.
   parsed_question jsonb not null,
