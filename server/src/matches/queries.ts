@@ -8,17 +8,22 @@ import {
 import { getDayRange, getLocalDay } from './days.js';
 import { getLiveCutoff, getMatchGroup, isDataDelayed } from './freshness.js';
 import type { League, Match } from './schemas.js';
-import { SELECT_LIST_WITHOUT_EVENTS, type StoredMatch } from './storedMatch.js';
+import { SELECT_LIST_WITHOUT_DETAILS, type StoredMatch } from './storedMatch.js';
 import { getTeamJsonSql, toTeam, type TeamRow } from './teamIdentity.js';
 
-interface MatchRow extends Omit<StoredMatch, 'events'>, PredictionColumns {
+interface MatchRow
+  extends
+    Omit<StoredMatch, 'events' | 'totals'>,
+    Pick<Match, 'homeRedCards' | 'awayRedCards'>,
+    PredictionColumns {
   league: League;
   homeTeam: TeamRow;
   awayTeam: TeamRow;
 }
 
 const COLUMNS_AND_TABLES_SQL = `
-  ${SELECT_LIST_WITHOUT_EVENTS}, ${PREDICTION_SELECT_LIST},
+  ${SELECT_LIST_WITHOUT_DETAILS}, ${PREDICTION_SELECT_LIST},
+         matches.totals #> '{home,red}' as "homeRedCards", matches.totals #> '{away,red}' as "awayRedCards",
          json_build_object('id', leagues.id, 'name', leagues.name, 'country', leagues.country) as league,
          ${getTeamJsonSql('home')} as "homeTeam", ${getTeamJsonSql('away')} as "awayTeam"
     from matches
@@ -49,8 +54,8 @@ function toMatch(row: MatchRow, now: Date): Match {
     homeScore: row.homeScore,
     awayScore: row.awayScore,
     halfTimeScore: row.halfTimeScore,
-    homeRedCards: row.totals.home.red ?? null,
-    awayRedCards: row.totals.away.red ?? null,
+    homeRedCards: row.homeRedCards,
+    awayRedCards: row.awayRedCards,
     marketHome: row.market?.home ?? null,
     marketDraw: row.market?.draw ?? null,
     marketAway: row.market?.away ?? null,
@@ -92,7 +97,7 @@ export interface MatchRecord {
 /** Throws NotFoundError for an unknown id. */
 export async function getMatchRecord(database: Queryable, matchId: string, now: Date): Promise<MatchRecord> {
   const { rows } = await database.query<MatchRow & StoredMatch>(
-    `select matches.events, ${COLUMNS_AND_TABLES_SQL} where matches.id = $1`,
+    `select matches.events, matches.totals, ${COLUMNS_AND_TABLES_SQL} where matches.id = $1`,
     [matchId],
   );
   const [row] = rows;

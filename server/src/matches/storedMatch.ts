@@ -54,21 +54,20 @@ const COLUMNS: Record<keyof StoredMatch, [name: string, type: string]> = {
 
 function joinColumns(
   format: (field: string, name: string, type: string) => string,
-  omittedField?: keyof StoredMatch,
+  omittedFields: string[] = [],
 ): string {
   return Object.entries(COLUMNS)
-    .filter(([field]) => field !== omittedField)
+    .filter(([field]) => !omittedFields.includes(field))
     .map(([field, [name, type]]) => format(field, name, type))
     .join(', ');
 }
 
-/** The events are most of a row, and lists do not show them. */
-export const SELECT_LIST_WITHOUT_EVENTS = joinColumns(
-  (field, name) => `matches.${name} as "${field}"`,
-  'events',
-);
+const formatSelectItem = (field: string, name: string) => `matches.${name} as "${field}"`;
+
 /** The select list that reads a StoredMatch from `matches`. */
-export const STORED_MATCH_SELECT_LIST = `${SELECT_LIST_WITHOUT_EVENTS}, matches.events`;
+export const STORED_MATCH_SELECT_LIST = joinColumns(formatSelectItem);
+/** The events and totals are most of a row, and lists do not show them. */
+export const SELECT_LIST_WITHOUT_DETAILS = joinColumns(formatSelectItem, ['events', 'totals']);
 
 const UPSERT_MATCHES_SQL = `
   insert into matches (${joinColumns((_, name) => name)})
