@@ -3,7 +3,7 @@ import { getLiveCutoff } from '../matches/freshness.js';
 import { IS_LIVE_SQL } from '../matches/queries.js';
 import type { MatchStatus } from '../matches/schemas.js';
 import { getLastIndex } from '../timeline/timeline.js';
-import { getEvaluatedMatchSelectList, toEvaluatedMatch, type EvaluatedMatchRow } from './evaluatedMatches.js';
+import { createMatchSelection, type EvaluatedMatchRow } from './evaluatedMatches.js';
 import { compileRule, isLeagueInScope, isRuleMet } from './evaluator.js';
 import type { AlertRule } from './schemas.js';
 import { SnapshotReader } from './snapshotReader.js';
@@ -14,8 +14,9 @@ export async function findMatchingLiveMatchIds(
   rule: AlertRule,
   now: Date,
 ): Promise<string[]> {
+  const { selectList, toEvaluatedMatch } = createMatchSelection(rule);
   const { rows } = await database.query<EvaluatedMatchRow & { id: string; status: MatchStatus }>(
-    `select matches.id, matches.status, ${getEvaluatedMatchSelectList(rule)}
+    `select matches.id, matches.status, ${selectList}
        from matches join match_timelines on match_id = matches.id
       where ${IS_LIVE_SQL}`,
     [getLiveCutoff(now)],

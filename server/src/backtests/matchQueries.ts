@@ -1,7 +1,7 @@
 import {
-  getEvaluatedMatchSelectList,
-  toEvaluatedMatch,
+  createMatchSelection,
   type EvaluatedMatchRow,
+  type MatchSelection,
 } from '../alerts/evaluatedMatches.js';
 import type { EvaluatedMatch } from '../alerts/measures.js';
 import type { AlertRule } from '../alerts/schemas.js';
@@ -51,7 +51,7 @@ export async function countPendingMatches(
 async function loadBatch(
   database: Queryable,
   matchIds: string[],
-  selectList: string,
+  { selectList, toEvaluatedMatch }: MatchSelection,
 ): Promise<HistoricalMatch[]> {
   const { rows } = await database.query<EvaluatedMatchRow & { id: string; homeId: string; awayId: string }>(
     `select matches.id, matches.home_id as "homeId", matches.away_id as "awayId", ${selectList}
@@ -75,9 +75,9 @@ export async function* streamMatches(
   rule: AlertRule,
   extraStats: StatName[],
 ): AsyncGenerator<{ matches: HistoricalMatch[]; processedCount: number }> {
-  const selectList = getEvaluatedMatchSelectList(rule, extraStats);
+  const selection = createMatchSelection(rule, extraStats);
   function requestBatch(offset: number): Promise<HistoricalMatch[]> {
-    const batch = loadBatch(database, matchIds.slice(offset, offset + BATCH_SIZE), selectList);
+    const batch = loadBatch(database, matchIds.slice(offset, offset + BATCH_SIZE), selection);
     // A failure is thrown where the batch is awaited; until then it must not count as unhandled.
     batch.catch(() => undefined);
     return batch;

@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { runInTransaction, type Database, type Queryable } from '../database/database.js';
 import { lockMatches } from '../feed/storeMatches.js';
 import { hasStarted, type StoredMatch } from '../matches/storedMatch.js';
-import { packSeries, unpackTimeline, type PackedTimeline } from '../timeline/packing.js';
-import { getTimelineSelectList } from '../timeline/queries.js';
+import { packSeries, unpackTimeline } from '../timeline/packing.js';
+import { getPackedTimelineSql } from '../timeline/queries.js';
 import { listLeagueResults, type LeagueResult } from './leagueHistory.js';
 import { markLeagueRefreshed, saveRatings, type LeagueRevision } from './leagueModels.js';
 import { createForecast, type Forecast } from './model/forecast.js';
@@ -57,8 +57,8 @@ function findReplacement(
 }
 
 async function rewriteWinProbabilities(database: Queryable, matchIds: string[]): Promise<void> {
-  const { rows } = await database.query<PackedTimeline & { matchId: string; forecast: Forecast }>(
-    `select match_id as "matchId", forecast, ${getTimelineSelectList(MODEL_STAT_NAMES)}
+  const { rows } = await database.query<{ matchId: string; forecast: Forecast; packedTimeline: Buffer }>(
+    `select match_id as "matchId", forecast, ${getPackedTimelineSql(MODEL_STAT_NAMES)} as "packedTimeline"
        from match_timelines join pre_match_predictions using (match_id) where match_id = any($1)`,
     [matchIds],
   );
@@ -68,7 +68,9 @@ async function rewriteWinProbabilities(database: Queryable, matchIds: string[]):
       where match_timelines.match_id = input.match_id`,
     [
       rows.map(row => row.matchId),
-      rows.map(row => packSeries(computeWinProbability(row.forecast, unpackTimeline(row)))),
+      rows.map(({ forecast, packedTimeline }) =>
+        packSeries(computeWinProbability(forecast, unpackTimeline(packedTimeline, MODEL_STAT_NAMES))),
+      ),
     ],
   );
 }

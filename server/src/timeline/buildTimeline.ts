@@ -1,11 +1,10 @@
 import { compareMatchTimes, computePlayingMinutes } from './matchClock.js';
 import { computeMomentum, computePressure } from './pressure.js';
 import {
-  createStats,
+  createUnknownStats,
   FEED_STAT_NAMES,
   findStat,
   getMatchTime,
-  getUnknownSeries,
   UNKNOWN,
   type FeedStatName,
   type SideStats,
@@ -33,7 +32,7 @@ export function buildTimeline(unorderedSnapshots: Snapshot[]): Timeline {
   const snapshots = orderSnapshots(unorderedSnapshots);
   const minutes = new Int16Array(snapshots.map(snapshot => snapshot.minute));
   const addedMinutes = new Int16Array(snapshots.map(snapshot => snapshot.addedMinute));
-  const stats = createStats(() => getUnknownSeries(snapshots.length));
+  const stats = createUnknownStats(snapshots.length);
   for (const name of FEED_STAT_NAMES) {
     stats[name] = {
       home: collectValues(snapshots, 'home', name),

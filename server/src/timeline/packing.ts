@@ -1,15 +1,12 @@
 import { computePlayingMinutes } from './matchClock.js';
 import {
-  createStats,
+  createUnknownStats,
   getUnknownSeries,
   hasKnownValue,
   type StatName,
   type StatSeries,
   type Timeline,
 } from './timeline.js';
-
-/** `clock` holds the minutes, then the added minutes. A stat holds the home values, then the away values. */
-export type PackedTimeline = { clock: Buffer } & Partial<Record<StatName, Buffer | null>>;
 
 function packPair(first: Int16Array, second: Int16Array): Buffer {
   const values = new Int16Array(first.length + second.length);
@@ -18,31 +15,32 @@ function packPair(first: Int16Array, second: Int16Array): Buffer {
   return Buffer.from(values.buffer);
 }
 
-function unpackPair({ buffer, byteOffset, byteLength }: Buffer): StatSeries {
-  const halfByteLength = byteLength / 2;
-  const length = halfByteLength / Int16Array.BYTES_PER_ELEMENT;
-  return {
-    home: new Int16Array(buffer, byteOffset, length),
-    away: new Int16Array(buffer, byteOffset + halfByteLength, length),
-  };
-}
-
+/** The minutes, then the added minutes. */
 export function packClock({ minutes, addedMinutes }: Timeline): Buffer {
   return packPair(minutes, addedMinutes);
 }
 
-/** Returns null for a stat that is unknown throughout. */
+/** The home values, then the away values. Returns null for a stat that is unknown throughout. */
 export function packSeries(series: StatSeries): Buffer | null {
   return hasKnownValue(series) ? packPair(series.home, series.away) : null;
 }
 
-/** A stat that `packed` lacks is unknown, so a query may select only the stats that it needs. */
-export function unpackTimeline(packed: PackedTimeline): Timeline {
-  const { home: minutes, away: addedMinutes } = unpackPair(packed.clock);
-  const unknownSeries = getUnknownSeries(minutes.length);
-  const stats = createStats(name => {
-    const buffer = packed[name];
-    return buffer ? unpackPair(buffer) : unknownSeries;
+/** One snapshot of a packed series in which both sides are unknown. */
+export const PACKED_UNKNOWN_PAIR = packPair(getUnknownSeries(1).home, getUnknownSeries(1).away);
+
+/** `packed` is the packed clock followed by the packed series of each of `names`. Every other stat is unknown. */
+export function unpackTimeline(packed: Buffer, names: readonly StatName[]): Timeline {
+  const { buffer, byteOffset, byteLength } = packed;
+  const runByteLength = byteLength / (2 * (1 + names.length));
+  const snapshotCount = runByteLength / Int16Array.BYTES_PER_ELEMENT;
+  const readRun = (runIndex: number) =>
+    new Int16Array(buffer, byteOffset + runIndex * runByteLength, snapshotCount);
+
+  const minutes = readRun(0);
+  const addedMinutes = readRun(1);
+  const stats = createUnknownStats(snapshotCount);
+  names.forEach((name, index) => {
+    stats[name] = { home: readRun(2 * index + 2), away: readRun(2 * index + 3) };
   });
   return { minutes, addedMinutes, playingMinutes: computePlayingMinutes(minutes, addedMinutes), stats };
 }

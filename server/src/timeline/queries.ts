@@ -1,14 +1,19 @@
 import type { Queryable } from '../database/database.js';
-import { packClock, packSeries, unpackTimeline, type PackedTimeline } from './packing.js';
+import { packClock, PACKED_UNKNOWN_PAIR, packSeries, unpackTimeline } from './packing.js';
 import { STAT_NAMES, type StatName, type Timeline } from './timeline.js';
 
 function getColumnName(name: StatName): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-/** The select list that reads a PackedTimeline from `match_timelines`. */
-export function getTimelineSelectList(names: readonly StatName[]): string {
-  return ['clock', ...names.map(name => `${getColumnName(name)} as "${name}"`)].join(', ');
+const UNKNOWN_SERIES_SQL = `decode(
+  repeat('${PACKED_UNKNOWN_PAIR.toString('hex')}', length(clock) / ${PACKED_UNKNOWN_PAIR.length}), 'hex')`;
+
+/** The value of `match_timelines` that `unpackTimeline` takes. `pg` decodes one long bytea faster than many short ones. */
+export function getPackedTimelineSql(names: readonly StatName[]): string {
+  return ['clock', ...names.map(name => `coalesce(${getColumnName(name)}, ${UNKNOWN_SERIES_SQL})`)].join(
+    ' || ',
+  );
 }
 
 export async function findTimelines(
@@ -16,11 +21,12 @@ export async function findTimelines(
   matchIds: string[],
   names: readonly StatName[] = STAT_NAMES,
 ): Promise<Map<string, Timeline>> {
-  const { rows } = await database.query<PackedTimeline & { matchId: string }>(
-    `select match_id as "matchId", ${getTimelineSelectList(names)} from match_timelines where match_id = any($1)`,
+  const { rows } = await database.query<{ matchId: string; packedTimeline: Buffer }>(
+    `select match_id as "matchId", ${getPackedTimelineSql(names)} as "packedTimeline"
+       from match_timelines where match_id = any($1)`,
     [matchIds],
   );
-  return new Map(rows.map(row => [row.matchId, unpackTimeline(row)]));
+  return new Map(rows.map(row => [row.matchId, unpackTimeline(row.packedTimeline, names)]));
 }
 
 export async function findTimeline(database: Queryable, matchId: string): Promise<Timeline | undefined> {

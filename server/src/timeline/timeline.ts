@@ -55,10 +55,24 @@ export function hasKnownValue({ home, away }: StatSeries): boolean {
   return home.some(isKnown) || away.some(isKnown);
 }
 
-export function createStats(getSeries: (name: StatName) => StatSeries): Timeline['stats'] {
-  const stats: Partial<Timeline['stats']> = {};
-  for (const name of STAT_NAMES) stats[name] = getSeries(name);
-  return stats as Timeline['stats'];
+export function createUnknownStats(length: number): Timeline['stats'] {
+  const unknown = getUnknownSeries(length);
+  return {
+    goals: unknown,
+    shotsOn: unknown,
+    shotsOff: unknown,
+    attacks: unknown,
+    dangerousAttacks: unknown,
+    corners: unknown,
+    yellow: unknown,
+    red: unknown,
+    fouls: unknown,
+    saves: unknown,
+    possession: unknown,
+    pressure: unknown,
+    momentum: unknown,
+    winProbability: unknown,
+  };
 }
 
 /** Returns NaN for an unknown value, so that arithmetic stays unknown and comparisons are false. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildTimeline } from '../../src/timeline/buildTimeline.js';
 import { packClock, packSeries, unpackTimeline } from '../../src/timeline/packing.js';
-import { findStat, STAT_NAMES } from '../../src/timeline/timeline.js';
+import { findStat, hasKnownValue, STAT_NAMES } from '../../src/timeline/timeline.js';
 import { createSnapshot } from '../support/feed.js';
 
 const getHomePressure = snapshots =>
@@ -53,9 +53,13 @@ test('unpacking a packed timeline gives the same timeline', () => {
   });
   const property = fc.property(fc.array(snapshotArbitrary, { minLength: 1 }), snapshots => {
     const timeline = buildTimeline(snapshots);
-    const packedStats = Object.fromEntries(STAT_NAMES.map(name => [name, packSeries(timeline.stats[name])]));
+    const names = STAT_NAMES.filter(name => hasKnownValue(timeline.stats[name]));
+    const packed = Buffer.concat([
+      packClock(timeline),
+      ...names.map(name => packSeries(timeline.stats[name])),
+    ]);
 
-    expect(unpackTimeline({ clock: packClock(timeline), ...packedStats })).toEqual(timeline);
+    expect(unpackTimeline(packed, names)).toEqual(timeline);
   });
   fc.assert(property, { seed: 1 });
 });
