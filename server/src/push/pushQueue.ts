@@ -87,12 +87,19 @@ export async function savePushAttempts(
   );
 }
 
-export async function listMatchIdsWithDuePushes(database: Queryable, now: Date): Promise<string[]> {
-  const { rows } = await database.query<{ matchId: string }>(
-    `select distinct match_id as "matchId" from pushes where state = 'pending' and next_attempt_at <= $1`,
-    [now],
+/** When each match's pending pushes become due, for those that are due now or when their claim ends. */
+export async function listUpcomingDeliveries(
+  database: Queryable,
+  now: Date,
+): Promise<{ matchId: string; delaySeconds: number }[]> {
+  const { rows } = await database.query<{ matchId: string; delaySeconds: number }>(
+    `select distinct match_id as "matchId",
+            greatest(ceil(extract(epoch from next_attempt_at - $1)), 0)::integer as "delaySeconds"
+       from pushes
+      where state = 'pending' and next_attempt_at <= $1::timestamptz + make_interval(secs => $2)`,
+    [now, CLAIM_SECONDS],
   );
-  return rows.map(row => row.matchId);
+  return rows;
 }
 
 export async function removePushDevice(database: Queryable, deviceId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { TaskDefinition } from '../jobs/taskDefinition.js';
 import { deliverPushes } from './deliverPushes.js';
-import { enqueuePushJob, listMatchIdsWithDuePushes, SEND_PUSHES_TASK } from './pushQueue.js';
+import { enqueuePushJob, listUpcomingDeliveries, SEND_PUSHES_TASK } from './pushQueue.js';
 
 const payloadSchema = z.object({ matchId: z.string() });
 
@@ -15,8 +15,8 @@ export const pushTasks: TaskDefinition[] = [
     name: 'recover_pushes',
     schedule: '* * * * *',
     async run({ database, clock }) {
-      for (const matchId of await listMatchIdsWithDuePushes(database, clock.now())) {
-        await enqueuePushJob(database, matchId);
+      for (const { matchId, delaySeconds } of await listUpcomingDeliveries(database, clock.now())) {
+        await enqueuePushJob(database, matchId, delaySeconds);
       }
     },
   },

@@ -102,6 +102,22 @@ test('a push whose worker was killed is sent by the recovery task', async () => 
   expect(context.sentPushes).toHaveLength(1);
 });
 
+test('the recovery task schedules a claimed push for the end of its claim', async () => {
+  const { context } = await setUpDevice();
+  await sendSnapshot(context, 10, { goals: 1 });
+  await claimDuePushes(context.database, 'match-1', 1, context.clock.now());
+  await context.runJobs();
+
+  context.clock.advanceSeconds(10);
+  await context.runTask('recover_pushes');
+
+  const { rows } = await context.database.query(
+    `select extract(epoch from run_at - created_at)::integer as "delaySeconds"
+       from graphile_worker.jobs where task_identifier = 'send_pushes'`,
+  );
+  expect(rows).toEqual([{ delaySeconds: 15 }]);
+});
+
 const NIGHT_IN_LONDON = { quietStart: '21:00', quietEnd: '07:00', timeZone: 'Europe/London' };
 
 test.each([
