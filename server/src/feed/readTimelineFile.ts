@@ -24,7 +24,7 @@ function parseLine(line: string, lineNumber: number): FileRow<FeedMatch> {
 
 /** Streams an `.ndjson` or `.ndjson.gz` file, one FeedMatch per line. */
 export async function* readTimelineFile(path: string): AsyncGenerator<FileRow<FeedMatch>> {
-  const lines = split({ maxLength: MAX_LINE_LENGTH });
+  const lines = split('\n', { maxLength: MAX_LINE_LENGTH });
   const decoders = path.toLowerCase().endsWith('.gz')
     ? [createGunzip({ chunkSize: GUNZIP_CHUNK_BYTES })]
     : [];
