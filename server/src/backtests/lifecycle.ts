@@ -16,7 +16,7 @@ import {
   saveResult,
   type NewBacktest,
 } from './queries.js';
-import type { Backtest } from './schemas.js';
+import type { Backtest, BacktestResult } from './schemas.js';
 
 export const RUN_BACKTEST_TASK = 'run_backtest';
 const TIMEOUT_MS = 5 * 60_000;
@@ -55,6 +55,15 @@ function failBacktest(
   });
 }
 
+/** A run with pending matches asks the user to try again, so it is not charged. */
+function finishBacktest(database: Database, backtestId: string, result: BacktestResult): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const charge = await saveResult(transaction, backtestId, result);
+    if (charge && result.matchesPending > 0)
+      await refundDailyQuota(transaction, charge.userId, 'backtests', charge.chargedAt);
+  });
+}
+
 export async function runBacktest({ database, clock, logger }: Services, backtestId: string): Promise<void> {
   const request = await claimBacktest(database, backtestId, clock.now());
   if (!request) return;
@@ -69,7 +78,7 @@ export async function runBacktest({ database, clock, logger }: Services, backtes
         await saveProgress(database, backtestId, processedCount, matchCount, clock.now());
       },
     );
-    await saveResult(database, backtestId, result);
+    await finishBacktest(database, backtestId, result);
   } catch (err) {
     logger.error({ err, backtestId }, 'Backtest failed');
     await failBacktest(database, backtestId, isOverdue(request.createdAt, clock.now()) ? 'timeout' : 'error');

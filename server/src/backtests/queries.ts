@@ -90,15 +90,23 @@ export async function requeueBacktests(database: Queryable, lastHeartbeatBefore:
   return rows.map(row => row.id);
 }
 
+interface Charge {
+  userId: string;
+  chargedAt: Date;
+}
+
+/** Returns the backtest's charge, or undefined when it had already ended. */
 export async function saveResult(
   database: Queryable,
   backtestId: string,
   result: BacktestResult,
-): Promise<void> {
-  await database.query(
-    `update backtests set status = 'done', result = $2 where id = $1 and status = 'running'`,
+): Promise<Charge | undefined> {
+  const { rows } = await database.query<Charge>(
+    `update backtests set status = 'done', result = $2 where id = $1 and status = 'running'
+     returning user_id as "userId", created_at as "chargedAt"`,
     [backtestId, result],
   );
+  return rows[0];
 }
 
 /** Returns the charge to refund, or undefined when the backtest had already ended. */
@@ -106,8 +114,8 @@ export async function saveFailure(
   database: Queryable,
   backtestId: string,
   failure: NonNullable<Backtest['failure']>,
-): Promise<{ userId: string; chargedAt: Date } | undefined> {
-  const { rows } = await database.query<{ userId: string; chargedAt: Date }>(
+): Promise<Charge | undefined> {
+  const { rows } = await database.query<Charge>(
     `update backtests set status = 'failed', failure = $2 where id = $1 and status in ('queued', 'running')
      returning user_id as "userId", created_at as "chargedAt"`,
     [backtestId, failure],

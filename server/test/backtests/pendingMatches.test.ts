@@ -20,7 +20,7 @@ async function setUpPendingMatch() {
     await context.runTask('run_backtest', { backtestId: id });
     return (await user.request('GET', `/backtests/${id}`)).json();
   }
-  return { context, runBacktest };
+  return { context, user, runBacktest };
 }
 
 test('a match that waits for its win probability is skipped, with the reason', async () => {
@@ -32,6 +32,14 @@ test('a match that waits for its win probability is skipped, with the reason', a
     matchesPending: 1,
     tips: [expect.stringContaining('still computing win probability')],
   });
+});
+
+test('a run with a pending match is not charged', async () => {
+  const { user, runBacktest } = await setUpPendingMatch();
+
+  await runBacktest(LIKELY_WIN);
+
+  expect((await user.request('GET', '/account')).json().usage.backtests).toBe(0);
 });
 
 test('the match is scanned once the refresh job has run', async () => {
