@@ -8,6 +8,7 @@ import { ingestMatches } from './ingestMatch.js';
 import { feedMatchSchema, type FeedMatch } from './schemas.js';
 
 const MAX_BATCH_SIZE = 1000;
+const MAX_CLOCK_LEAD_MS = 24 * 3_600_000;
 const BODY_LIMIT_BYTES = 32 * 1024 * 1024;
 
 const problemsSchema = z.array(z.object({ index: z.int(), message: z.string() }));
@@ -49,6 +50,12 @@ export const registerFeedRoutes: RegisterRoutes = (api, services) => {
           warnings.push({
             index,
             message: 'market was ignored: home, draw and away must all be above 1',
+          });
+        }
+        if (Date.parse(match.updatedAt) > services.clock.now().getTime() + MAX_CLOCK_LEAD_MS) {
+          warnings.push({
+            index,
+            message: `updatedAt=${match.updatedAt} is over a day ahead: updates with an earlier updatedAt will change nothing`,
           });
         }
         validMatches.push(match);

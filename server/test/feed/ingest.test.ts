@@ -113,6 +113,16 @@ test('a market with a price of 1 is ignored, with a warning, and the match is st
   expect((await getStats()).match.marketDraw).toBeNull();
 });
 
+test('an updatedAt more than a day ahead gets a warning', async () => {
+  const { context } = await setUpFeed();
+
+  const response = await postFeedMatches(context, [createFeedMatch({ updatedAt: '2027-03-14T15:00:00Z' })]);
+
+  expect(response.json().warnings).toEqual([
+    { index: 0, message: expect.stringContaining('updatedAt=2027') },
+  ]);
+});
+
 test('a rescheduled match keeps its id', async () => {
   const { context, getStats } = await setUpFeed();
   await sendUpdate(context, { status: 'postponed' });
