@@ -21,6 +21,16 @@ test('reports the tier’s limits and today’s usage', async () => {
   });
 });
 
+test('the plans list each tier’s limits', async () => {
+  const user = await createUser(await buildTestApp());
+
+  expect((await user.request('GET', '/plans')).json().plans).toEqual([
+    { tier: 'free', limits: { activeAlerts: 2, backtests: 1, questions: 3, regenerations: 0 } },
+    { tier: 'striker', limits: { activeAlerts: 10, backtests: 10, questions: 30, regenerations: 5 } },
+    { tier: 'guru', limits: { activeAlerts: 50, backtests: null, questions: 200, regenerations: 20 } },
+  ]);
+});
+
 test('an update changes only the fields that it names', async () => {
   const user = await createUser(await buildTestApp());
   const settings = {
