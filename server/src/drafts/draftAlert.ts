@@ -1,6 +1,7 @@
 import { alertDraftSchema, ruleInputSchema, type AlertDraft } from '../alerts/schemas.js';
 import { assembleRule } from './assembleRule.js';
 import { hasScoreState, hasStat, readClaim, type Claim } from './claims.js';
+import { deferToDeadline } from './deadlines.js';
 import { completeClaims } from './ellipsis.js';
 import {
   AMOUNT_RULES,
@@ -111,12 +112,13 @@ export function draftAlert(prompt: string, leagues: NamedLeague[]): DraftResult 
     ...claims.filter(isDangling).map(claim => claim.span),
   ]);
 
-  const rule = ruleInputSchema.safeParse({
+  const statedRule = ruleInputSchema.safeParse({
     ...settings,
     ...ruleFields,
     leagueIds: readLeagueIds(terms, leagues),
   }).data;
-  if (!rule)
+  if (!statedRule)
     return { draft: null, unsupportedPhrases: unsupportedPhrases.length > 0 ? unsupportedPhrases : [prompt] };
+  const rule = deferToDeadline(statedRule);
   return { draft: alertDraftSchema.parse({ name: nameDraft(rule), ...rule }), unsupportedPhrases };
 }

@@ -94,6 +94,14 @@ function narrowByScore(claims: ResolvedClaim[], originals: Claim[]): ResolvedCla
   });
 }
 
+/** "Either team" has no fixed opponent, so what a team that is ahead concedes is the leading team's. */
+function narrowConceded(claims: ResolvedClaim[]): ResolvedClaim[] {
+  const isTeamAhead = claims.some(claim => claim.subject === 'either' && isGoalMargin(claim));
+  return claims.map(claim =>
+    isTeamAhead && claim.isConceded && claim.subject === 'either' ? { ...claim, subject: 'leading' } : claim,
+  );
+}
+
 /** Gives each claim the team that it is about, following pronouns and lists. */
 export function resolveSubjects(claims: Claim[]): ResolvedClaim[] {
   const namesEachSide = claims.filter(claim => claim.subject && hasStat(claim) && !claim.hasVerb).length > 1;
@@ -111,5 +119,5 @@ export function resolveSubjects(claims: Claim[]): ResolvedClaim[] {
     }
     return { ...claim, subject };
   });
-  return narrowByScore(resolvedClaims, claims);
+  return narrowConceded(narrowByScore(resolvedClaims, claims));
 }

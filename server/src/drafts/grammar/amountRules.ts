@@ -59,6 +59,12 @@ export const SCORELINE_RULES: Rule[] = [
   defineRule('number number', match =>
     isKind(match.following[0], 'metric', 'minutes') ? null : readScoreline(match),
   ),
+  // In "shots on target 5-0" the pair is not the score.
+  defineRule('metric scoreline', ({ terms, previous }) => {
+    const metric = findTerm(terms, 'metric')?.metric;
+    const hasAmount = isKind(previous, 'number', 'plus', 'percent', 'many', 'few', 'negation');
+    return hasAmount || metric === 'goals' || metric === 'redCards' ? null : [{ kind: 'unsupported' }];
+  }),
   defineRule('number all', match => readScoreline({ ...match, secondValue: match.value, following: [] })),
 ];
 
@@ -122,10 +128,16 @@ export const AMOUNT_RULES: Rule[] = [
   defineRule('dominant subject? colon|comma', ({ terms, following }) =>
     findTerm(following, 'amount') ? terms.slice(1) : null,
   ),
+  // "the visitors are battering the hosts"
+  defineRule('subject dominant subject', ({ terms }) => terms.slice(0, -1)),
   defineRule('dominant subject', ({ terms }) => terms.toReversed()),
   defineRule('dominant at|in|with? amount|metric?', ({ terms }) => {
     const detail = findTerm(terms, 'amount', 'metric');
     if (isKind(detail, 'amount')) return [{ kind: 'has' }, detail];
-    return [toAmountTerm({ comparator: 'high' }), detail ?? { kind: 'metric', metric: 'pressure' }];
+    return [
+      { kind: 'has' },
+      toAmountTerm({ comparator: 'high' }),
+      detail ?? { kind: 'metric', metric: 'pressure' },
+    ];
   }),
 ];

@@ -1,5 +1,5 @@
 import { ONCE_PER_MATCH_COOLDOWN_MIN } from '../../alerts/schemas.js';
-import { filterTerms, type Meaning } from '../terms.js';
+import { filterTerms, findTerm, type Meaning } from '../terms.js';
 import { isMinute, toSetting } from './minutes.js';
 import { defineRule, type Rule, type RuleMatch } from './rules.js';
 
@@ -23,6 +23,10 @@ export const COOLDOWN_RULES: Rule[] = [
   defineRule('negation? repeat for|in|inside|after|before? comparator? number minutes?', readCooldown),
   defineRule('with? number cooldown', readCooldown),
   defineRule('repeat setting', ({ terms }) => filterTerms(terms, 'setting')),
+  // "max once a game"
+  defineRule('comparator setting', ({ terms }) =>
+    findTerm(terms, 'setting')?.settings.cooldownMin === undefined ? null : terms.slice(1),
+  ),
   defineRule('negation repeat', () =>
     toSetting({ cooldownMin: ONCE_PER_MATCH_COOLDOWN_MIN }, { isApproximate: true }),
   ),

@@ -102,7 +102,7 @@ export const MARGIN_RULES: Rule[] = [
     ...readDifference(terms),
     ...filterTerms(terms, 'metric'),
   ]),
-  defineRule(`more|fewer metric than subject? by ${NUMBER}`, readMargin),
+  defineRule(`more|fewer metric than? subject? by ${NUMBER}`, readMargin),
   defineRule('more|fewer metric', readMargin),
   // "the same number of shots as the away team"
   defineRule('subject metric subject', ({ terms: [same, metric, opponent], previous }) => {

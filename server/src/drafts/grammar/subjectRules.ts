@@ -52,6 +52,12 @@ export const SUBJECT_RULES: Rule[] = [
   defineRule('winning|losing subject', ({ terms, previous, following }) =>
     isKind(previous, 'subject') || isKind(following[0], 'by', 'scoreline') ? null : terms.toReversed(),
   ),
+  // "an in-form home team"
+  defineRule('has many|few metric subject', ({ terms, previous }) =>
+    findTerm(terms, 'metric')?.metric === 'formPoints' && !isKind(previous, 'subject', 'team')
+      ? [...terms.slice(-1), ...terms.slice(0, -1)]
+      : null,
+  ),
   // "Either" opens a list of alternatives, or else means "either team".
   defineRule('either subject', ({ terms }) => terms.slice(1)),
   defineRule('either', ({ following }) =>

@@ -34,6 +34,11 @@ function isLowerBound({ terms }: RuleMatch): boolean {
   return comparator === 'atLeast' || comparator === 'moreThan';
 }
 
+function isUpperBound({ terms }: RuleMatch): boolean {
+  const comparator = findTerm(terms, 'comparator')?.comparator;
+  return comparator === 'atMost' || comparator === 'lessThan';
+}
+
 /** Minutes counted from kickoff, half-time or full time. */
 const PERIOD_RULES: Rule[] = [
   defineRule('from|between kickoff to|and|before', () => [{ kind: 'before' }]),
@@ -47,6 +52,8 @@ const PERIOD_RULES: Rule[] = [
   ),
   defineRule('in|inside? last|final number minutes? ofMatch', readFinalMinutes),
   defineRule('in|inside? final number minutes?', readFinalMinutes),
+  // "going into the last 15 minutes"
+  defineRule('at last number minutes', readFinalMinutes),
   // "with 10 minutes to go"
   defineRule('with|in? comparator? number minutes? postfixComparator? remaining', match =>
     isLowerBound(match) ? toSetting({ minuteTo: FULL_TIME_MINUTE - match.value }) : readFinalMinutes(match),
@@ -73,6 +80,12 @@ const RANGE_RULES: Rule[] = [
 ];
 
 const WINDOW_RULES: Rule[] = [
+  // "20 minutes since the last shot"
+  defineRule('number minutes after last metric', match => [
+    { kind: 'negation' },
+    ...filterTerms(match.terms, 'metric'),
+    ...readWindow(match),
+  ]),
   defineRule('in|inside|for|comparator|from? last number minutes? spell?', readWindow),
   defineRule('in|inside|for|comparator? number minutes spell', readWindow),
   defineRule('in|inside|for|comparator? spell colon? number minutes?', readWindow),
@@ -84,8 +97,10 @@ const WINDOW_RULES: Rule[] = [
   defineRule('in|for comparator|only? number plus? minutes postfixComparator?', readWindow),
 ];
 
-/** "20 minutes without a shot" is a window; "80 minutes" and "20 minutes in" are times. */
+/** "20 minutes without a shot" is a window; "80 minutes", "20 minutes in" and "under an hour played" are times. */
 function readLoneMinutes(match: RuleMatch): Meaning[] | null {
+  const isStatWindow = isKind(match.previous, 'metric') && match.value <= MAX_WINDOW_MIN;
+  if (isUpperBound(match) && !isStatWindow) return readMinuteTo(match);
   const isElapsedTime =
     isKind(match.terms.at(-1), 'in') && !isKind(match.following[0], 'firstHalf', 'secondHalf');
   return isElapsedTime || match.value > MAX_WINDOW_MIN ? readMinuteFrom(match) : readWindow(match);

@@ -49,7 +49,7 @@ export const PHRASES_BY_KEYWORD = {
   either: 'either',
   each: 'each|per team|per side|a piece|a side each',
   match:
-    'match|matches|game|fixture|contest|affair|encounter|theres|there|ref|referee|the two teams|the two sides',
+    'match|matches|game|fixture|contest|affair|encounter|in one game|in one match|in a single game|in a single match|theres|there|ref|referee|the two teams|the two sides',
   total:
     'total|totalling|totaling|combined|overall|altogether|in all|aggregate|all together|tot|match total|game total|both teams combined|both sides combined|between both teams|between both sides|between the two teams|between the two sides|across both teams|across both sides|together|teams combine for|sides combine for|both teams combine for|both teams together',
 
@@ -113,7 +113,7 @@ export type Keyword = keyof typeof PHRASES_BY_KEYWORD;
 /** Words that carry no meaning for an alert: articles, auxiliaries, greetings and ways to ask for a push. */
 export const FILLER_PHRASES = `
   a|an|the|is|are|was|were|be|been|being|am|do|does|did|it|its|this|that|thats|which|who|whos|whose|of|so|as|
-  any|some|still|already|now|currently|right now|so far|to date|thus far|ever|even|really|very|quite|pretty|
+  any|anything|some|still|already|now|currently|right now|so far|to date|thus far|ever|even|really|very|quite|pretty|
   actually|basically|simply|properly|absolutely|totally|completely|somehow|clearly|finally|about|roughly|
   approximately|approx|like|at all|at the same time|at once|simultaneously|at any point|at any time|
   at any stage|at some point|at that point|at the moment|whatever the score|any score|at any score|
@@ -129,7 +129,7 @@ export const FILLER_PHRASES = `
   heads up|hit me up|hmu|lmk|let me know|know|hear|hear about|give me|gimme|send|push|drop me|drop me a line|shoot me|
   get me|get an alert|get a notification|get notified|get alerted|get a ping|receive a notification|
   receive an alert|keep me posted|trigger|triggered|fire when|set|set up|setup|create an alert|create alert|
-  make an alert|make me|add an alert|build|new|kindly|quick|appreciate|just tell me|just let me know|
+  make an alert|make me|add an alert|build|new|kindly|a quick|quick alert|quick heads up|appreciate|just tell me|just let me know|
   just ping me|just notify me|just alert me|just want|only tell me|only alert|only notify|only ping|only want|
   only interested in|only care about|care about|all leagues|any league|every league|all competitions|
   any competition|all games|all matches|every game|every match|league|competition|anywhere|worldwide|

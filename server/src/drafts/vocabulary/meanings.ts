@@ -91,6 +91,10 @@ export const MEANING_BY_PHRASES: Record<string, Meaning> = {
     isApproximate: true,
   },
   'stoppage time|injury time|added time': { kind: 'setting', settings: { minuteFrom: 90 } },
+  'first half stoppage time|first half injury time|first half added time': {
+    kind: 'setting',
+    settings: { minuteFrom: 45, minuteTo: 45 },
+  },
   'extra time': { kind: 'setting', settings: { minuteFrom: 91 } },
   'normal time|regulation time|regular time': {
     kind: 'setting',
@@ -115,7 +119,7 @@ export const UNSUPPORTED_PHRASES = `
   the bar|the post|own goal|hat trick|hattrick|brace|second yellow|substitution|substituted|substitute|sub|subbed|
   injury|injuries|injured|var|disallowed|overturned|attendance|crowd|weather|rain|raining|snow|snowing|odds|price|
   bet|betting|stake|lineup|line up|formation|manager|coach|striker|defender|midfielder|winger|captain|player|
-  the box|long range|counter attack|set piece|equaliser|equalizer|equalise|equalize|twice as many|twice as much|
+  the box|opposition half|own half|final third|long range|counter attack|set piece|equaliser|equalizer|equalise|equalize|twice as many|twice as much|
   double the|times as many|times more|half as many|ratio|per minute|accuracy|conversion|draw probability|
   draw chance|chance of a draw|probability of a draw|chance of a goal|chance of scoring|probability of a goal|
   lose the lead|lost the lead|lead change|score first|scored first|my team|my club|table|relegation|unbeaten|streak|season|derby|touches|
