@@ -37,6 +37,16 @@ test.each([
   ['why did the prediction change', 'the red card'],
   ['what did the market say about arsenal', 'the market’s **50%**'],
   ['what does pressure mean', 'from 0 to 100'],
+  ['how likely is 1-1', 'I put Arsenal 1–1 Chelsea at'],
+  ['how likely is 2-0 to chelsea', 'I put Arsenal 0–2 Chelsea at'],
+  ['could arsenal lose 2-0', 'I put Arsenal 0–2 Chelsea at'],
+  ['could it end goalless', 'It can no longer end Arsenal 0–0 Chelsea.'],
+  ['how confident are you', 'My confidence is low.'],
+  ['was that goal against the run of play', 'in the run-up to Chelsea’s goal (20′)'],
+  ['how many shots has Palmer had', 'figures for single players'],
+  ['how many fouls has Caicedo made', 'figures for single players'],
+  ['hi', 'Hello!'],
+  ['thanks!', 'You’re welcome.'],
 ])('answers "%s" from the match’s data', async (question, expectedText) => {
   const { ask } = await startChat();
 
@@ -80,6 +90,7 @@ test('conceding is a goal for the opponent', async () => {
 
 test.each([
   ['how did chelsea do in their last game', 'a **3–1 defeat** away at Arsenal'],
+  ['how many goals do arsenal average', 'scored **3.0** goals a match and conceded **1.0**'],
   ['head to head', 'a **3–1** home win for Arsenal'],
   ['where are arsenal in the table', 'Arsenal are **1st** with 3 points'],
 ])('answers "%s" from earlier results', async (question, expectedText) => {

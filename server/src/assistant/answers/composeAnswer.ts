@@ -57,6 +57,12 @@ const MISSING_DATA_NAMES: [Concept, string][] = [
   ['untrackedStat', 'that stat'],
 ];
 
+/** A whole message of a few words: "hi, what's the capital of Peru" is still declined. */
+const COURTESIES: [pattern: RegExp, reply: string][] = [
+  [/^(?:hi|hello|hey|hiya|(?:good )?(?:morning|afternoon|evening))(?: \w+)?$/, 'Hello!'],
+  [/^(?:ok |okay |nice 1 )?(?:thanks|thank you|cheers|ta)(?: \w+){0,2}$/, 'You’re welcome.'],
+];
+
 function declineTopic(context: AnswerContext): Answer {
   const { question, names } = context;
   const offer = 'I can tell you about the stats, form or who’s likely to win.';
@@ -65,12 +71,18 @@ function declineTopic(context: AnswerContext): Answer {
       'I don’t give betting advice, however it’s put. I’m happy to talk about the football itself, such as form or how the match is going.',
     );
   }
-  if (question.topic === 'offTopic')
+  if (question.topic === 'offTopic') {
+    const opening =
+      COURTESIES.find(([pattern]) => pattern.test(question.text))?.[1] ?? 'I only talk football.';
     return createFreeReply(
-      `I only talk football. Ask me about ${names.home} v ${names.away}: the stats, form or who’s likely to win.`,
+      opening,
+      `Ask me about ${names.home} v ${names.away}: the stats, form or who’s likely to win.`,
     );
+  }
+  const isAboutPlayerStat = question.playerName !== undefined && question.stats.length > 0;
   const missingData =
-    MISSING_DATA_NAMES.find(([concept]) => mentions(context, concept))?.[1] ?? 'that information';
+    MISSING_DATA_NAMES.find(([concept]) => mentions(context, concept))?.[1] ??
+    (isAboutPlayerStat ? 'figures for single players' : 'that information');
   return createFreeReply(`I don’t have ${missingData}.`, offer);
 }
 

@@ -10,7 +10,7 @@ import {
 import { findLeader } from '../../timeline/sides.js';
 import { TEAM_SIDES, type TeamSide } from '../../timeline/timeline.js';
 import { type Answer, createAnswer, createFreeReply } from './answer.js';
-import { type AnswerContext } from './context.js';
+import { type AnswerContext, mentions } from './context.js';
 
 interface PastResult {
   opponent: string;
@@ -21,6 +21,7 @@ interface PastResult {
 }
 
 const DEFAULT_MATCH_COUNT = 5;
+const AVERAGE_MATCH_COUNT = 10;
 const MAX_MATCH_COUNT = 40;
 const MIN_STREAK_LENGTH = 3;
 
@@ -69,6 +70,10 @@ function countPoints(results: PastResult[]): number {
   return results.reduce((sum, result) => sum + (isWin(result) ? 3 : Number(!isLoss(result))), 0);
 }
 
+function sumGoals(results: PastResult[], field: 'scored' | 'conceded'): number {
+  return results.reduce((total, result) => total + result[field], 0);
+}
+
 function describeRecord(name: string, results: PastResult[], venue: string): string {
   const winCount = results.filter(isWin).length;
   const lossCount = results.filter(isLoss).length;
@@ -78,9 +83,22 @@ function describeRecord(name: string, results: PastResult[], venue: string): str
     [lossCount, 'lost'],
   ] as const;
   const record = formatList(counts.filter(([count]) => count > 0).map(([count, verb]) => `${verb} ${count}`));
-  const sum = (field: 'scored' | 'conceded') => results.reduce((total, result) => total + result[field], 0);
   const matches = formatQuantity(results.length, `${venue} match`, `${venue} matches`);
-  return `${name} ${formatBold(record)} of their previous ${matches}, scoring ${sum('scored')} and conceding ${sum('conceded')}.`;
+  return `${name} ${formatBold(record)} of their previous ${matches}, scoring ${sumGoals(results, 'scored')} and conceding ${sumGoals(results, 'conceded')}.`;
+}
+
+function describeAverages(name: string, results: PastResult[], venue: string): string {
+  const formatMean = (field: 'scored' | 'conceded') =>
+    formatBold((sumGoals(results, field) / results.length).toFixed(1));
+  const matches = formatQuantity(results.length, `${venue} match`, `${venue} matches`);
+  const cleanSheets = formatQuantity(results.filter(({ conceded }) => conceded === 0).length, 'clean sheet');
+  return `In their previous ${matches}, ${name} scored ${formatMean('scored')} goals a match and conceded ${formatMean('conceded')}, with ${cleanSheets}.`;
+}
+
+function isAboutAverages(context: AnswerContext): boolean {
+  const isAboutGoals =
+    mentions(context, 'goals', 'concede') || /\bscor(?:e|ing)\b/.test(context.question.text);
+  return mentions(context, 'average', 'cleanSheet') || (isAboutGoals && mentions(context, 'habit'));
 }
 
 function describeStreak(results: PastResult[]): string | undefined {
@@ -92,11 +110,8 @@ function describeStreak(results: PastResult[]): string | undefined {
   return undefined;
 }
 
-function describeTeamForm(
-  { question, names, timeZone }: AnswerContext,
-  side: TeamSide,
-  allResults: PastResult[],
-): string[] {
+function describeTeamForm(context: AnswerContext, side: TeamSide, allResults: PastResult[]): string[] {
+  const { question, names, timeZone } = context;
   const { text } = question;
   const soughtKind = /\b(?:when|since)\b.*\b(?:(win|won)|(lose|lost|defeat))\b/.exec(text);
   if (soughtKind) {
@@ -108,7 +123,7 @@ function describeTeamForm(
       `The last time for ${names[side]} was ${describeResult(result)}, on ${formatDate(result.kickoff, timeZone)}.`,
     ];
   }
-  const venue = /\b(?:away|road|travel)\b/.test(text) ? 'away' : /\bhome\b/.test(text) ? 'home' : 'league';
+  const venue = /\b(?:away|road|travels?)\b/.test(text) ? 'away' : /\bhome\b/.test(text) ? 'home' : 'league';
   const results = allResults.filter(({ isHome }) => venue === 'league' || isHome === (venue === 'home'));
   const [latest] = results;
   if (!latest) return [`I have no earlier ${venue} results for ${names[side]}.`];
@@ -119,8 +134,10 @@ function describeTeamForm(
       `Last time out ${names[side]} had ${describeResult(latest)}, on ${formatDate(latest.kickoff, timeZone)}.`,
     ];
   }
-  const matchCount = Number(/\blast (\d+)/.exec(text)?.[1]) || DEFAULT_MATCH_COUNT;
-  const record = describeRecord(names[side], results.slice(0, matchCount), venue);
+  const askedCount = Number(/\blast (\d+)/.exec(text)?.[1]);
+  if (isAboutAverages(context))
+    return [describeAverages(names[side], results.slice(0, askedCount || AVERAGE_MATCH_COUNT), venue)];
+  const record = describeRecord(names[side], results.slice(0, askedCount || DEFAULT_MATCH_COUNT), venue);
   return question.side
     ? [record, `The latest was ${describeResult(latest)}.`, describeStreak(results) ?? '']
     : [record];

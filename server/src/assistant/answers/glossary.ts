@@ -34,7 +34,7 @@ export function answerGlossary({ question }: AnswerContext): Answer {
       definitions.slice(0, /\b(?:and|between|from|vs)\b/.test(question.text) ? MAX_DEFINITION_COUNT : 1),
     );
   }
-  if (/\b(?:you|guru|help|ask)\b/.test(question.text)) {
+  if (/\b(?:you|guru|help|ask|ai)\b/.test(question.text)) {
     return createFreeReply(
       'I’m Guru, a set of statistical models that follow this match. Ask me about the score, the stats, who’s on top, my predictions, what-ifs, form, past meetings or the table.',
     );

@@ -1,10 +1,11 @@
 import { formatBold, formatList, formatPossessive } from '../../language/phrases.js';
 import type { Score } from '../../matches/schemas.js';
+import { formatMatchTime } from '../../timeline/matchClock.js';
 import { PRESSURE_WINDOW_MINUTES } from '../../timeline/pressure.js';
 import { findLeader, getOpponent } from '../../timeline/sides.js';
 import type { TeamSide } from '../../timeline/timeline.js';
 import { type Answer, createAnswer, createFreeReply } from './answer.js';
-import { type AnswerContext, describeSource } from './context.js';
+import { type AnswerContext, describeSource, mentions } from './context.js';
 import { formatStat, isSpanOver, listComparisons, readStat, resolveSpan, type Span } from './statReader.js';
 
 /** Pressure differences. A mean over a longer span varies less than the current value, so less is enough. */
@@ -93,22 +94,45 @@ function answerCurrentMomentum(context: AnswerContext, pressure: Score): Answer 
   );
 }
 
-export function answerMomentum(context: AnswerContext): Answer {
+/** The minutes that led to the latest goal, for "was the goal against the run of play?". */
+function findSpanBeforeGoal(context: AnswerContext): Span | undefined {
+  const { question, events } = context;
+  const isAboutGoal = mentions(context, 'goals') || /\bscored?\b/.test(question.text);
+  if (!isAboutGoal || !/\b(?:run of play|been coming)\b/.test(question.text)) return undefined;
+  const goal = events.findLast(({ type, side }) => type === 'goal' && side === (question.side ?? side));
+  if (!goal) return undefined;
+  // The goal's own shot would raise the scorer's pressure, so its minute is left out.
+  const endMinute = Math.max(goal.minute - 1, 1);
+  return {
+    start: { minute: Math.max(endMinute - PRESSURE_WINDOW_MINUTES, 0), addedMinute: 0 },
+    end: { minute: endMinute, addedMinute: 0 },
+    label: `in the run-up to ${formatPossessive(context.names[goal.side])} goal (${formatMatchTime(goal)})`,
+  };
+}
+
+function findAskedSpan(context: AnswerContext): Span | undefined {
   const { question, match } = context;
   const { period, text } = question;
   const isAboutWholeMatch =
     match.status !== 'live' ||
-    /\b(?:overall|deserves?|deserved|so far|fair|lucky|been the better)\b/.test(text);
+    /\b(?:overall|deserves?|deserved|so far|fair|luck|lucky|fortunate|flatter\w*|harsh|merit|earned|good value|reflect\w*|been the better)\b/.test(
+      text,
+    );
   // Current pressure already covers the recent window; its mean over that window would lag behind.
   const isAboutNow = period
     ? period.kind === 'window' && period.minuteCount <= PRESSURE_WINDOW_MINUTES && context.isLive
     : !isAboutWholeMatch;
-  const span = isAboutNow
-    ? undefined
-    : ((period && resolveSpan(context, period)) ?? {
-        ...WHOLE_MATCH,
-        label: context.isLive ? 'so far' : WHOLE_MATCH.label,
-      });
+  if (isAboutNow) return undefined;
+  return (
+    (period && resolveSpan(context, period)) ?? {
+      ...WHOLE_MATCH,
+      label: context.isLive ? 'so far' : WHOLE_MATCH.label,
+    }
+  );
+}
+
+export function answerMomentum(context: AnswerContext): Answer {
+  const span = findSpanBeforeGoal(context) ?? findAskedSpan(context);
   const pressure = readStat(context, 'pressure', span);
   if (!pressure)
     return createFreeReply(

@@ -12,7 +12,7 @@ import { getEffect } from '../../predictions/factors.js';
 import { type MatchState, readMatchState } from '../../predictions/model/matchState.js';
 import { fromProbabilityFields } from '../../predictions/model/outcomes.js';
 import { explainChange, type PredictionChange } from '../../predictions/scenarios.js';
-import type { Factor } from '../../predictions/schemas.js';
+import type { Factor, Prediction } from '../../predictions/schemas.js';
 import { compareMatchTimes, formatMatchTime, type MatchTime } from '../../timeline/matchClock.js';
 import { findLeader, getOpponent } from '../../timeline/sides.js';
 import { getMatchTime, type TeamSide } from '../../timeline/timeline.js';
@@ -38,6 +38,12 @@ const FACTOR_PHRASES: Record<Factor['key'], string> = {
   homeAdvantage: 'home advantage',
   form: 'recent form',
   headToHead: 'past meetings',
+};
+
+const CONFIDENCE_LABELS: Record<Prediction['confidence'], string> = {
+  low: 'low',
+  med: 'medium',
+  high: 'high',
 };
 
 const CAUSE_PHRASES: Record<PredictionChange['cause'], string> = {
@@ -85,6 +91,8 @@ function answerFactors(context: AnswerContext): Answer {
   return createAnswer(
     [
       `${isPast ? 'Before kick-off I had' : 'I have'} ${describeOutcome(context, outcome)} at ${formatBold(formatPercent(probabilities[outcome]))}${qualifier}.`,
+      mentions(context, 'confidence') &&
+        `My confidence is ${CONFIDENCE_LABELS[prediction.confidence]}. ${prediction.confidenceReason}`,
       strongerReasons.length > 0 && `${names[strongerSide]} ${have} ${formatList(strongerReasons)}.`,
       weakerReasons.length > 0 &&
         `Against that, ${names[getOpponent(strongerSide)]} ${have} ${formatList(weakerReasons)}.`,

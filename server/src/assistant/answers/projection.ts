@@ -8,11 +8,12 @@ import {
 import { createPrediction, getDistribution } from '../../predictions/createPrediction.js';
 import { describeTimeLeft } from '../../predictions/factors.js';
 import { KICKOFF_STATE } from '../../predictions/model/matchState.js';
-import { getSum } from '../../predictions/model/outcomes.js';
+import { getSum, type SidePair } from '../../predictions/model/outcomes.js';
 import {
   getBothTeamsScoreProbability,
   getMinimumGoalsProbability,
   getNextGoalProbabilities,
+  getScoreProbability,
   KICKOFF_SCORE,
   type ScoreDistribution,
 } from '../../predictions/model/scoreDistribution.js';
@@ -168,6 +169,32 @@ function describeBothScoring(context: AnswerContext, distribution: ScoreDistribu
   ];
 }
 
+/** "3-1 to Chelsea" gives the named team's goals first; with no team named, the home team's come first. */
+function findAskedScore({ question: { text, side } }: AnswerContext): SidePair | undefined {
+  if (/\b(?:goalless|nil nil)\b/.test(text)) return KICKOFF_SCORE;
+  const [, firstGoals, secondGoals] = /\b(\d)-(\d)\b/.exec(text)?.map(Number) ?? [];
+  if (firstGoals === undefined || secondGoals === undefined) return undefined;
+  const isAwayFirst =
+    side === (/\b(?:lose|losing|defeat)\b/.test(text) ? 'home' : 'away') && firstGoals > secondGoals;
+  return isAwayFirst ? { home: secondGoals, away: firstGoals } : { home: firstGoals, away: secondGoals };
+}
+
+function describeAskedScore(
+  context: AnswerContext,
+  distribution: ScoreDistribution,
+  askedScore: SidePair,
+): string[] {
+  const { names, score } = context;
+  const label = `${names.home} ${formatScore(askedScore.home, askedScore.away)} ${names.away}`;
+  if (askedScore.home < score.home || askedScore.away < score.away)
+    return [`It can no longer end ${label}.`, describeScore(context)];
+  const probability = formatPercent(getScoreProbability(distribution, askedScore));
+  return [
+    `I put ${label} at ${formatBold(probability)}.`,
+    ...describeFinalScore(context, distribution).slice(0, 1),
+  ];
+}
+
 function describeFinalScore(context: AnswerContext, distribution: ScoreDistribution): string[] {
   const { forecast, state, names } = context;
   const [home = 0, away = 0] = createPrediction(forecast, state, names).projScore.split('-').map(Number);
@@ -221,9 +248,11 @@ function describeProjection(context: AnswerContext): string[] {
     return describeBothScoring(context, distribution);
   if (mentions(context, 'cleanSheet')) return describeCleanSheet(context, distribution);
   if (mentions(context, 'nextGoal')) return describeNextGoal(context, distribution);
+  const askedScore = findAskedScore(context);
+  if (askedScore) return describeAskedScore(context, distribution, askedScore);
   if (
     mentions(context, 'finalScore', 'scoreline') ||
-    /\d-\d|\bwhat score|\b(?:exact|projected|likeliest) score|\bwin by\b/.test(question.text)
+    /\bwhat score|\b(?:exact|projected|likeliest) score|\bwin by\b/.test(question.text)
   ) {
     return describeFinalScore(context, distribution);
   }

@@ -17,6 +17,7 @@ import {
 } from './statReader.js';
 
 const OVERVIEW_STATS: QuestionStat[] = ['possession', 'shots', 'shotsOn', 'corners', 'fouls'];
+const NO_PLAYER_STATS = 'I only have team stats, not figures for single players.';
 const MAX_DESCRIBED_STAT_COUNT = 3;
 const VERBS: Partial<Record<QuestionStat, string>> = {
   goals: 'scored',
@@ -102,8 +103,7 @@ function answerOverview(context: AnswerContext, span?: Span): Answer {
 
 export function answerStatistic(context: AnswerContext): Answer {
   const { stats, period, playerName } = context.question;
-  if (playerName && stats.length === 0)
-    return createFreeReply('I only have team stats, not figures for single players.');
+  if (playerName && stats.length === 0) return createFreeReply(NO_PLAYER_STATS);
   const span = period && resolveSpan(context, period);
   // "Since the goal" names a period, not a stat.
   const askedStats = stats.filter(
@@ -123,6 +123,7 @@ export function answerStatistic(context: AnswerContext): Answer {
   if (!first) return createFreeReply(...missingSentences);
   return createAnswer(
     [
+      playerName !== undefined && NO_PLAYER_STATS,
       ...knownStats.map(({ stat, values }) => describeStat(context, stat, values, span)),
       askedStats.length === 1 && describeDetail(context, first.stat, first.values, span),
       ...missingSentences,

@@ -71,6 +71,22 @@ export function getLikeliestScore({ score, rates }: ScoreDistribution, outcome: 
   return best.score;
 }
 
+export function getScoreProbability(
+  { score, rates, drawWeight }: ScoreDistribution,
+  finalScore: SidePair,
+): number {
+  const homeMasses = getPoissonMasses(rates.home);
+  const awayMasses = getPoissonMasses(rates.away);
+  const getWeight = (homeGoals: number, awayGoals: number) =>
+    (homeMasses[homeGoals] ?? 0) *
+    (awayMasses[awayGoals] ?? 0) *
+    (score.home + homeGoals === score.away + awayGoals ? drawWeight : 1);
+  const totalWeight = homeMasses
+    .flatMap((_, homeGoals) => awayMasses.map((__, awayGoals) => getWeight(homeGoals, awayGoals)))
+    .reduce((sum, weight) => sum + weight);
+  return getWeight(finalScore.home - score.home, finalScore.away - score.away) / totalWeight;
+}
+
 export function getExpectedGoals({ score, rates }: ScoreDistribution): number {
   return score.home + score.away + rates.home + rates.away;
 }
