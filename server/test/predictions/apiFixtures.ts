@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { importMatches } from '../../src/feed/importMatches.js';
 import { feedMatchSchema } from '../../src/feed/schemas.js';
-import { createFeedMatch } from '../support/feed.js';
+import { createFeedMatch, sendSnapshot } from '../support/feed.js';
 import { buildTestApp } from '../support/testApp.js';
 import { createUser } from '../support/users.js';
 
@@ -34,4 +34,10 @@ export async function buildPredictionsApp(tier = 'striker') {
       await context.runJobs();
     },
   };
+}
+
+export async function startMatch(tier?: string) {
+  const app = await buildPredictionsApp(tier);
+  await sendSnapshot(app.context, 1);
+  return app;
 }

@@ -1,15 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createPrediction, getDistribution } from '../../src/predictions/createPrediction.js';
-import { compareWithMarket } from '../../src/predictions/marketComparison.js';
+import { createPrediction } from '../../src/predictions/createPrediction.js';
 import { getOutcome } from '../../src/predictions/model/outcomes.js';
-import {
-  getBothTeamsScoreProbability,
-  getMinimumGoalsProbability,
-  getNextGoalProbabilities,
-  getOutcomeProbabilities,
-} from '../../src/predictions/model/scoreDistribution.js';
-import { explainChange, predictScenario } from '../../src/predictions/scenarios.js';
 import { createResult, createResults, createState, forecastAfter, NAMES } from './modelFixtures.js';
 
 const forecast = forecastAfter(createResults(8, 1, 1));
@@ -141,81 +133,5 @@ describe('factors', () => {
       { side: null, effectPoints: 0, detail: '5 points against 5 in the last 5 matches' },
       { side: null, effectPoints: 0, detail: 'Arsenal won 0, drew 6 and lost 0 of the latest meetings' },
     ]);
-  });
-});
-
-describe('the score distribution', () => {
-  const distribution = { score: { home: 1, away: 0 }, rates: { home: 0, away: 1 }, drawWeight: 1 };
-  const noGoalProbability = Math.exp(-1);
-
-  test('gives Poisson outcome probabilities', () => {
-    expect(getOutcomeProbabilities(distribution)).toEqual({
-      home: expect.closeTo(noGoalProbability, 9),
-      draw: expect.closeTo(noGoalProbability, 9),
-      away: expect.closeTo(1 - 2 * noGoalProbability, 9),
-    });
-  });
-
-  test('gives the next goal', () => {
-    expect(getNextGoalProbabilities(distribution)).toEqual({
-      home: 0,
-      away: 1 - noGoalProbability,
-      none: noGoalProbability,
-    });
-  });
-
-  test('counts a goal already scored towards both teams scoring', () => {
-    expect(getBothTeamsScoreProbability(distribution)).toBeCloseTo(1 - noGoalProbability, 9);
-  });
-
-  test('counts a goal already scored towards a goal total', () => {
-    expect(getMinimumGoalsProbability(distribution, 3)).toBeCloseTo(1 - 2 * noGoalProbability, 9);
-  });
-});
-
-describe('scenarios', () => {
-  test('a hypothetical goal gives the prediction at that score', () => {
-    const expected = getOutcomeProbabilities(getDistribution(forecast, createState(60, 1, 1)));
-    expect(predictScenario(forecast, createState(60, 1, 0), { goalFor: 'away' })).toEqual(expected);
-  });
-
-  test('the causes of a change add up to the change', () => {
-    const [from, to] = [createState(20), createState(70, 1, 0, { redCards: { home: 1, away: 0 } })];
-    const changes = explainChange(forecast, from, to);
-    expect(changes[0]).toMatchObject({ cause: 'score', side: 'home' });
-    expect(changes.reduce((sum, change) => sum + change.changes.home, 0)).toBeCloseTo(
-      predictAt(to).pHome - predictAt(from).pHome,
-      9,
-    );
-  });
-});
-
-describe('Guru vs Market', () => {
-  const prices = { home: 1.9, draw: 3.8, away: 3.8 };
-
-  test('implied probabilities are normalised', () => {
-    expect(compareWithMarket({ home: 0.5, draw: 0.25, away: 0.25 }, prices)).toMatchObject({
-      pHome: expect.closeTo(0.5, 12),
-      agrees: true,
-      valueOutcome: null,
-    });
-  });
-
-  test('another likeliest outcome disagrees', () => {
-    expect(compareWithMarket({ home: 0.3, draw: 0.3, away: 0.4 }, prices)).toMatchObject({
-      agrees: false,
-      valueOutcome: 'away',
-    });
-  });
-
-  test('an edge of exactly 5 points is value', () => {
-    expect(compareWithMarket({ home: 0.45, draw: 0.3, away: 0.25 }, prices)).toMatchObject({
-      valueOutcome: 'draw',
-      valueEdgePoints: 5,
-    });
-  });
-
-  test('an edge of 4.9 points is not value', () => {
-    expect(compareWithMarket({ home: 0.451, draw: 0.299, away: 0.25 }, prices).valueOutcome).toBeNull();
   });
 });

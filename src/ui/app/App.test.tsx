@@ -1,7 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { renderApp } from '@ui/shared/testing/render';
 import { refuseConnection, respondWithError } from '../../../dev/fakeApi/fakeApi';
+import { buildMatch, createMatchHandlers } from '../../../dev/fakeApi/handlers/matches';
 import { createFakePush } from '../../../dev/standIns/push';
 import { createMemoryStorage } from '../../../dev/standIns/storage';
 
@@ -10,7 +12,12 @@ const unauthorized = respondWithError('GET', '/matches', { status: 401, code: 'u
 const findStatsTab = () => screen.findByRole('tab', { name: 'Stats', selected: true });
 
 test('a 401 signs the user out and deletes the stored token', async () => {
-  const { services } = await renderApp({ handlers: [unauthorized] });
+  const { services, fakeApi } = await renderApp({ handlers: createMatchHandlers([buildMatch()]) });
+  await screen.findByTestId('match-row');
+  fakeApi.addHandlers(unauthorized);
+
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
 
   expect(await screen.findByLabelText('Email address')).toBeVisible();
   expect(await services.tokenStore.read()).toBeNull();
