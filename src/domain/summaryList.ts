@@ -15,7 +15,7 @@ interface Section<Match> {
   group: MatchGroup;
   stories: Story<Match>[];
   /** Ordered by league. */
-  otherMatches: Match[];
+  otherMatchIds: string[];
 }
 
 export type SummaryListItem<Match> = { key: string; group: MatchGroup } & (
@@ -45,9 +45,12 @@ function listMatchItems<Match extends ListedMatch>(
 /** Flattens the sections. A section that is not expanded shows its stories and only its first few other matches. */
 export function buildSummaryList<Match extends ListedMatch>(
   sections: Section<Match>[],
+  dayMatches: Match[],
   expandedGroups: readonly MatchGroup[],
 ): SummaryListItem<Match>[] {
-  return sections.flatMap(({ group, stories, otherMatches }): SummaryListItem<Match>[] => {
+  const matchesById = new Map(dayMatches.map(match => [match.id, match]));
+  return sections.flatMap(({ group, stories, otherMatchIds }): SummaryListItem<Match>[] => {
+    const otherMatches = otherMatchIds.flatMap(id => matchesById.get(id) ?? []);
     const shownMatches = expandedGroups.includes(group)
       ? otherMatches
       : otherMatches.slice(0, MAX_COLLAPSED_MATCH_COUNT);

@@ -68,7 +68,7 @@ function composeSection(
     .map(({ match }) => match)
     .filter(match => !stories.some(story => story.match === match))
     .sort((first, second) => compareFollowed(first, second) || first.leagueId.localeCompare(second.leagueId));
-  return { group, stories, otherMatches };
+  return { group, stories, otherMatchIds: otherMatches.map(({ id }) => id) };
 }
 
 function spellQuantity(count: number, singular: string, plural: string): string {
@@ -140,9 +140,10 @@ export function composeSummary(snapshot: DaySnapshot, followedLeagueIds: Set<str
     date: snapshot.date,
     counts: countMatches(snapshot.matches.map(({ match }) => match)),
     text: formatSummaryMarkdown(content, snapshot.matches),
-    matchIds: sections
-      .flatMap(({ stories, otherMatches }) => [...stories.map(({ match }) => match), ...otherMatches])
-      .map(({ id }) => id),
+    matchIds: sections.flatMap(({ stories, otherMatchIds }) => [
+      ...stories.map(({ match }) => match.id),
+      ...otherMatchIds,
+    ]),
     createdAt: snapshot.createdAt.toISOString(),
   };
 }

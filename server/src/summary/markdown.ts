@@ -31,15 +31,19 @@ export function formatSummaryMarkdown(
   { headline, overview, sections }: Pick<Summary, 'headline' | 'overview' | 'sections'>,
   facts: MatchFacts[],
 ): string {
-  const statusByMatchId = new Map(facts.map(matchFacts => [matchFacts.match.id, formatStatus(matchFacts)]));
-  const formatMatch = (match: Match) => `${formatMatchLink(match)} (${statusByMatchId.get(match.id)})`;
-  const formatSection = ({ group, stories, otherMatches }: Section) => [
+  const textsByMatchId = new Map(
+    facts.map(matchFacts => [
+      matchFacts.match.id,
+      `${formatMatchLink(matchFacts.match)} (${formatStatus(matchFacts)})`,
+    ]),
+  );
+  const formatSection = ({ group, stories, otherMatchIds }: Section) => [
     `## ${SECTION_TITLES[group]}`,
     ...stories.map(
       ({ title, text, match }) =>
-        `**${escapeMarkdown(title)}.** ${escapeMarkdown(text)} ${formatMatch(match)}`,
+        `**${escapeMarkdown(title)}.** ${escapeMarkdown(text)} ${textsByMatchId.get(match.id)}`,
     ),
-    otherMatches.map(match => `- ${formatMatch(match)}`).join('\n'),
+    otherMatchIds.map(id => `- ${textsByMatchId.get(id)}`).join('\n'),
   ];
   return [`# ${escapeMarkdown(headline)}`, escapeMarkdown(overview), ...sections.flatMap(formatSection)]
     .filter(Boolean)

@@ -10,7 +10,9 @@ const sectionSchema = z
   .object({
     group: matchSchema.shape.group,
     stories: z.array(storySchema),
-    otherMatches: z.array(matchSchema).describe('The group’s matches without a story, by league.'),
+    otherMatchIds: z
+      .array(z.string())
+      .describe('The group’s matches without a story, by league. GET /matches has them.'),
   })
   .meta({ id: 'SummarySection' });
 export type Section = z.output<typeof sectionSchema>;

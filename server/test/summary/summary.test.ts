@@ -103,7 +103,7 @@ test('a postponed match is listed without a story', async () => {
 
   expect(await getSummary()).toMatchObject({
     overview: expect.stringContaining('postponed'),
-    sections: [{ stories: [], otherMatches: [{ id: 'match-1' }] }],
+    sections: [{ stories: [], otherMatchIds: ['match-1'] }],
   });
 });
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '@ui/shared/testing/render';
 import { respondWithError, type Handler } from '../../../../dev/fakeApi/fakeApi';
-import { buildMatch } from '../../../../dev/fakeApi/handlers/matches';
+import { buildMatch, respondWithMatches } from '../../../../dev/fakeApi/handlers/matches';
 import { createSummaryHandler } from '../../../../dev/fakeApi/handlers/summary';
 
-const openSummary = (handler: Handler) => renderApp({ path: 'summary', handlers: [handler] });
+const openSummary = (...handlers: Handler[]) => renderApp({ path: 'summary', handlers });
 
 test('shows the headline, the generation time and the match to watch', async () => {
   await openSummary(createSummaryHandler([buildMatch()]));
@@ -26,7 +26,7 @@ test('a long section lists its remaining matches on request', async () => {
   const matches = Array.from({ length: 8 }, (_, index) =>
     buildMatch({ id: `m${index}`, home: `Team ${index}` }),
   );
-  const { user } = await openSummary(createSummaryHandler(matches));
+  const { user } = await openSummary(createSummaryHandler(matches), respondWithMatches(matches));
 
   await user.press(await screen.findByRole('button', { name: 'Show 2 more matches' }));
 
@@ -38,6 +38,15 @@ test('a day without matches offers other days', async () => {
 
   expect(await screen.findByText('No football today')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Browse other days' })).toBeOnTheScreen();
+});
+
+test('a failed match list fails the summary, which would lack its rows', async () => {
+  await openSummary(
+    createSummaryHandler([buildMatch()]),
+    respondWithError('GET', '/matches', { status: 500, code: 'internal' }),
+  );
+
+  expect(await screen.findByText('The summary didn’t load')).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {
