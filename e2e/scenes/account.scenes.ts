@@ -41,6 +41,10 @@ scene('account', async ({ page, signIn, fakeApi, capture }) => {
   await capture('account-privacy');
   await clickButton(page, 'Close');
 
+  await clickButton(page, 'Sign out');
+  await capture('account-sign-out');
+  await clickButton(page, 'Cancel');
+
   await clickButton(page, 'Delete account');
   await capture('account-delete');
 });

@@ -89,6 +89,16 @@ scene('alerts, menu and triggers', async ({ page, signIn, fakeApi, capture }) =>
   await capture('triggers');
 });
 
+scene('alerts, rate-limited', async ({ page, signIn, fakeApi, capture }) => {
+  await signIn({ tier: 'striker' });
+  const refusal = { status: 429, code: 'rate_limited', message: 'Too many requests.', retryAfterSeconds: 90 };
+  fakeApi.addHandlers(...createHandlers(), respondWithError('PATCH', '/alerts/{id}', refusal));
+  await page.goto('/alerts');
+  await page.getByRole('switch', { name: 'Late pressure' }).click();
+  await expect(page.getByText(/Try again in/)).toBeVisible();
+  await capture('alerts-rate-limited');
+});
+
 scene('alerts, empty', async ({ page, signIn, capture }) => {
   await signIn();
   await page.goto('/alerts');

@@ -29,6 +29,10 @@ scene('backtest and replay', async ({ page, signIn, capture }) => {
   await expect(page.getByText('What happened next')).toBeVisible({ timeout: 60_000 });
   await capture('backtest-result', { fullHeight: 2600 });
 
+  await page.getByRole('button', { name: 'About What happened next' }).click();
+  await capture('backtest-explanation');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await page.getByRole('button', { name: /\d–\d/ }).last().click();
   await expect(page.getByText('Minute by minute')).toBeVisible();
   await capture('replay');
@@ -42,6 +46,23 @@ scene('backtest of an alert that never fires', async ({ page, signIn, capture })
   await page.getByRole('button', { name: 'Run backtest' }).click();
   await page.getByRole('button', { name: 'Apply tip' }).click({ timeout: 60_000 });
   await capture('backtest-tip-applied');
+});
+
+scene('backtest over custom dates', async ({ page, signIn, capture }) => {
+  await openBacktest(page, signIn);
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await capture('backtest-dates');
+});
+
+scene('backtest and replay without an alert', async ({ page, signIn, capture }) => {
+  await signIn();
+  await page.goto('/backtest');
+  await expect(page.getByText('Nothing to test')).toBeVisible();
+  await capture('backtest-missing');
+
+  await page.goto('/replay/match-1');
+  await expect(page.getByText('No alerts to replay')).toBeVisible();
+  await capture('replay-no-alerts');
 });
 
 const STATES: [name: string, fields: Partial<Backtest>, expectedText: string][] = [

@@ -88,13 +88,13 @@ for (const [prefix, fontScale] of [
       await page.goto('/');
       await page.getByRole('button', { name: 'Followed' }).click();
       await expect(page.getByText('Postponed')).toBeAttached();
-      await capture(`${prefix}-matches`);
+      await capture(`${prefix}-matches`, { smallFullHeight: 1200 });
 
       await page.goto(`/matches/${LIVE_MATCH_ID}`);
       await expect(page.getByText('Match stats')).toBeVisible();
-      await capture(`${prefix}-stats`, { fullHeight: 1800 * Math.min(fontScale, 1.5) });
+      await capture(`${prefix}-stats`, { smallFullHeight: 1800 * Math.min(fontScale, 1.5) });
       await openTab(page, 'Guru Vision', 'Pre-match');
-      await capture(`${prefix}-guru-vision`, { fullHeight: 1800 * Math.min(fontScale, 1.5) });
+      await capture(`${prefix}-guru-vision`, { smallFullHeight: 1800 * Math.min(fontScale, 1.5) });
       await openTab(page, 'H2H', 'No earlier meetings');
       await capture(`${prefix}-head-to-head`);
       await openTab(page, 'Ask Guru', /left today/);
@@ -116,7 +116,7 @@ for (const [prefix, fontScale] of [
 
       await page.goto(`/alerts/builder?alertId=${alerts[0].id}`);
       await expect(page.getByText('6 of 6')).toBeVisible();
-      await capture(`${prefix}-builder`, { fullHeight: 2200 * Math.min(fontScale, 1.8) });
+      await capture(`${prefix}-builder`, { smallFullHeight: 2800 * Math.min(fontScale, 1.5) });
 
       await page.goto(`/backtest?alertId=${alerts[0].id}`);
       await page.getByRole('button', { name: 'Run backtest' }).click();
@@ -125,7 +125,7 @@ for (const [prefix, fontScale] of [
 
       await page.goto('/account');
       await expect(page.getByText('Guru plan')).toBeVisible();
-      await capture(`${prefix}-account`, { fullHeight: 1400 });
+      await capture(`${prefix}-account`, { smallFullHeight: 1400 });
     });
 
     scene('1,000 matches, then none', async ({ page, signIn, fakeApi, capture }) => {

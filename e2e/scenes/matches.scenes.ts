@@ -57,7 +57,7 @@ scene('unusual rows', async ({ page, fakeApi, capture }) => {
       prediction,
     },
     { home: 'Sevilla', away: 'Valencia', minute: 90, addedMinute: 4, homeRedCards: 1, prediction },
-    { home: 'Newcastle', away: 'Everton', isDataDelayed: true },
+    { home: 'Nottingham Forest', away: 'Bournemouth', isDataDelayed: true },
     { home: 'Fulham', away: 'Leeds', ...SCHEDULED_FIELDS, prediction, marketComparison },
     { home: 'Torino', away: 'Genoa', ...SCHEDULED_FIELDS, status: 'postponed' },
     { home: 'Barcelona', away: 'Getafe', ...FINISHED_FIELDS, homeScore: 3, prediction },

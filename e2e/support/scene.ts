@@ -16,6 +16,8 @@ type Phone = typeof REGULAR_PHONE;
 interface CaptureOptions {
   /** Also captures at this height, to show a long screen whole. */
   fullHeight?: number;
+  /** The same, at the small phone's width. */
+  smallFullHeight?: number;
   /** Scrolled into view at each size. */
   scrollTo?: Locator;
 }
@@ -28,6 +30,7 @@ async function emulatePhone(page: Page, session: CDPSession, { width, height, in
 async function captureScreen(page: Page, session: CDPSession, name: string, options: CaptureOptions = {}) {
   const phones = [REGULAR_PHONE, SMALL_PHONE];
   if (options.fullHeight) phones.push({ ...REGULAR_PHONE, height: options.fullHeight });
+  if (options.smallFullHeight) phones.push({ ...SMALL_PHONE, height: options.smallFullHeight });
 
   for (const phone of phones) {
     await emulatePhone(page, session, phone);

@@ -37,6 +37,28 @@ function findInvalidControls(page: Page): Promise<string[]> {
   );
 }
 
+/** Lists the text that passes the edge of a view that clips it. Ellipses and horizontal scroll views are exempt. */
+function findClippedText(page: Page): Promise<string[]> {
+  return page.locator('[dir="auto"]').evaluateAll((elements: HTMLElement[]) =>
+    elements.flatMap(element => {
+      if (!element.checkVisibility() || element.closest('[aria-hidden="true"]') || !element.innerText.trim())
+        return [];
+      let clipper = element.parentElement;
+      while (clipper.parentElement && getComputedStyle(clipper).overflowX === 'visible')
+        clipper = clipper.parentElement;
+      if (getComputedStyle(clipper).overflowX === 'auto') return [];
+      const text = element.getBoundingClientRect();
+      const bounds = clipper.getBoundingClientRect();
+      const isClipped = text.left < bounds.left - 1 || text.right > bounds.right + 1;
+      return isClipped ? [`Clipped text: ${element.innerText}`] : [];
+    }),
+  );
+}
+
 export async function findScreenDefects(page: Page): Promise<string[]> {
-  return [...(await findInvalidText(page)), ...(await findInvalidControls(page))];
+  return [
+    ...(await findInvalidText(page)),
+    ...(await findInvalidControls(page)),
+    ...(await findClippedText(page)),
+  ];
 }

@@ -1,8 +1,11 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { DENSE_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, toneColors, useTheme, type Tone } from '../theme';
+import { MIN_TOUCH_SIZE, radii, spacing, toneColors, useFontScale, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
+
+/** With less room than this for the message, the action moves to a second line. */
+const MIN_MESSAGE_WIDTH = 90;
 
 const defaultIcons: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -30,6 +33,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const { foreground, background } = toneColors[tone];
   const hasAction = actionLabel !== undefined && onAction !== undefined;
   return (
@@ -39,8 +43,7 @@ export function Banner({
         variant="label"
         color={foreground}
         aria-live="polite"
-        maxFontSizeMultiplier={hasAction ? DENSE_FONT_SCALE : undefined}
-        style={styles.message}
+        style={[styles.message, hasAction && { minWidth: MIN_MESSAGE_WIDTH * fontScale }]}
       >
         {message}
       </AppText>
@@ -53,8 +56,11 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.input,
   },

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomInset } from '../hooks/useBottomInset';
 import {
-  DENSE_FONT_SCALE,
+  PINNED_FONT_SCALE,
   durationsMs,
   FontScaleLimit,
   MAX_FONT_SCALE,
@@ -131,7 +131,7 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
                   <View>
                     <View style={styles.handle} />
                     <View style={styles.header}>
-                      <FontScaleLimit value={DENSE_FONT_SCALE}>
+                      <FontScaleLimit value={PINNED_FONT_SCALE}>
                         {leading}
                         <View style={styles.fill}>
                           <AppText
@@ -159,7 +159,9 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
                 ) : (
                   <View style={[styles.content, styles.fill]}>{children}</View>
                 )}
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
+                <FontScaleLimit value={PINNED_FONT_SCALE}>
+                  {footer ? <View style={styles.footer}>{footer}</View> : null}
+                </FontScaleLimit>
               </FontScaleLimit>
             </SurfaceContext>
           </Animated.View>

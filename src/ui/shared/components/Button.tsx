@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { DENSE_FONT_SCALE, radii, spacing, toneColors, useTheme, type ColorName } from '../theme';
+import { radii, spacing, toneColors, useTheme, type ColorName } from '../theme';
 import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -66,7 +66,6 @@ export function Button(props: ButtonProps) {
         weight="semibold"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
         style={styles.label}
       >
         {label}

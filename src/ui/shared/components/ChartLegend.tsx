@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { DENSE_FONT_SCALE, spacing, type ColorValue } from '../theme';
+import { spacing, type ColorValue } from '../theme';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
 
@@ -9,7 +9,7 @@ export function ChartLegend({ items }: { items: readonly { label: string; color:
       {items.map(({ label, color }, index) => (
         <View key={index} style={styles.item}>
           <Dot color={color} size={8} />
-          <AppText variant="micro" color="textMuted" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
+          <AppText variant="micro" color="textMuted">
             {label}
           </AppText>
         </View>

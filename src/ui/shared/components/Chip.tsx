@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { DENSE_FONT_SCALE, radii, spacing, useStyles, type ColorName, type Theme } from '../theme';
+import { radii, spacing, useStyles, type ColorName, type Theme } from '../theme';
 import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -61,13 +61,7 @@ export function Chip(props: ChipProps) {
         {leading}
         {leadingIcon && <Icon name={leadingIcon} size={iconOnly ? 18 : 16} color={foreground} />}
         {!iconOnly && (
-          <AppText
-            variant="label"
-            color={foreground}
-            numberOfLines={1}
-            maxFontSizeMultiplier={DENSE_FONT_SCALE}
-            style={styles.label}
-          >
+          <AppText variant="label" color={foreground} numberOfLines={2} style={styles.label}>
             {label}
           </AppText>
         )}

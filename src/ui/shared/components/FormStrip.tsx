@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing, toneColors, useTheme } from '../theme';
+import { spacing, toneColors, useFontScale, useTheme } from '../theme';
 import { AppText } from './AppText';
 
 const resultColors = {
@@ -15,6 +15,8 @@ const isResult = (letter: string): letter is keyof typeof resultColors => letter
 export function FormStrip({ form }: { form: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
+  const size = { width: 16 * fontScale, height: 18 * fontScale };
   const results = form.split('').filter(isResult);
   const spokenResults = results.map(result => t(`components.form.${result}`)).join(', ');
   return (
@@ -27,9 +29,9 @@ export function FormStrip({ form }: { form: string }) {
       {results.map((result, index) => (
         <View
           key={index}
-          style={[styles.result, { backgroundColor: colors[resultColors[result].background] }]}
+          style={[styles.result, size, { backgroundColor: colors[resultColors[result].background] }]}
         >
-          <AppText variant="code" color={resultColors[result].foreground} allowFontScaling={false}>
+          <AppText variant="code" color={resultColors[result].foreground}>
             {result}
           </AppText>
         </View>
@@ -40,5 +42,5 @@ export function FormStrip({ form }: { form: string }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: spacing.xxs },
-  result: { width: 16, height: 18, alignItems: 'center', justifyContent: 'center', borderRadius: 4 },
+  result: { alignItems: 'center', justifyContent: 'center', borderRadius: 4 },
 });

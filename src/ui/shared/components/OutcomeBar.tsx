@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { countNameLines } from '../format/names';
-import { DENSE_FONT_SCALE, spacing, type ColorValue, type SeriesColors } from '../theme';
+import { spacing, useIsLargeText, type ColorValue, type SeriesColors } from '../theme';
 import { AppText } from './AppText';
 import { SplitBar } from './SplitBar';
+import { ValueRow } from './ValueRow';
+
+const TEAM_LINE_LENGTH = 13;
 
 interface Outcome {
   label: string;
@@ -19,26 +22,33 @@ interface OutcomeBarProps {
 
 /** Home, draw and away figures above a bar that is split between them. */
 export function OutcomeBar({ home, draw, away, colors, formatValue = String }: OutcomeBarProps) {
-  const renderFigure = ({ label, value }: Outcome, color: ColorValue, align: 'left' | 'center' | 'right') => (
-    <View accessible style={align === 'center' ? styles.draw : styles.team}>
-      <AppText
-        variant="caption"
-        weight="medium"
-        color="textSecondary"
-        align={align}
-        numberOfLines={countNameLines(label)}
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
-      >
-        {label}
-      </AppText>
+  const isLargeText = useIsLargeText();
+  const renderFigure = ({ label, value }: Outcome, color: ColorValue, align: 'left' | 'center' | 'right') => {
+    const figure = (
       <AppText variant="title" color={color} align={align} tabular>
         {formatValue(value)}
       </AppText>
-    </View>
-  );
+    );
+    if (isLargeText) return <ValueRow label={label}>{figure}</ValueRow>;
+    return (
+      <View accessible style={align === 'center' ? styles.draw : styles.team}>
+        <AppText
+          variant="caption"
+          weight="medium"
+          color="textSecondary"
+          align={align}
+          numberOfLines={countNameLines(label, TEAM_LINE_LENGTH)}
+        >
+          {label}
+        </AppText>
+        {figure}
+      </View>
+    );
+  };
+
   return (
     <View style={styles.container}>
-      <View style={styles.figures}>
+      <View style={!isLargeText && styles.figures}>
         {renderFigure(home, colors.home, 'left')}
         {renderFigure(draw, 'text', 'center')}
         {renderFigure(away, colors.away, 'right')}

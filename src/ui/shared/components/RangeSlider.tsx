@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useLayoutWidth } from '../hooks/useLayoutWidth';
-import { MIN_TOUCH_SIZE, radii, useStyles, type Theme } from '../theme';
+import { MIN_TOUCH_SIZE, radii, useIsLargeText, useStyles, type Theme } from '../theme';
 import { AppText } from './AppText';
 
 const THUMB_SIZE = 24;
@@ -19,7 +19,7 @@ interface RangeSliderProps {
   step?: number;
   value: NumberRange;
   onChange: (value: [from: number, to: number]) => void;
-  /** Values that are labelled under the track. */
+  /** Values that are labelled under the track. With large text, only `min` and `max` are. */
   ticks?: readonly number[];
   formatValue?: (value: number) => string;
 }
@@ -28,6 +28,8 @@ export function RangeSlider(props: RangeSliderProps) {
   const { label, min, max, step = 1, value, onChange, ticks, formatValue = String } = props;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+
+  const isLargeText = useIsLargeText();
   const { width, onLayout } = useLayoutWidth();
   const travel = Math.max(1, width - THUMB_SIZE);
   const clampValue = (candidate: number) => Math.min(max, Math.max(min, candidate));
@@ -82,16 +84,15 @@ export function RangeSlider(props: RangeSliderProps) {
         </View>
       </GestureDetector>
       {ticks && (
-        <View aria-hidden style={styles.ticks}>
-          {ticks.map(tick => (
+        <View aria-hidden style={isLargeText ? styles.endTicks : styles.ticks}>
+          {(isLargeText ? [min, max] : ticks).map(tick => (
             <AppText
               key={tick}
               variant="micro"
               weight="medium"
               color="textMuted"
               align="center"
-              allowFontScaling={false}
-              style={[styles.tick, { left: toOffset(tick) - TICK_WIDTH / 2 }]}
+              style={!isLargeText && [styles.tick, { left: toOffset(tick) - TICK_WIDTH / 2 }]}
             >
               {formatValue(tick)}
             </AppText>
@@ -123,5 +124,6 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.white,
     },
     ticks: { height: 14, marginTop: -4 },
+    endTicks: { flexDirection: 'row', justifyContent: 'space-between' },
     tick: { position: 'absolute', width: TICK_WIDTH },
   });

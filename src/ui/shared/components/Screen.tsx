@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
-import { DENSE_FONT_SCALE, FontScaleLimit, spacing, useStyles, type Theme } from '../theme';
+import { PINNED_FONT_SCALE, FontScaleLimit, spacing, useStyles, type Theme } from '../theme';
 import { SurfaceContext } from './SurfaceContext';
 
 interface ScreenProps {
@@ -40,7 +40,7 @@ export function Screen({ children, header, footer, scrollable = true, scrollRef,
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
-          <FontScaleLimit value={DENSE_FONT_SCALE}>
+          <FontScaleLimit value={PINNED_FONT_SCALE}>
             <SurfaceContext value>{footer}</SurfaceContext>
           </FontScaleLimit>
         </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
-import { TrailingContent } from './TrailingContent';
+import { HeaderRow } from './HeaderRow';
 
 interface SectionHeaderProps {
   title: string;
@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, count, trailing, variant = 'heading', style }: SectionHeaderProps) {
   return (
-    <View style={[styles.row, style]}>
+    <HeaderRow trailing={trailing} style={[styles.row, style]}>
       <View style={styles.titleGroup}>
         <AppText
           variant={variant}
@@ -30,19 +30,18 @@ export function SectionHeader({ title, count, trailing, variant = 'heading', sty
           </AppText>
         )}
       </View>
-      <TrailingContent>{trailing}</TrailingContent>
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { paddingHorizontal: spacing.xs },
+  titleGroup: {
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    flexShrink: 1,
   },
-  titleGroup: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, flexShrink: 1 },
   title: { flexShrink: 1 },
 });

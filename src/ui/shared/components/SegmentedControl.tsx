@@ -2,7 +2,7 @@ import { use } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
-import { COMPACT_FONT_SCALE, radii, spacing, useTheme } from '../theme';
+import { radii, spacing, useTheme } from '../theme';
 import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { SurfaceContext } from './SurfaceContext';
@@ -52,7 +52,6 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
               align="center"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {option.label}
             </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing, useFontScale } from '../theme';
+import { spacing, useFontScale, useIsLargeText } from '../theme';
 import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,13 +29,20 @@ export function SettingsRow(props: SettingsRowProps) {
   const { label, description, icon, leading, value, trailing, onPress, destructive, disabled, style } = props;
   const { showsChevron = Boolean(onPress) && !destructive, padded = true } = props;
   const fontScale = useFontScale();
-  const rowStyle = [styles.row, padded && styles.padded, disabled && styles.disabled, style];
+  const isLargeText = useIsLargeText();
+  const enabledColor = destructive ? 'danger' : 'text';
+  const rowStyle = [styles.row, padded && styles.padded, style];
+  const valueText = value !== undefined && (
+    <AppText variant="label" weight="regular" color="textMuted" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={destructive ? 'danger' : 'textMuted'} />}
+      {icon && <Icon name={icon} color={destructive && !disabled ? 'danger' : 'textMuted'} />}
       <View style={[styles.texts, { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
-        <AppText variant="subheading" weight="medium" color={destructive ? 'danger' : 'text'}>
+        <AppText variant="subheading" weight="medium" color={disabled ? 'textMuted' : enabledColor}>
           {label}
         </AppText>
         {description !== undefined && (
@@ -43,21 +50,11 @@ export function SettingsRow(props: SettingsRowProps) {
             {description}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant="label"
-          weight="regular"
-          color="textMuted"
-          align="right"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
-      {showsChevron && (
+      {showsChevron && !disabled && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="textMuted" />
         </View>
@@ -92,8 +89,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   padded: { paddingHorizontal: spacing.xl },
-  disabled: { opacity: 0.5 },
+
   texts: { flex: 1 },
-  value: { maxWidth: '50%' },
+  trailingValue: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginHorizontal: -spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type SeriesColors } from '../theme';
+import { spacing, useIsLargeText, type SeriesColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ProgressBar } from './ProgressBar';
@@ -15,7 +15,7 @@ interface StatValuesProps {
   highlighted?: boolean;
 }
 
-/** A label between both teams' values, of which the higher is bold. */
+/** A label between both teams' values, or above them with large text. The higher value is bold. */
 export function StatValues({
   label,
   home,
@@ -25,6 +25,7 @@ export function StatValues({
   highlighted,
 }: StatValuesProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const summary = t('components.statComparison', { label, home: formatValue(home), away: formatValue(away) });
   const renderValue = (value: number, opponentValue: number, align: 'left' | 'right') => (
     <AppText
@@ -38,28 +39,34 @@ export function StatValues({
       {formatValue(value)}
     </AppText>
   );
+  const labelGroup = (
+    <View style={styles.labelGroup}>
+      {highlighted && <Icon name="bell" size={13} color="warning" />}
+      <AppText
+        variant="label"
+        weight={highlighted ? 'semibold' : 'medium'}
+        color={highlighted ? 'warning' : 'textSecondary'}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+
   return (
     <View
       accessible
       role="img"
       aria-label={summary}
       accessibilityHint={highlighted ? t('components.matchedByAlert') : undefined}
-      style={styles.row}
     >
-      {renderValue(home, away, 'left')}
-      <View style={styles.labelGroup}>
-        {highlighted && <Icon name="bell" size={13} color="warning" />}
-        <AppText
-          variant="label"
-          weight={highlighted ? 'semibold' : 'medium'}
-          color={highlighted ? 'warning' : 'textSecondary'}
-          align="center"
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+      {isLargeText && labelGroup}
+      <View style={[styles.row, styles.values]}>
+        {renderValue(home, away, 'left')}
+        {!isLargeText && labelGroup}
+        {renderValue(away, home, 'right')}
       </View>
-      {renderValue(away, home, 'right')}
     </View>
   );
 }
@@ -88,8 +95,9 @@ const styles = StyleSheet.create({
   stat: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { minWidth: 44 },
+  values: { justifyContent: 'space-between' },
   labelGroup: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

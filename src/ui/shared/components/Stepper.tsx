@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_FONT_SCALE, radii, useTheme } from '../theme';
+import { radii, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -26,14 +26,7 @@ export function Stepper({ label, value, min, max, step = 1, formatValue = String
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText
-        weight="semibold"
-        align="center"
-        tabular
-        aria-live="polite"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.value}
-      >
+      <AppText weight="semibold" align="center" tabular aria-live="polite" style={styles.value}>
         {formatValue(value)}
       </AppText>
       <IconButton

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { COMPACT_FONT_SCALE, radii, spacing, toneColors, useTheme, type Tone } from '../theme';
+import { radii, spacing, toneColors, useTheme, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -16,12 +16,7 @@ export function Tag({ label, tone = 'neutral', icon, style }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <AppText
-        variant="micro"
-        color={foreground}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="micro" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -30,12 +25,14 @@ export function Tag({ label, tone = 'neutral', icon, style }: TagProps) {
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     minHeight: 22,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: radii.button,
   },
+  label: { flexShrink: 1 },
 });

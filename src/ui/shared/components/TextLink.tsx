@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { DENSE_FONT_SCALE, type ColorValue } from '../theme';
+import { type ColorValue } from '../theme';
 import { TouchTarget } from './TouchTarget';
 import { AppText } from './AppText';
 
@@ -19,7 +19,6 @@ export function TextLink({ label, color = 'primaryText', underlined, disabled, .
         variant="label"
         align="center"
         color={disabled ? 'textMuted' : color}
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
         style={underlined && styles.underlined}
       >
         {label}

@@ -5,3 +5,7 @@ export function countNameLines(name: string, lineLength = DEFAULT_LINE_LENGTH): 
   const firstWordLength = name.indexOf(' ');
   return firstWordLength > 0 && firstWordLength <= lineLength ? 2 : 1;
 }
+
+export function getLongestWordLength(name: string): number {
+  return Math.max(...name.split(/[ -]/).map(word => word.length));
+}

@@ -8,14 +8,17 @@ import { Divider } from '@ui/shared/components/Divider';
 import { IconTile } from '@ui/shared/components/IconTile';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { formatDate } from '@ui/shared/format/dates';
-import { COMPACT_FONT_SCALE, spacing } from '@ui/shared/theme';
+import { spacing, useFontScale, useIsLargeText } from '@ui/shared/theme';
 
+const MIN_TEXT_WIDTH = 96;
 const TIER_ICONS = { free: 'soccer', striker: 'lightning-bolt', guru: 'crown' } as const;
 const QUOTAS = ['activeAlerts', 'backtests', 'questions'] as const;
 
 export function CurrentPlanCard({ account, onOpenPlans }: { account: Account; onOpenPlans: () => void }) {
   const { t } = useTranslation();
   const { tier, subscription, usage, limits } = account;
+  const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
   const isTopTier = tier === 'guru';
 
   function getStatusText(): string {
@@ -25,10 +28,10 @@ export function CurrentPlanCard({ account, onOpenPlans }: { account: Account; on
   }
 
   return (
-    <Card dense>
+    <Card>
       <View style={styles.header}>
         <IconTile icon={TIER_ICONS[tier]} tone="primary" size={44} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="heading" role="heading">
             {t('account.plan.name', { tier: t(`plans.tiers.${tier}`) })}
           </AppText>
@@ -44,7 +47,7 @@ export function CurrentPlanCard({ account, onOpenPlans }: { account: Account; on
         />
       </View>
       <Divider />
-      <View style={styles.quotas}>
+      <View style={[styles.quotas, !isLargeText && styles.row]}>
         {QUOTAS.map(quota => (
           <QuotaColumn
             key={quota}
@@ -63,12 +66,17 @@ export function CurrentPlanCard({ account, onOpenPlans }: { account: Account; on
 
 function QuotaColumn({ label, used, limit }: { label: string; used: number; limit: number | null }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const limitText = limit === null ? t('account.usage.unlimited') : t('account.usage.ofLimit', { limit });
   const isExhausted = limit !== null && used >= limit;
 
   return (
-    <View accessible aria-label={`${label}: ${used} ${limitText}`} style={styles.quota}>
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+    <View
+      accessible
+      aria-label={`${label}: ${used} ${limitText}`}
+      style={[styles.quota, !isLargeText && styles.column]}
+    >
+      <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
       <AppText color="textMuted" tabular>
@@ -85,7 +93,9 @@ function QuotaColumn({ label, used, limit }: { label: string; used: number; limi
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  texts: { flexGrow: 1, flexBasis: 96 },
-  quotas: { flexDirection: 'row', gap: spacing.lg },
-  quota: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
+  texts: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  quotas: { gap: spacing.lg },
+  column: { flex: 1 },
+  quota: { justifyContent: 'space-between', gap: spacing.xs },
 });

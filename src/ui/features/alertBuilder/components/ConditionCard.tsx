@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { Chip } from '@ui/shared/components/Chip';
@@ -7,7 +7,7 @@ import { FieldError } from '@ui/shared/components/FieldError';
 import { Icon } from '@ui/shared/components/Icon';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Select } from '@ui/shared/components/Select';
-import { MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
+import { MIN_TOUCH_SIZE, spacing, useFontScale, useIsNarrow } from '@ui/shared/theme';
 import { NO_WINDOW } from '../alertForm';
 import { useConditionFields } from '../hooks/useConditionFields';
 import { METRIC_ICONS } from '../metricIcons';
@@ -15,13 +15,15 @@ import { NumberField } from './NumberField';
 
 /** Below this width, at the default text size, the four fields take two rows and the chip a third. */
 const MIN_SINGLE_ROW_WIDTH = 375;
+const MIN_FIELD_WIDTH = 80;
 
 export function ConditionCard({ index, onRemove }: { index: number; onRemove?: () => void }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+
   const { condition, options, errors, change, valueRef, changeValue } = useConditionFields(index);
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
-  const twoRowStyle = isNarrow && styles.halfWidth;
+  const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH);
+  const minFieldWidth = MIN_FIELD_WIDTH * useFontScale();
+  const twoRowStyle = isNarrow && [styles.halfWidth, { minWidth: minFieldWidth }];
   const position = index + 1;
 
   const relativeChip = condition.side !== 'total' && (

@@ -6,7 +6,7 @@ import { AppText } from '@ui/shared/components/AppText';
 import { FieldError } from '@ui/shared/components/FieldError';
 import { RangeSlider } from '@ui/shared/components/RangeSlider';
 import { formatMinute } from '@ui/shared/format/matchClock';
-import { DENSE_FONT_SCALE, spacing, useFontScale } from '@ui/shared/theme';
+import { PINNED_FONT_SCALE, spacing, useFontScale } from '@ui/shared/theme';
 import { parseNumber, type AlertFormValues } from '../alertForm';
 import { NumberField } from './NumberField';
 
@@ -28,7 +28,7 @@ function useMinuteField(name: 'minuteFrom' | 'minuteTo') {
     inputMode: 'numeric',
     maxLength: 3,
     isInvalid: error !== undefined,
-    style: { width: INPUT_WIDTH * Math.min(fontScale, DENSE_FONT_SCALE) },
+    style: { width: INPUT_WIDTH * Math.min(fontScale, PINNED_FONT_SCALE) },
   } as const;
   return { inputProps, error, sliderMinute: Math.min(parseNumber(value) || 0, LAST_MINUTE), onChange };
 }

@@ -7,12 +7,12 @@ import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import {
-  DENSE_FONT_SCALE,
   MAX_FONT_SCALE,
   radii,
   spacing,
   typography,
   useFontScale,
+  useIsLargeText,
   useStyles,
   useTheme,
   type Theme,
@@ -46,6 +46,7 @@ export function PromptCard({ prompt, isOffline }: { prompt: DraftPrompt; isOffli
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const { result } = prompt;
 
   const getHint = () => {
@@ -78,14 +79,8 @@ export function PromptCard({ prompt, isOffline }: { prompt: DraftPrompt; isOffli
         style={[styles.input, { minHeight: INPUT_HEIGHT * fontScale }]}
       />
       <PromptFeedback prompt={prompt} />
-      <View style={styles.row}>
-        <AppText
-          variant="caption"
-          color="guru"
-          aria-live="polite"
-          maxFontSizeMultiplier={DENSE_FONT_SCALE}
-          style={styles.fill}
-        >
+      <View style={isLargeText ? styles.stacked : styles.row}>
+        <AppText variant="caption" color="guru" aria-live="polite" style={!isLargeText && styles.fill}>
           {getHint()}
         </AppText>
         <Button
@@ -106,6 +101,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.md, padding: spacing.lg - 1 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.xs },
+    stacked: { gap: spacing.md },
     fill: { flex: 1 },
     input: {
       ...typography.body,

@@ -8,7 +8,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Toggle } from '@ui/shared/components/Toggle';
 import { formatDate, formatTime, toIsoDay } from '@ui/shared/format/dates';
-import { DENSE_FONT_SCALE, spacing } from '@ui/shared/theme';
+import { spacing, useIsLargeText } from '@ui/shared/theme';
 import { useAlertToggle } from '../hooks/useAlertToggle';
 
 /** A trigger this recent is highlighted: its match is probably still on. */
@@ -32,8 +32,7 @@ function LastTrigger({ trigger, now }: { trigger: Alert['lastTrigger']; now: num
         variant="caption"
         weight={isFresh ? 'medium' : 'regular'}
         color={color}
-        numberOfLines={2}
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
+
         style={styles.fill}
       >
         {trigger ? describeTrigger(trigger) : t('alerts.card.neverTriggered')}
@@ -55,6 +54,9 @@ export function AlertCard({ alert, now, isAtLimit, isOffline, onEdit, onOpenMenu
   const { t } = useTranslation();
   const { isActive, setActive } = useAlertToggle(alert, isAtLimit);
   const { id, name, summary } = alert;
+  const isLargeText = useIsLargeText();
+  const lastTrigger = <LastTrigger trigger={alert.lastTrigger} now={now} />;
+  const toggle = <Toggle key={id} label={name} value={isActive} disabled={isOffline} onChange={setActive} />;
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.top}>
@@ -68,19 +70,15 @@ export function AlertCard({ alert, now, isAtLimit, isOffline, onEdit, onOpenMenu
           <AppText variant="subheading" color={isActive ? 'text' : 'textSecondary'}>
             {name}
           </AppText>
-          <AppText
-            variant="label"
-            weight="regular"
-            color={isActive ? 'textSecondary' : 'textMuted'}
-            numberOfLines={4}
-          >
+          <AppText variant="label" weight="regular" color={isActive ? 'textSecondary' : 'textMuted'}>
             {summary}
           </AppText>
         </TouchTarget>
-        <Toggle key={id} label={name} value={isActive} disabled={isOffline} onChange={setActive} />
+        {!isLargeText && toggle}
       </View>
+      {isLargeText && <View style={styles.bottom}>{lastTrigger}</View>}
       <View style={styles.bottom}>
-        <LastTrigger trigger={alert.lastTrigger} now={now} />
+        {isLargeText ? <View style={styles.fill}>{toggle}</View> : lastTrigger}
         <IconButton
           icon="dots-horizontal"
           color="textMuted"

@@ -45,7 +45,7 @@ function RecentTriggerList({ query }: Pick<RecentTriggersProps, 'query'>) {
 
   const today = toIsoDay(query.dataUpdatedAt);
   return (
-    <Card dense padded={false}>
+    <Card padded={false}>
       {query.data.triggers.map((trigger, index) => (
         <Fragment key={trigger.id}>
           {index > 0 && <Divider inset />}

@@ -53,7 +53,7 @@ export function TriggerCard({ trigger }: { trigger: Trigger }) {
   const { t } = useTranslation();
   const { icon, color } = DELIVERY_STYLES[trigger.deliveryState];
   return (
-    <Card dense padded={false}>
+    <Card padded={false}>
       <TriggerRow trigger={trigger} time={formatTime(trigger.createdAt)} />
       <Divider inset />
       <View style={styles.details}>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Trigger } from '@data/api/generated/types.gen';
+import { FixtureBadges } from '@ui/shared/components/FixtureBadges';
 import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
-import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
-import { spacing } from '@ui/shared/theme';
+import { spacing, useIsLargeText } from '@ui/shared/theme';
 import { useOpenTrigger } from '../hooks/useOpenTrigger';
 
 /** The match as it stood when the alert fired. `time` is the day or time of day to show beside it. */
@@ -14,6 +14,7 @@ export function TriggerRow({ trigger, time }: { trigger: Trigger; time: string }
   const { t } = useTranslation();
   const openTrigger = useOpenTrigger();
   const { homeTeam, awayTeam, snapshot, alertName, isRetracted } = trigger;
+  const isLargeText = useIsLargeText();
   const score = formatScore(snapshot.homeScore, snapshot.awayScore);
   const scoreline = t('alerts.triggers.scoreline', { home: homeTeam.name, score, away: awayTeam.name });
   const detail = t(isRetracted ? 'alerts.triggers.retractedDetail' : 'alerts.triggers.detail', {
@@ -28,27 +29,28 @@ export function TriggerRow({ trigger, time }: { trigger: Trigger; time: string }
       style={styles.row}
       onPress={() => openTrigger(trigger)}
     >
-      <View style={styles.badges}>
-        <TeamBadge team={homeTeam} />
-        <TeamBadge team={awayTeam} />
-      </View>
+      <FixtureBadges homeTeam={homeTeam} awayTeam={awayTeam} />
       <View style={styles.texts}>
         <AppText
           variant="label"
           color={isRetracted ? 'textMuted' : 'text'}
-          numberOfLines={3}
+
           style={isRetracted && styles.retracted}
         >
           {scoreline}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
-          {detail}
+        <AppText variant="caption" color="textMuted">
+          {isLargeText ? `${detail} · ${time}` : detail}
         </AppText>
       </View>
-      <AppText variant="caption" color="textMuted" tabular>
-        {time}
-      </AppText>
-      <Icon name="chevron-right" color="textMuted" />
+      <View style={styles.time}>
+        {!isLargeText && (
+          <AppText variant="caption" color="textMuted" tabular>
+            {time}
+          </AppText>
+        )}
+        <Icon name="chevron-right" color="textMuted" />
+      </View>
     </TouchTarget>
   );
 }
@@ -58,11 +60,13 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.lg,
     paddingVertical: spacing.md,
     paddingLeft: spacing.xl - 1,
     paddingRight: spacing.md,
   },
-  badges: { flexDirection: 'row', gap: spacing.xxs },
-  texts: { flex: 1, marginLeft: spacing.lg, marginRight: spacing.md },
+
+  texts: { flex: 1 },
+  time: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.xs },
   retracted: { textDecorationLine: 'line-through' },
 });

@@ -24,7 +24,7 @@ export function AnswerMessage({ message, colors, onReport }: AnswerMessageProps)
     <GuruBubble>
       <MarkdownText>{text}</MarkdownText>
       {comparisons.length > 0 && (
-        <Card dense tone="inset" style={styles.comparisons}>
+        <Card tone="inset" style={styles.comparisons}>
           {comparisons.map(({ scale, ...values }) => (
             <StatBar
               key={values.label}

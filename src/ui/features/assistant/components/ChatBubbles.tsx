@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { IconTile } from '@ui/shared/components/IconTile';
-import { radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { radii, spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 const AVATAR_SIZE = 28;
 const TAIL_RADIUS = 4;
@@ -23,9 +23,10 @@ export function UserBubble({ text }: { text: string }) {
 
 export function GuruBubble({ children }: { children: ReactNode }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.guruRow}>
-      <IconTile icon="creation" tone="guru" size={AVATAR_SIZE} round />
+      {!isLargeText && <IconTile icon="creation" tone="guru" size={AVATAR_SIZE} round />}
       <Card style={styles.guruBubble}>{children}</Card>
     </View>
   );

@@ -7,7 +7,7 @@ import { SurfaceContext } from '@ui/shared/components/SurfaceContext';
 import { TextField } from '@ui/shared/components/TextField';
 import { formatTime } from '@ui/shared/format/dates';
 import { useBottomInset } from '@ui/shared/hooks/useBottomInset';
-import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { PINNED_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
 import type { ChatState } from '../hooks/useChat';
 import { useUnsentQuestion } from '../hooks/useUnsentQuestion';
 
@@ -53,7 +53,7 @@ export function Composer({ matchId, chat }: { matchId: string; chat: ChatState }
 
   return (
     <View style={[styles.composer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-      <FontScaleLimit value={DENSE_FONT_SCALE}>
+      <FontScaleLimit value={PINNED_FONT_SCALE}>
         <SurfaceContext value>
           <View style={styles.row}>
             <TextField

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DiscardWarningSheet } from '@ui/features/alertBuilder';
 import { AppText } from '@ui/shared/components/AppText';
 import { Banner } from '@ui/shared/components/Banner';
+import { HeaderRow } from '@ui/shared/components/HeaderRow';
 import { Screen } from '@ui/shared/components/Screen';
 import { StackHeader } from '@ui/shared/components/StackHeader';
 import { Tag } from '@ui/shared/components/Tag';
@@ -25,12 +26,14 @@ export function BacktestContent(subject: BacktestSubject) {
 
   return (
     <Screen header={<StackHeader title={t('backtests.title')} />} footer={<BacktestFooter model={model} />}>
-      <View style={styles.titleRow}>
+      <HeaderRow
+        trailing={isDone && <Tag tone="primary" icon="check" label={t('backtests.done')} />}
+        style={styles.titleRow}
+      >
         <AppText variant="title" role="heading" style={styles.title}>
           {model.draft.name}
         </AppText>
-        {isDone && <Tag tone="primary" icon="check" label={t('backtests.done')} />}
-      </View>
+      </HeaderRow>
       {isDone ? (
         <BacktestResults backtest={backtest} model={model} />
       ) : (
@@ -57,6 +60,6 @@ export function BacktestContent(subject: BacktestSubject) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  titleRow: { paddingHorizontal: spacing.xs },
+  title: { flexShrink: 1 },
 });

@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { BacktestExample } from '@data/api/generated/types.gen';
 import { Card } from '@ui/shared/components/Card';
 import { Divider } from '@ui/shared/components/Divider';
+import { FixtureBadges } from '@ui/shared/components/FixtureBadges';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
 import { SettingsRow } from '@ui/shared/components/SettingsRow';
-import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatDate } from '@ui/shared/format/dates';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { spacing } from '@ui/shared/theme';
@@ -19,15 +19,10 @@ function ExampleRow({ example, onPress }: { example: BacktestExample; onPress: (
   const score = homeScore === null || awayScore === null ? '–' : formatScore(homeScore, awayScore);
   const details = [formatDate(example.kickoff), formatMinute(example.minute, example.addedMinute)];
   if (example.outcomes.goal === 'happened') details.push(t('backtests.examples.goal'));
-  const badges = (
-    <View style={styles.badges}>
-      <TeamBadge team={homeTeam} />
-      <TeamBadge team={awayTeam} />
-    </View>
-  );
+
   return (
     <SettingsRow
-      leading={badges}
+      leading={<FixtureBadges homeTeam={homeTeam} awayTeam={awayTeam} />}
       label={`${homeTeam.name} ${score} ${awayTeam.name}`}
       description={details.join(' · ')}
       onPress={onPress}
@@ -47,7 +42,7 @@ export function ExamplesCard({
   return (
     <>
       <SectionHeader title={t('backtests.examples.title')} trailing={t('backtests.examples.hint')} />
-      <Card dense padded={false}>
+      <Card padded={false}>
         {examples.slice(0, SHOWN_EXAMPLE_COUNT).map((example, index) => (
           <Fragment key={example.matchId}>
             {index > 0 && <Divider inset />}
@@ -61,5 +56,4 @@ export function ExamplesCard({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  badges: { flexDirection: 'row', gap: spacing.xxs },
 });

@@ -4,12 +4,12 @@ import { binTriggerMinutes } from '@domain/backtestHistogram';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { formatMinute } from '@ui/shared/format/matchClock';
-import { spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { spacing, useFontScale, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 const MAX_BAR_HEIGHT = 84;
 const MAX_BAR_WIDTH = 40;
 /** Wider than a bar, so that a three-digit label overflows its column instead of wrapping. */
-const LABEL_WIDTH = 40;
+const LABEL_WIDTH = 30;
 
 function formatCount(count: number): string {
   return count < 1000 ? String(count) : `${(count / 1000).toFixed(count < 10_000 ? 1 : 0)}k`;
@@ -18,6 +18,8 @@ function formatCount(count: number): string {
 export function MinutesCard({ countsByMinute }: { countsByMinute: number[] }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const bins = binTriggerMinutes(countsByMinute);
   const maxCount = Math.max(...bins.map(bin => bin.count));
   const busiest = bins.find(bin => bin.count === maxCount);
@@ -27,38 +29,40 @@ export function MinutesCard({ countsByMinute }: { countsByMinute: number[] }) {
   const range = from === to ? from : t('backtests.minutes.range', { from, to });
   // Three-digit counts do not fit side by side on a small phone.
   const isCrowded = maxCount >= 100;
+  const isCountShown = ({ count, isBusy }: (typeof bins)[number], index: number) =>
+    isLargeText ? index === bins.indexOf(busiest) : count > 0 && (isBusy || !isCrowded || index % 2 === 0);
+  const tickInterval = isLargeText ? 4 : 2;
   const labelProps = {
     variant: 'micro',
     align: 'center',
-    allowFontScaling: false,
-    style: styles.label,
+    style: { width: LABEL_WIDTH * fontScale },
   } as const;
   return (
-    <Card dense title={t('backtests.minutes.title')} trailing={t('backtests.minutes.busiest', { range })}>
+    <Card title={t('backtests.minutes.title')} trailing={t('backtests.minutes.busiest', { range })}>
       <View
         accessible
         role="img"
         aria-label={t('backtests.minutes.summary', { range, count: maxCount })}
-        style={styles.chart}
+        style={[styles.chart, isLargeText && styles.insetChart]}
       >
-        {bins.map(({ firstMinute, count, isBusy }, index) => (
-          <View key={firstMinute} style={styles.column}>
+        {bins.map((bin, index) => (
+          <View key={bin.firstMinute} style={styles.column}>
             <AppText
               {...labelProps}
-              weight={isBusy ? 'bold' : 'regular'}
-              color={isBusy ? 'text' : 'textMuted'}
+              weight={bin.isBusy ? 'bold' : 'regular'}
+              color={bin.isBusy ? 'text' : 'textMuted'}
             >
-              {count > 0 && (isBusy || !isCrowded || index % 2 === 0) ? formatCount(count) : ''}
+              {isCountShown(bin, index) ? formatCount(bin.count) : '\u00a0'}
             </AppText>
             <View
               style={[
                 styles.bar,
-                !isBusy && styles.quietBar,
-                { height: Math.max((MAX_BAR_HEIGHT * count) / maxCount, 1) },
+                !bin.isBusy && styles.quietBar,
+                { height: Math.max((MAX_BAR_HEIGHT * bin.count) / maxCount, 1) },
               ]}
             />
             <AppText {...labelProps} weight="regular" color="textMuted">
-              {index % 2 === 0 ? formatMinute(firstMinute) : ' '}
+              {index % tickInterval === 0 ? formatMinute(bin.firstMinute) : '\u00a0'}
             </AppText>
           </View>
         ))}
@@ -71,7 +75,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
     column: { flex: 1, alignItems: 'center', gap: spacing.xs },
-    label: { width: LABEL_WIDTH, minHeight: 14 },
+    insetChart: { paddingHorizontal: spacing.md },
     bar: {
       width: '100%',
       maxWidth: MAX_BAR_WIDTH,

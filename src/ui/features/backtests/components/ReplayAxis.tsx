@@ -4,8 +4,9 @@ import type { ReplayMinute } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { formatMinute } from '@ui/shared/format/matchClock';
+import { useFontScale, useIsLargeText } from '@ui/shared/theme';
 
-const MARK_WIDTH = 30;
+const MARK_WIDTH = 60;
 const TICK_INTERVAL_MINUTES = 15;
 
 const countGoals = (minute: ReplayMinute | undefined) => (minute?.homeScore ?? 0) + (minute?.awayScore ?? 0);
@@ -18,8 +19,9 @@ interface MarkRowProps {
 
 /** Places marks in line with the strips' minutes. */
 function MarkRow({ minutes, isMarked, renderMark }: MarkRowProps) {
+  const height = 16 * useFontScale();
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={{ height }}>
       {minutes.map(
         (minute, index) =>
           isMarked(minute, index) && (
@@ -44,10 +46,11 @@ export function TriggerMarks({ minutes }: { minutes: ReplayMinute[] }) {
 }
 
 export function MinuteTicks({ minutes }: { minutes: ReplayMinute[] }) {
+  const intervalMinutes = TICK_INTERVAL_MINUTES * (useIsLargeText() ? 2 : 1);
   const isTick = ({ minute, addedMinute }: ReplayMinute) =>
-    minute % TICK_INTERVAL_MINUTES === 0 && addedMinute === 0;
+    minute % intervalMinutes === 0 && addedMinute === 0;
   const renderTick = ({ minute }: ReplayMinute) => (
-    <AppText variant="micro" weight="regular" color="textMuted" allowFontScaling={false}>
+    <AppText variant="micro" weight="regular" color="textMuted">
       {formatMinute(minute)}
     </AppText>
   );
@@ -55,6 +58,5 @@ export function MinuteTicks({ minutes }: { minutes: ReplayMinute[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { height: 16 },
   mark: { position: 'absolute', width: MARK_WIDTH, marginLeft: -MARK_WIDTH / 2, alignItems: 'center' },
 });

@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import type { ConditionResult } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
-import { spacing, useTheme } from '@ui/shared/theme';
+import { spacing, useIsLargeText, useTheme } from '@ui/shared/theme';
 
 type Status = ConditionResult['status'];
 
@@ -31,6 +31,7 @@ interface ReplayStripProps {
 export function ReplayStrip({ label, statuses, inRangeFlags, selectedIndex, valueText }: ReplayStripProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const selectedStatus = statuses[selectedIndex] ?? 'noData';
   const metCount = statuses.filter(status => status === 'met').length;
   const summary = t('backtests.replay.stripSummary', { label, met: metCount, total: statuses.length });
@@ -39,7 +40,12 @@ export function ReplayStrip({ label, statuses, inRangeFlags, selectedIndex, valu
   return (
     <View style={styles.strip}>
       <View style={styles.labels}>
-        <AppText variant="label" weight="medium" color="textSecondary" style={styles.label}>
+        <AppText
+          variant="label"
+          weight="medium"
+          color="textSecondary"
+          style={isLargeText ? styles.labelLine : styles.label}
+        >
           {label}
         </AppText>
         <AppText variant="label" weight="bold" tabular>
@@ -83,6 +89,7 @@ export function ReplayStrip({ label, statuses, inRangeFlags, selectedIndex, valu
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  labelLine: { width: '100%' },
   label: { flex: 1 },
 });

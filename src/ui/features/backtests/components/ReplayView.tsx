@@ -19,7 +19,7 @@ import { Tag } from '@ui/shared/components/Tag';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { spacing } from '@ui/shared/theme';
+import { spacing, useIsLargeText } from '@ui/shared/theme';
 import { GoalMarks, MinuteTicks, TriggerMarks } from './ReplayAxis';
 import { ReplayStrip, STATUS_STYLES } from './ReplayStrip';
 
@@ -38,13 +38,14 @@ function getVerdict({ isTrigger, isMet, isInRange }: ReplayMinute, isLeagueInSco
 
 function MatchCard({ replay: { match, draft, summary, minutes } }: { replay: Replay }) {
   const { t } = useTranslation();
+  const separator = useIsLargeText() ? '\n' : ' ';
   const triggerMinutes = minutes.filter(minute => minute.isTrigger).map(formatReplayMinute);
   return (
-    <Card dense>
+    <Card>
       <View style={styles.row}>
         <TeamBadge team={match.homeTeam} size={28} />
         <AppText variant="subheading" align="center" style={styles.fill}>
-          {`${match.home} ${formatScore(match.homeScore, match.awayScore)} ${match.away}`}
+          {[match.home, formatScore(match.homeScore, match.awayScore), match.away].join(separator)}
         </AppText>
         <TeamBadge team={match.awayTeam} size={28} />
       </View>
@@ -140,7 +141,7 @@ function StripsCard({ replay }: { replay: Replay }) {
   );
 
   return (
-    <Card dense title={t('backtests.replay.minuteByMinute')} trailing={stepper}>
+    <Card title={t('backtests.replay.minuteByMinute')} trailing={stepper}>
       <GestureDetector gesture={scrubGesture}>
         <View onLayout={onLayout} style={styles.strips}>
           <Strips replay={replay} selectedIndex={selectedIndex} />

@@ -35,7 +35,7 @@ export function SetupCard({ scope, isRunning, onRun }: SetupCardProps) {
 
   return (
     <>
-      <Card dense title={t('backtests.setup.range')} trailing={formatDateRange(scope.range)}>
+      <Card title={t('backtests.setup.range')} trailing={formatDateRange(scope.range)}>
         <SegmentedControl
           label={t('backtests.setup.range')}
           options={periodOptions}

@@ -8,17 +8,9 @@ import { Card } from '@ui/shared/components/Card';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
 import { Tag } from '@ui/shared/components/Tag';
 import { formatPercent, formatSigned } from '@ui/shared/format/numbers';
-import { DENSE_FONT_SCALE, spacing } from '@ui/shared/theme';
+import { spacing } from '@ui/shared/theme';
 
-function FigureChange({
-  label,
-  before,
-  after,
-}: {
-  label: string;
-  before: string | number;
-  after: string | number;
-}) {
+function FigureChange({ label, before, after }: { label: string; before: string; after: string }) {
   const { t } = useTranslation();
   return (
     <View accessible aria-label={t('backtests.tips.change', { label, before, after })}>
@@ -50,7 +42,7 @@ function TipCard({ tip, isApplied, onPress }: { tip: Refinement; isApplied: bool
   const gainLabel = t('backtests.tips.gain', { points: formatSigned(getGainPoints(tip)) });
 
   return (
-    <Card dense title={tip.title} trailing={isImprovement && <Tag tone="primary" label={gainLabel} />}>
+    <Card title={tip.title} trailing={isImprovement && <Tag tone="primary" label={gainLabel} />}>
       <AppText variant="label" weight="regular" color="textMuted" style={styles.description}>
         {tip.description}
       </AppText>
@@ -62,8 +54,8 @@ function TipCard({ tip, isApplied, onPress }: { tip: Refinement; isApplied: bool
         />
         <FigureChange
           label={t('backtests.tips.triggers')}
-          before={before.triggerCount}
-          after={after.triggerCount}
+          before={before.triggerCount.toLocaleString('en')}
+          after={after.triggerCount.toLocaleString('en')}
         />
         <Button
           size="small"
@@ -94,14 +86,7 @@ export function TipsSection({
   const { t } = useTranslation();
   const [firstTip] = refinements;
   const checkedNote = firstTip && (
-    <AppText
-      variant="caption"
-      weight="medium"
-      color="guru"
-      align="right"
-      maxFontSizeMultiplier={DENSE_FONT_SCALE}
-      style={styles.note}
-    >
+    <AppText variant="caption" weight="medium" color="guru" style={styles.note}>
       {t('backtests.tips.checked', { count: firstTip.checkedMatchCount })}
     </AppText>
   );

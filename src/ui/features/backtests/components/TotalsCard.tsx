@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Backtest } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
+import { ValueRow } from '@ui/shared/components/ValueRow';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { COMPACT_FONT_SCALE, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 export function TotalsCard({ backtest }: { backtest: Backtest }) {
   const { t } = useTranslation();
@@ -25,34 +26,41 @@ export function TotalsCard({ backtest }: { backtest: Backtest }) {
       ? { label: t('backtests.totals.perMatch'), value: rate.toFixed(2) }
       : { label: t('backtests.totals.rate'), value: formatPercent(rate, 1) },
   ];
+  const isLargeText = useIsLargeText();
   const share = formatPercent(triggeredMatchShare);
 
   return (
-    <Card dense padded={false} style={styles.card}>
-      <View style={styles.totals}>
-        {totals.map(({ label, value }, index) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}: ${value}`}
-            style={[styles.total, index > 0 && styles.divided]}
-          >
-            <AppText
-              variant="figure"
-              tabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    <Card padded={false} style={styles.card}>
+      {isLargeText ? (
+        <View style={styles.inset}>
+          {totals.map(({ label, value }) => (
+            <ValueRow key={label} label={label}>
+              <AppText variant="figure" tabular>
+                {value}
+              </AppText>
+            </ValueRow>
+          ))}
+        </View>
+      ) : (
+        <View style={styles.totals}>
+          {totals.map(({ label, value }, index) => (
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${value}`}
+              style={[styles.total, index > 0 && styles.divided]}
             >
-              {value}
-            </AppText>
-            <AppText variant="caption" color="textMuted" align="center">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
-      <AppText variant="caption" color="textMuted" align="center" style={styles.note}>
+              <AppText variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
+                {value}
+              </AppText>
+              <AppText variant="caption" color="textMuted" align="center">
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      <AppText variant="caption" color="textMuted" align="center" style={styles.inset}>
         {triggers > 0
           ? t('backtests.totals.share', { share, count: triggeredMatchCount })
           : t('backtests.totals.never')}
@@ -69,5 +77,5 @@ const createStyles = ({ colors }: Theme) =>
     totals: { flexDirection: 'row' },
     total: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
     divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
-    note: { paddingHorizontal: spacing.xl },
+    inset: { paddingHorizontal: spacing.xl },
   });

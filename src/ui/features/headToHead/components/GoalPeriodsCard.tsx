@@ -17,7 +17,7 @@ export function GoalPeriodsCard({ match, headToHead, colors }: GoalPeriodsCardPr
   const { timedMeetingCount, meetingCount } = headToHead;
   if (timedMeetingCount === 0) {
     return (
-      <Card dense title={t('headToHead.periods.title')}>
+      <Card title={t('headToHead.periods.title')}>
         <AppText color="textMuted">{t('headToHead.periods.unknown')}</AppText>
       </Card>
     );
@@ -27,7 +27,7 @@ export function GoalPeriodsCard({ match, headToHead, colors }: GoalPeriodsCardPr
     { label: match.awayTeam.code, color: colors.away },
   ];
   return (
-    <Card dense title={t('headToHead.periods.title')} trailing={<ChartLegend items={legendItems} />}>
+    <Card title={t('headToHead.periods.title')} trailing={<ChartLegend items={legendItems} />}>
       <PeriodHistogram headToHead={headToHead} colors={colors} />
       {timedMeetingCount < meetingCount && (
         <AppText variant="caption" color="textMuted">

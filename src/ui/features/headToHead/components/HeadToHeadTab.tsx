@@ -74,7 +74,6 @@ export function HeadToHeadTab({ match }: { match: Match }) {
           return (
             <>
               <Card
-                dense
                 title={t('headToHead.record.title', { count: meetingCount })}
                 trailing={t('headToHead.record.goals', { home: teamARecord.goals, away: teamBRecord.goals })}
               >

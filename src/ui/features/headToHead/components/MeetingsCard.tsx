@@ -9,7 +9,7 @@ import { Card } from '@ui/shared/components/Card';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { TextLink } from '@ui/shared/components/TextLink';
 import { formatDate } from '@ui/shared/format/dates';
-import { spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -21,15 +21,16 @@ function MeetingRow({ match, meeting }: { match: Match; meeting: Meeting }) {
   const [home, away] = meeting.isTeamAHome
     ? [match.homeTeam, match.awayTeam]
     : [match.awayTeam, match.homeTeam];
+  const isLargeText = useIsLargeText();
   const date = formatDate(meeting.kickoff, 'shortWithYear');
   return (
     <TouchTarget
       role="button"
       label={t('headToHead.meetings.row', { date, home: home.name, away: away.name, homeScore, awayScore })}
       onPress={() => navigation.dispatch(StackActions.push('Match', { matchId }))}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.wrappedRow]}
     >
-      <AppText variant="caption" color="textMuted" style={styles.date}>
+      <AppText variant="caption" color="textMuted" style={isLargeText ? styles.dateLine : styles.date}>
         {date}
       </AppText>
       <AppText
@@ -58,7 +59,7 @@ export function MeetingsCard({ match, meetings }: { match: Match; meetings: Meet
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMeetings = isExpanded ? meetings : meetings.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card dense title={t('headToHead.meetings.title')} style={styles.card}>
+    <Card title={t('headToHead.meetings.title')} style={styles.card}>
       <View>
         {visibleMeetings.map(meeting => (
           <MeetingRow key={meeting.matchId} match={match} meeting={meeting} />
@@ -89,7 +90,14 @@ const createStyles = ({ colors }: Theme) =>
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
+    wrappedRow: {
+      flexWrap: 'wrap',
+      justifyContent: 'flex-start',
+      columnGap: spacing.xs,
+      paddingVertical: spacing.md,
+    },
     date: { flex: 1 },
+    dateLine: { width: '100%' },
     code: { minWidth: 34 },
     score: { minWidth: 38 },
     link: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.border },

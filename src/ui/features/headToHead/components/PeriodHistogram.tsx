@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Path, Text } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 import type { HeadToHead } from '@data/api/generated/types.gen';
+import { ChartText } from '@ui/shared/components/ChartText';
+import { StatBar } from '@ui/shared/components/StatBar';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { fonts, useTheme, type SeriesColors } from '@ui/shared/theme';
+import { fonts, useIsLargeText, useTheme, type SeriesColors } from '@ui/shared/theme';
 
 const PERIOD_LABELS = ['1–15', '16–30', '31–45', '46–60', '61–75', '76–90'];
-const HEIGHT = 152;
-const BASELINE_Y = 132;
+const HEIGHT = 156;
+const BASELINE_Y = 136;
 const MAX_BAR_HEIGHT = 114;
 const MAX_BAR_WIDTH = 18;
 const BAR_GAP = 2;
 const BAR_RADIUS = 4;
-const LABEL_SIZE = 11;
 
 interface BarProps {
   x: number;
@@ -31,16 +32,16 @@ function Bar({ x, width, count, maxCount, color }: BarProps) {
   return (
     <>
       <Path d={outline} fill={color} />
-      <Text
+      <ChartText
         x={x + width / 2}
         y={top - 5}
         fill={colors.textSecondary}
         fontFamily={fonts.semibold}
-        fontSize={LABEL_SIZE}
+
         textAnchor="middle"
       >
         {String(count)}
-      </Text>
+      </ChartText>
     </>
   );
 }
@@ -48,6 +49,7 @@ function Bar({ x, width, count, maxCount, color }: BarProps) {
 export function PeriodHistogram({ headToHead, colors }: { headToHead: HeadToHead; colors: SeriesColors }) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const { width, onLayout } = useLayoutWidth();
   const { teamA, teamB, teamARecord, teamBRecord } = headToHead;
   const periods = PERIOD_LABELS.map((period, index) => ({
@@ -60,10 +62,18 @@ export function PeriodHistogram({ headToHead, colors }: { headToHead: HeadToHead
     away: teamB,
     periods: periods.map(counts => t('headToHead.periods.periodSummary', counts)).join(' '),
   });
+  const maxCount = Math.max(1, ...teamARecord.goalsByPeriod, ...teamBRecord.goalsByPeriod);
+
+  if (isLargeText) {
+    return periods.map(({ period, ...counts }) => (
+      <StatBar key={period} label={period} {...counts} colors={colors} max={maxCount} />
+    ));
+  }
+
   const periodWidth = width / periods.length;
   const barProps = {
     width: Math.min(MAX_BAR_WIDTH, periodWidth / 3),
-    maxCount: Math.max(1, ...teamARecord.goalsByPeriod, ...teamBRecord.goalsByPeriod),
+    maxCount,
   };
 
   return (
@@ -81,16 +91,14 @@ export function PeriodHistogram({ headToHead, colors }: { headToHead: HeadToHead
                 color={colors.home}
               />
               <Bar {...barProps} x={centerX + BAR_GAP / 2} count={away} color={colors.away} />
-              <Text
+              <ChartText
                 x={centerX}
                 y={HEIGHT - 3}
-                fill={theme.colors.textMuted}
-                fontFamily={fonts.regular}
-                fontSize={LABEL_SIZE}
+
                 textAnchor="middle"
               >
                 {period}
-              </Text>
+              </ChartText>
             </G>
           );
         })}

@@ -7,7 +7,7 @@ import { Divider } from '@ui/shared/components/Divider';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { StatBar } from '@ui/shared/components/StatBar';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { spacing, type SeriesColors } from '@ui/shared/theme';
+import { spacing, useIsLargeText, type SeriesColors } from '@ui/shared/theme';
 
 const UNKNOWN_RATE = -1;
 /** A rate of goals per shot rarely passes this, so it fills the bar. */
@@ -26,11 +26,18 @@ interface RateRowProps {
 /** Both teams' rates, with the counts behind them. Hidden when neither team has a sample. */
 function RateRow({ headToHead, colors, rate, note, max = 1 }: RateRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const home = headToHead.teamARecord[rate];
   const away = headToHead.teamBRecord[rate];
   if (home.total === 0 && away.total === 0) return null;
   const formatRate = (value: number) =>
     value === UNKNOWN_RATE ? t('headToHead.rates.unknown') : formatPercent(value);
+  const noteText = (
+    <AppText variant="caption" color="textMuted" align="center">
+      {note}
+    </AppText>
+  );
+
   return (
     <View style={styles.rate}>
       <StatBar
@@ -45,13 +52,12 @@ function RateRow({ headToHead, colors, rate, note, max = 1 }: RateRowProps) {
         <AppText variant="caption" color="textMuted" tabular>
           {t('headToHead.rates.ratio', home)}
         </AppText>
-        <AppText variant="caption" color="textMuted" align="center" style={styles.note}>
-          {note}
-        </AppText>
+        <View style={styles.note}>{!isLargeText && noteText}</View>
         <AppText variant="caption" color="textMuted" tabular>
           {t('headToHead.rates.ratio', away)}
         </AppText>
       </View>
+      {isLargeText && noteText}
     </View>
   );
 }
@@ -70,7 +76,7 @@ export function RatesCard(props: Pick<RateRowProps, 'headToHead' | 'colors'>) {
     </View>
   );
   return (
-    <Card dense title={t('headToHead.rates.bothScored')} trailing={bothScoredFigures}>
+    <Card title={t('headToHead.rates.bothScored')} trailing={bothScoredFigures}>
       <ProgressBar progress={getRate(bothScored)} />
       <Divider />
       <RateRow {...props} rate="cleanSheets" note={t('headToHead.rates.cleanSheetsNote')} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Standing, TableZone } from '@data/api/generated/types.gen';
 import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
@@ -8,19 +8,27 @@ import { FormStrip } from '@ui/shared/components/FormStrip';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { countNameLines } from '@ui/shared/format/names';
 import { formatSigned } from '@ui/shared/format/numbers';
-import { COMPACT_FONT_SCALE, spacing, useStyles, useTheme, type Theme } from '@ui/shared/theme';
+import {
+  spacing,
+  useFontScale,
+  useIsLargeText,
+  useIsNarrow,
+  useStyles,
+  useTheme,
+  type Theme,
+} from '@ui/shared/theme';
 
 /** Below this window width, at the default text size, the form column would truncate the team names. */
 const MIN_WIDTH_WITH_FORM = 360;
 
 function useColumns() {
-  const { width, fontScale } = useWindowDimensions();
-  const scale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  const scale = useFontScale();
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_FORM);
   const getCellProps = (cellWidth: number) =>
     ({
       align: 'right',
       tabular: true,
-      maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+
       style: { width: cellWidth * scale },
     }) as const;
   return {
@@ -28,7 +36,9 @@ function useColumns() {
     played: getCellProps(20),
     goalDifference: getCellProps(30),
     points: getCellProps(28),
-    hasForm: width / scale >= MIN_WIDTH_WITH_FORM,
+    hasForm: !isNarrow,
+    nameLineLength: isNarrow ? 13 : 11,
+    formStyle: { width: 88 * scale },
   };
 }
 
@@ -42,19 +52,21 @@ export function StandingHeader({ season }: { season: string }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const columns = useColumns();
+  const isLargeText = useIsLargeText();
   const labelProps = { variant: 'micro', color: 'textMuted' } as const;
   return (
     <View style={[styles.row, styles.header]}>
       <AppText {...labelProps} role="heading" style={styles.season}>
         {season}
       </AppText>
-      {(['played', 'goalDifference', 'points'] as const).map(column => (
-        <AppText key={column} {...labelProps} {...columns[column]} aria-hidden>
-          {t(`leagues.table.${column}`)}
-        </AppText>
-      ))}
+      {!isLargeText &&
+        (['played', 'goalDifference', 'points'] as const).map(column => (
+          <AppText key={column} {...labelProps} {...columns[column]} aria-hidden>
+            {t(`leagues.table.${column}`)}
+          </AppText>
+        ))}
       {columns.hasForm && (
-        <AppText {...labelProps} align="center" style={styles.form} aria-hidden>
+        <AppText {...labelProps} align="center" style={[styles.form, columns.formStyle]} aria-hidden>
           {t('leagues.table.form')}
         </AppText>
       )}
@@ -72,6 +84,7 @@ export function StandingRow({ standing, zone, onPress }: StandingRowProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const columns = useColumns();
+  const isLargeText = useIsLargeText();
   const { rank, team, played, points, liveMatchId } = standing;
   const goalDifference = formatSigned(standing.gf - standing.ga);
   const labelParts = [
@@ -84,7 +97,7 @@ export function StandingRow({ standing, zone, onPress }: StandingRowProps) {
       role="button"
       label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.wrappedRow]}
     >
       <View style={styles.zone}>{zone && <ZoneMarker kind={zone.kind} height={26} />}</View>
       <AppText variant="label" weight="medium" color="textSecondary" {...columns.rank}>
@@ -95,25 +108,35 @@ export function StandingRow({ standing, zone, onPress }: StandingRowProps) {
         <AppText
           variant="label"
           weight="medium"
-          numberOfLines={countNameLines(team.name)}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          numberOfLines={isLargeText ? 3 : countNameLines(team.name, columns.nameLineLength)}
           style={styles.name}
         >
           {standing.pointsAdjustment === 0 ? team.name : `${team.name}*`}
         </AppText>
         {liveMatchId !== null && <Dot size={6} />}
       </View>
-      <AppText variant="label" weight="regular" color="textSecondary" {...columns.played}>
-        {played}
-      </AppText>
-      <AppText variant="label" weight="regular" color="textSecondary" {...columns.goalDifference}>
-        {goalDifference}
-      </AppText>
-      <AppText weight="bold" {...columns.points}>
-        {points}
-      </AppText>
+      {isLargeText ? (
+        <AppText variant="caption" color="textSecondary" style={styles.figureLine}>
+          <AppText variant="caption" weight="bold">
+            {t('leagues.table.pointsFigure', { points })}
+          </AppText>
+          {t('leagues.table.otherFigures', { played, goalDifference })}
+        </AppText>
+      ) : (
+        <>
+          <AppText variant="label" weight="regular" color="textSecondary" {...columns.played}>
+            {played}
+          </AppText>
+          <AppText variant="label" weight="regular" color="textSecondary" {...columns.goalDifference}>
+            {goalDifference}
+          </AppText>
+          <AppText weight="bold" {...columns.points}>
+            {points}
+          </AppText>
+        </>
+      )}
       {columns.hasForm && (
-        <View style={styles.form}>
+        <View style={[styles.form, columns.formStyle]}>
           <FormStrip form={standing.form} />
         </View>
       )}
@@ -131,10 +154,12 @@ const createStyles = ({ colors }: Theme) =>
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
+    wrappedRow: { flexWrap: 'wrap', paddingVertical: spacing.md },
+    figureLine: { width: '100%' },
     header: { minHeight: 32 },
     season: { flex: 1, paddingLeft: spacing.xs },
     zone: { position: 'absolute', left: 0, top: 0, bottom: 0, justifyContent: 'center' },
     team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.xs },
     name: { flexShrink: 1 },
-    form: { width: 88, marginLeft: spacing.sm, alignItems: 'flex-end' },
+    form: { marginLeft: spacing.sm, alignItems: 'flex-end' },
   });

@@ -7,10 +7,12 @@ import { Card } from '@ui/shared/components/Card';
 import { Dot } from '@ui/shared/components/Dot';
 import { TextLink } from '@ui/shared/components/TextLink';
 import { formatSigned } from '@ui/shared/format/numbers';
-import { spacing } from '@ui/shared/theme';
+import { spacing, useFontScale } from '@ui/shared/theme';
 import { StandingHeader, StandingRow, ZoneMarker } from './StandingRow';
 
 const COLLAPSED_ROW_COUNT = 7;
+/** With less room than this for the notes, the link moves to a second line. */
+const MIN_NOTES_WIDTH = 120;
 
 function Note({ marker, children }: { marker?: ReactNode; children: string }) {
   return (
@@ -31,6 +33,7 @@ interface StandingsCardProps {
 export function StandingsCard({ table, onSelectTeam }: StandingsCardProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const fontScale = useFontScale();
   const rows = isExpanded ? table.standings : table.standings.slice(0, COLLAPSED_ROW_COUNT);
   const findZone = ({ rank }: Standing) =>
     table.zones.find(zone => zone.fromRank <= rank && rank <= zone.toRank);
@@ -38,7 +41,7 @@ export function StandingsCard({ table, onSelectTeam }: StandingsCardProps) {
   const adjustedRows = rows.filter(({ pointsAdjustment }) => pointsAdjustment !== 0);
 
   return (
-    <Card dense padded={false}>
+    <Card padded={false}>
       <StandingHeader season={table.season} />
       {rows.map(standing => (
         <StandingRow
@@ -49,7 +52,7 @@ export function StandingsCard({ table, onSelectTeam }: StandingsCardProps) {
         />
       ))}
       <View style={styles.footer}>
-        <View style={styles.notes}>
+        <View style={[styles.notes, { minWidth: MIN_NOTES_WIDTH * fontScale }]}>
           {visibleZones.map(({ name, kind, fromRank }) => (
             <Note key={fromRank} marker={<ZoneMarker kind={kind} height={12} />}>
               {name}
@@ -79,7 +82,13 @@ export function StandingsCard({ table, onSelectTeam }: StandingsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.xl - 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.xl - 1,
+  },
   notes: {
     flex: 1,
     flexDirection: 'row',

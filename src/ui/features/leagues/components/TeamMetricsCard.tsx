@@ -5,7 +5,7 @@ import type { Standing } from '@data/api/generated/types.gen';
 import { TEAM_METRICS, type TeamMetric } from '@domain/leagues';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
-import { ProgressBar } from '@ui/shared/components/ProgressBar';
+import { RankingRow } from '@ui/shared/components/RankingRow';
 import { SegmentedControl } from '@ui/shared/components/SegmentedControl';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { TextLink } from '@ui/shared/components/TextLink';
@@ -29,7 +29,7 @@ export function TeamMetricsCard({ standings }: { standings: Standing[] }) {
   const rows = rankByMetric(standings, metric);
   const maxValue = Math.max(...rows.map(({ perMatch }) => perMatch));
   return (
-    <Card dense title={t('leagues.metrics.title')} trailing={t('leagues.metrics.unit')}>
+    <Card title={t('leagues.metrics.title')} trailing={t('leagues.metrics.unit')}>
       <SegmentedControl
         label={t('leagues.metrics.title')}
         options={knownMetrics.map(value => ({ value, label: t(`leagues.metrics.${value}`) }))}
@@ -39,23 +39,17 @@ export function TeamMetricsCard({ standings }: { standings: Standing[] }) {
       <View style={styles.rows}>
         {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map(
           ({ team, played, perMatch, matchCount }) => (
-            <View key={team.id} accessible style={styles.row}>
-              <TeamBadge team={team} size={22} />
-              <View style={styles.name}>
-                <AppText variant="label" weight="medium" numberOfLines={2}>
-                  {team.name}
-                </AppText>
-                {matchCount < played && (
-                  <AppText variant="caption" color="textMuted">
-                    {t('leagues.metrics.sample', { count: matchCount })}
-                  </AppText>
-                )}
-              </View>
-              <ProgressBar progress={perMatch / maxValue} style={styles.bar} />
+            <RankingRow
+              key={team.id}
+              leading={<TeamBadge team={team} size={22} />}
+              name={team.name}
+              note={matchCount < played ? t('leagues.metrics.sample', { count: matchCount }) : undefined}
+              progress={perMatch / maxValue}
+            >
               <AppText weight="bold" align="right" tabular style={styles.value}>
                 {perMatch.toFixed(1)}
               </AppText>
-            </View>
+            </RankingRow>
           ),
         )}
       </View>
@@ -72,9 +66,7 @@ export function TeamMetricsCard({ standings }: { standings: Standing[] }) {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
-  bar: { flex: 1.15 },
+
   value: { minWidth: 34 },
   link: { alignSelf: 'flex-end', marginVertical: -spacing.lg },
 });

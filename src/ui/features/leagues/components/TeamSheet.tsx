@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Standing } from '@data/api/generated/types.gen';
 import { TEAM_METRICS } from '@domain/leagues';
 import { AppText } from '@ui/shared/components/AppText';
@@ -11,18 +10,8 @@ import { FormStrip } from '@ui/shared/components/FormStrip';
 import { OutcomeBar } from '@ui/shared/components/OutcomeBar';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
-import { spacing, useTheme } from '@ui/shared/theme';
-
-function FigureRow({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View accessible style={styles.row}>
-      <AppText color="textSecondary" style={styles.label}>
-        {label}
-      </AppText>
-      {children}
-    </View>
-  );
-}
+import { ValueRow } from '@ui/shared/components/ValueRow';
+import { useTheme } from '@ui/shared/theme';
 
 interface TeamSheetProps {
   standing: Standing;
@@ -55,20 +44,20 @@ export function TeamSheet({ standing, visible, onOpenMatch, onClose }: TeamSheet
         away={{ label: t('leagues.team.lost'), value: standing.lost }}
         colors={{ home: colors.primaryText, away: colors.danger }}
       />
-      <FigureRow label={t('leagues.team.goals')}>
+      <ValueRow label={t('leagues.team.goals')}>
         <AppText weight="bold" tabular>{`${standing.gf}–${standing.ga}`}</AppText>
-      </FigureRow>
+      </ValueRow>
       {played > 0 && (
         <>
-          <FigureRow label={t('leagues.team.form')}>
+          <ValueRow label={t('leagues.team.form')}>
             <FormStrip form={standing.form} />
-          </FigureRow>
+          </ValueRow>
           <Divider />
           <SectionHeader title={t('leagues.metrics.unit')} variant="overline" style={styles.sectionHeader} />
         </>
       )}
       {knownMetrics.map(({ name, perMatch, matchCount }) => (
-        <FigureRow key={name} label={t(`leagues.metrics.${name}`)}>
+        <ValueRow key={name} label={t(`leagues.metrics.${name}`)}>
           {matchCount < played && (
             <AppText variant="caption" color="textMuted">
               {t('leagues.metrics.sample', { count: matchCount })}
@@ -77,14 +66,12 @@ export function TeamSheet({ standing, visible, onOpenMatch, onClose }: TeamSheet
           <AppText weight="bold" tabular>
             {perMatch.toFixed(1)}
           </AppText>
-        </FigureRow>
+        </ValueRow>
       ))}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
   sectionHeader: { paddingHorizontal: 0 },
 });

@@ -7,7 +7,7 @@ import { QueryContent } from '@ui/shared/components/QueryContent';
 import { Screen } from '@ui/shared/components/Screen';
 import { SkeletonCard } from '@ui/shared/components/Skeleton';
 import { TitleBar } from '@ui/shared/components/TitleBar';
-import { spacing } from '@ui/shared/theme';
+import { FontScaleLimit, PINNED_FONT_SCALE, spacing } from '@ui/shared/theme';
 import { LeagueTableContent } from '../components/LeagueTableContent';
 import { useLeaguesScreen } from '../hooks/useLeaguesScreen';
 
@@ -28,22 +28,24 @@ export function LeaguesScreen() {
         title={t('leagues.title')}
         trailing={<Chip label={t('leagues.follow')} icon="plus" onPress={actions.openFollowLeagues} />}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipBar}
-        contentContainerStyle={styles.chips}
-      >
-        {followedLeagues.map(({ id, name, country }) => (
-          <Chip
-            key={id}
-            label={name}
-            leading={<LeagueFlag country={country} />}
-            selected={id === leagueId}
-            onPress={() => actions.selectLeague(id)}
-          />
-        ))}
-      </ScrollView>
+      <FontScaleLimit value={PINNED_FONT_SCALE}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.chipBar}
+          contentContainerStyle={styles.chips}
+        >
+          {followedLeagues.map(({ id, name, country }) => (
+            <Chip
+              key={id}
+              label={name}
+              leading={<LeagueFlag country={country} />}
+              selected={id === leagueId}
+              onPress={() => actions.selectLeague(id)}
+            />
+          ))}
+        </ScrollView>
+      </FontScaleLimit>
     </>
   );
 

@@ -15,12 +15,13 @@ const PERCENT_METRICS = ['possession', 'winProbability'];
 export function AlertMatchedCard({ trigger }: { trigger: Trigger }) {
   const { t } = useTranslation();
   const { isRetracted, snapshot } = trigger;
+  const fontScale = useFontScale();
   const accentColor = isRetracted ? 'textMuted' : 'warning';
   return (
-    <Card dense tone={isRetracted ? 'surface' : 'warning'} style={styles.card}>
+    <Card tone={isRetracted ? 'surface' : 'warning'} style={styles.card}>
       <View accessible role="heading" style={styles.header}>
         <Icon name={isRetracted ? 'bell-cancel' : 'bell-ring'} color={accentColor} />
-        <AppText weight="semibold" style={styles.title}>
+        <AppText weight="semibold" style={[styles.title, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
           <AppText weight="semibold" color={accentColor}>
             {t(isRetracted ? 'matchDetail.alert.retracted' : 'matchDetail.alert.matched')}
           </AppText>
@@ -117,7 +118,13 @@ function ConditionTile(props: ConditionTileProps) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg - 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   title: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {

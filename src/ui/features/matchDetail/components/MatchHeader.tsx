@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Match, MatchEvent } from '@data/api/generated/types.gen';
@@ -14,6 +14,9 @@ import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
 import { DETAIL_TABS_HEIGHT, DetailTabs } from './DetailTabs';
 import { HeaderGradient } from './HeaderGradient';
 import { CompactScoreboard, Scoreboard } from './Scoreboard';
+
+/** Below this window width, the round would truncate. */
+const MIN_WIDTH_WITH_ROUND = 360;
 
 interface MatchHeaderProps {
   match: Match;
@@ -77,6 +80,7 @@ export function MatchHeader(props: MatchHeaderProps) {
 
 function LeagueTitle({ match: { league, round } }: { match: Match }) {
   const { t } = useTranslation();
+  const showsRound = useWindowDimensions().width >= MIN_WIDTH_WITH_ROUND;
   const roundLabel = round !== null && /^\d+$/.test(round) ? t('matchDetail.round', { round }) : round;
   return (
     <>
@@ -88,7 +92,7 @@ function LeagueTitle({ match: { league, round } }: { match: Match }) {
         style={styles.leagueName}
       >
         {league.name}
-        {roundLabel !== null && (
+        {showsRound && roundLabel !== null && (
           <AppText
             variant="label"
             weight="regular"

@@ -45,7 +45,7 @@ export function MatchStatsCard({
   const rows = listKnownStats(stats);
   if (rows.length === 0) return null;
   return (
-    <Card dense title={t('matchDetail.stats.title')}>
+    <Card title={t('matchDetail.stats.title')}>
       {rows.map(({ name, metrics, home, away }) => {
         const highlighted = metrics.some(metric => matchedMetrics.includes(metric));
         const values = { label: t(`matchDetail.stats.${name}`), home, away, highlighted };

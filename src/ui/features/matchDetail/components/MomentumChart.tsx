@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path, Rect, Text } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 import type { Match, MatchEvent, MomentumPoint } from '@data/api/generated/types.gen';
 import { getMatchAxis, toPlayingMinute, type MatchClock } from '@domain/matchAxis';
 import { ChartMarker } from '@ui/shared/components/ChartMarker';
+import { ChartText } from '@ui/shared/components/ChartText';
 import { formatMinute } from '@ui/shared/format/matchClock';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { fonts, useSeriesColors, useTheme } from '@ui/shared/theme';
+import { fonts, typography, useFontScale, useIsLargeText, useSeriesColors, useTheme } from '@ui/shared/theme';
 
 const MARKER_SIZE = 16;
 const PLOT_TOP = MARKER_SIZE + 2;
 const HALF_PLOT_HEIGHT = 50;
 const BASELINE = PLOT_TOP + HALF_PLOT_HEIGHT;
 const PLOT_BOTTOM = BASELINE + HALF_PLOT_HEIGHT;
-const CHART_HEIGHT = PLOT_BOTTOM + MARKER_SIZE + 18;
+const AXIS_TOP = PLOT_BOTTOM + MARKER_SIZE + 4;
 const MIN_LABEL_DISTANCE = 30;
 const TICK_MINUTES = [15, 30, 60, 75];
 
@@ -32,6 +33,10 @@ export function MomentumChart({ match, points, events, alertClocks, currentClock
   const { colors } = useTheme();
   const series = useSeriesColors(match.homeTeam.primaryColor, match.awayTeam.primaryColor);
   const { width, onLayout } = useLayoutWidth();
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
+  const height = AXIS_TOP + typography.micro.lineHeight * fontScale;
+
   const axis = getMatchAxis(points);
   const minuteWidth = width / axis.length;
   const toX = (clock: MatchClock) => Math.min(width, toPlayingMinute(points, clock) * minuteWidth);
@@ -50,10 +55,13 @@ export function MomentumChart({ match, points, events, alertClocks, currentClock
 
   const ticks = [
     { x: 0, text: formatMinute(0) },
-    ...TICK_MINUTES.map(minute => ({ x: toX({ minute, addedMinute: 0 }), text: formatMinute(minute) })),
+    ...(isLargeText ? [] : TICK_MINUTES).map(minute => ({
+      x: toX({ minute, addedMinute: 0 }),
+      text: formatMinute(minute),
+    })),
     { x: halfTimeX, text: t('matches.status.ht') },
     { x: width, text: formatMinute(axis.endMinute) },
-  ].filter(tick => currentX === undefined || Math.abs(tick.x - currentX) > MIN_LABEL_DISTANCE);
+  ].filter(tick => currentX === undefined || Math.abs(tick.x - currentX) > MIN_LABEL_DISTANCE * fontScale);
 
   const summary = t('matchDetail.momentum.summary', {
     home: match.homeTeam.name,
@@ -63,8 +71,8 @@ export function MomentumChart({ match, points, events, alertClocks, currentClock
   });
 
   return (
-    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={styles.chart}>
-      <Svg width={width} height={CHART_HEIGHT}>
+    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
+      <Svg width={width} height={height}>
         {currentX !== undefined && (
           <Rect
             x={currentX}
@@ -130,23 +138,22 @@ export function MomentumChart({ match, points, events, alertClocks, currentClock
 function AxisLabel(props: { x: number; text: string; chartWidth: number; isCurrent?: boolean }) {
   const { x, text, chartWidth, isCurrent } = props;
   const { colors } = useTheme();
-  const edgeDistance = MIN_LABEL_DISTANCE / 2;
+  const fontScale = useFontScale();
+  const edgeDistance = (MIN_LABEL_DISTANCE * fontScale) / 2;
   const getAnchor = () => {
     if (x < edgeDistance) return 'start';
     return x > chartWidth - edgeDistance ? 'end' : 'middle';
   };
   return (
-    <Text
+    <ChartText
       x={x}
-      y={CHART_HEIGHT - 2}
+      y={AXIS_TOP + typography.micro.fontSize * fontScale}
       textAnchor={getAnchor()}
-      fontSize={11}
+
       fontFamily={isCurrent ? fonts.bold : fonts.medium}
       fill={isCurrent ? colors.primaryText : colors.textMuted}
     >
       {text}
-    </Text>
+    </ChartText>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Match, MatchEvent, Team } from '@data/api/generated/types.gen';
+import type { Match, MatchEvent, Team, TeamSide } from '@data/api/generated/types.gen';
 import { describeEvents, type DescribedEvent } from '@domain/matchEvents';
 import { hasKickedOff, useMatchStatus } from '@ui/features/matches';
 import { AppText } from '@ui/shared/components/AppText';
@@ -11,12 +11,15 @@ import { Tag } from '@ui/shared/components/Tag';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatDate, formatTime } from '@ui/shared/format/dates';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
-import { countNameLines } from '@ui/shared/format/names';
+import { getLongestWordLength } from '@ui/shared/format/names';
 import { COMPACT_FONT_SCALE, durationsMs, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
 
 const MAX_SCORER_LINE_COUNT = 3;
-/** A team's column holds about one character of its name for this many points of window width. */
-const WINDOW_WIDTH_PER_CHARACTER = 29;
+/**
+ * A column beside the score holds about one character of a name for this many points of window width.
+ * Longer names go below the score, where each has half the width.
+ */
+const WINDOW_WIDTH_PER_CHARACTER = 31;
 const LEADING_INITIAL_PATTERN = /^\S\. /;
 
 function formatHeadline(match: Match): string {
@@ -29,27 +32,48 @@ export function Scoreboard({ match, events }: { match: Match; events: readonly M
     event => event.type === 'goal',
   );
   const { halfTimeScore } = match;
+  const { width, fontScale } = useWindowDimensions();
+  const columnLength = width / Math.min(fontScale, COMPACT_FONT_SCALE) / WINDOW_WIDTH_PER_CHARACTER;
+  const hasLongName = [match.home, match.away].some(name => getLongestWordLength(name) > columnLength);
+  const renderDetails = (side: TeamSide) => (
+    <TeamDetails team={match[`${side}Team`]} goals={goals.filter(goal => goal.side === side)} />
+  );
+  const renderColumn = (side: TeamSide) => (
+    <View style={styles.column}>
+      <TeamBadge team={match[`${side}Team`]} size={54} />
+      {!hasLongName && renderDetails(side)}
+    </View>
+  );
+
   return (
     <View style={styles.scoreboard}>
-      <TeamColumn team={match.homeTeam} goals={goals.filter(goal => goal.side === 'home')} />
-      <View accessible style={styles.center}>
-        <AppText
-          variant={hasKickedOff(match) ? 'display' : 'title'}
-          color={match.status === 'postponed' ? 'textMuted' : 'text'}
-          tabular
-          allowFontScaling={false}
-          style={match.status === 'postponed' && styles.cancelled}
-        >
-          {formatHeadline(match)}
-        </AppText>
-        <StatusBadge match={match} />
-        {halfTimeScore && match.status !== 'ht' && (
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {t('matchDetail.halfTimeScore', { score: formatScore(halfTimeScore.home, halfTimeScore.away) })}
+      <View style={styles.row}>
+        {renderColumn('home')}
+        <View accessible style={[styles.center, !hasLongName && styles.tallCenter]}>
+          <AppText
+            variant={hasKickedOff(match) ? 'display' : 'title'}
+            color={match.status === 'postponed' ? 'textMuted' : 'text'}
+            tabular
+            allowFontScaling={false}
+            style={match.status === 'postponed' && styles.cancelled}
+          >
+            {formatHeadline(match)}
           </AppText>
-        )}
+          <StatusBadge match={match} />
+          {halfTimeScore && match.status !== 'ht' && (
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {t('matchDetail.halfTimeScore', { score: formatScore(halfTimeScore.home, halfTimeScore.away) })}
+            </AppText>
+          )}
+        </View>
+        {renderColumn('away')}
       </View>
-      <TeamColumn team={match.awayTeam} goals={goals.filter(goal => goal.side === 'away')} />
+      {hasLongName && (
+        <View style={styles.row}>
+          <View style={styles.column}>{renderDetails('home')}</View>
+          <View style={styles.column}>{renderDetails('away')}</View>
+        </View>
+      )}
     </View>
   );
 }
@@ -77,10 +101,9 @@ function StatusBadge({ match }: { match: Match }) {
   );
 }
 
-function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
+function TeamDetails({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
   const { t } = useTranslation();
-  const { width, fontScale: systemFontScale } = useWindowDimensions();
-  const fontScale = Math.min(systemFontScale, COMPACT_FONT_SCALE);
+
   const shownGoals = goals.length > MAX_SCORER_LINE_COUNT ? goals.slice(0, MAX_SCORER_LINE_COUNT - 1) : goals;
   const textProps = {
     variant: 'caption',
@@ -89,11 +112,10 @@ function TeamColumn({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
   } as const;
   return (
     <View accessible style={styles.team}>
-      <TeamBadge team={team} size={54} />
       <AppText
         variant="subheading"
         align="center"
-        numberOfLines={countNameLines(team.name, width / fontScale / WINDOW_WIDTH_PER_CHARACTER)}
+        numberOfLines={3}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.teamName}
       >
@@ -139,15 +161,15 @@ export function CompactScoreboard({ match }: { match: Match }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  column: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  tallCenter: { minHeight: 104 },
   scoreboard: {
-    flexDirection: 'row',
-    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xxs,
   },
   center: {
     minWidth: 96,
-    minHeight: 104,
     alignItems: 'center',
     justifyContent: 'center',
     alignSelf: 'flex-start',
@@ -162,7 +184,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
-  team: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  team: { maxWidth: '100%', alignItems: 'center', gap: spacing.xxs },
   teamName: { maxWidth: '100%', marginTop: spacing.sm },
   scorer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   scorerMinute: { flexShrink: 0 },

@@ -83,7 +83,7 @@ function MomentumCard({ stats, alertClocks }: { stats: MatchStats; alertClocks: 
     { label: match.awayTeam.code, color: colors.away },
   ];
   return (
-    <Card dense title={t('matchDetail.momentum.title')} trailing={<ChartLegend items={legendItems} />}>
+    <Card title={t('matchDetail.momentum.title')} trailing={<ChartLegend items={legendItems} />}>
       <MomentumChart
         match={match}
         points={momentum}

@@ -9,11 +9,12 @@ import { CardMark } from '@ui/shared/components/CardMark';
 import { Icon } from '@ui/shared/components/Icon';
 import { Tag } from '@ui/shared/components/Tag';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
-import { COMPACT_FONT_SCALE, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { radii, spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 export function TimelineCard({ stats: { match, events } }: { stats: MatchStats }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   if (events.length === 0) return null;
 
   const { halfTimeScore, homeScore, awayScore } = match;
@@ -21,9 +22,9 @@ export function TimelineCard({ stats: { match, events } }: { stats: MatchStats }
   const renderRows = (periodEvents: DescribedEvent[]) =>
     periodEvents.map((event, index) => <TimelineRow key={index} event={event} match={match} />);
   return (
-    <Card dense title={t('matchDetail.timeline.title')} trailing={t('matchDetail.timeline.order')}>
+    <Card title={t('matchDetail.timeline.title')} trailing={t('matchDetail.timeline.order')}>
       <View style={styles.timeline}>
-        <View style={styles.centerLine} />
+        {!isLargeText && <View style={styles.centerLine} />}
         {match.status === 'finished' && (
           <Tag
             label={t('matchDetail.timeline.fullTime', { score: formatScore(homeScore, awayScore) })}
@@ -49,7 +50,8 @@ function TimelineRow({ event, match }: { event: DescribedEvent; match: Match }) 
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { kind, subject, replacedPlayer, scoreAfter } = event;
-  const isHome = event.side === 'home';
+  const isLargeText = useIsLargeText();
+  const isMirrored = event.side === 'home' && !isLargeText;
   const isGoal = event.type === 'goal';
   const minute = formatMinute(event.minute, event.addedMinute);
   const teamName = match[event.side];
@@ -59,27 +61,21 @@ function TimelineRow({ event, match }: { event: DescribedEvent; match: Match }) 
   const note = replacedPlayer
     ? t('matchDetail.timeline.replaced', { player: replacedPlayer })
     : t(`matchDetail.timeline.kinds.${kind}`);
-  const align = isHome ? 'right' : 'left';
+  const align = isMirrored ? 'right' : 'left';
   return (
     <View
       accessible
       role="listitem"
       aria-label={[minute, teamName, title, note].join(', ')}
-      style={[styles.row, isHome && styles.mirrored]}
+      style={isLargeText ? styles.stacked : [styles.row, isMirrored && styles.mirrored]}
     >
-      <View style={styles.half} />
-      <View style={[styles.minute, isGoal && styles.goalMinute]}>
-        <AppText
-          variant="micro"
-          weight="bold"
-          color={isGoal ? 'onPrimary' : 'textSecondary'}
-          tabular
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {minute}
+      {!isLargeText && <View style={styles.half} />}
+      <View style={[styles.minute, isLargeText && styles.wideMinute, isGoal && styles.goalMinute]}>
+        <AppText variant="micro" weight="bold" color={isGoal ? 'onPrimary' : 'textSecondary'} tabular>
+          {isLargeText ? `${minute} ${match[`${event.side}Team`].code}` : minute}
         </AppText>
       </View>
-      <View style={[styles.half, styles.row, isHome && styles.mirrored]}>
+      <View style={[styles.row, isLargeText ? styles.fullWidth : styles.half, isMirrored && styles.mirrored]}>
         <View style={styles.icon}>
           <EventIcon event={event} />
         </View>
@@ -124,6 +120,8 @@ const createStyles = ({ colors }: Theme) =>
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     mirrored: { flexDirection: 'row-reverse' },
     half: { flex: 1 },
+    stacked: { alignItems: 'flex-start', gap: spacing.xxs },
+    fullWidth: { alignSelf: 'stretch' },
     minute: {
       minWidth: 36,
       alignItems: 'center',
@@ -131,6 +129,7 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.surfaceRaised,
     },
+    wideMinute: { paddingHorizontal: spacing.lg },
     goalMinute: { backgroundColor: colors.primary },
     icon: { width: 20, alignItems: 'center' },
   });

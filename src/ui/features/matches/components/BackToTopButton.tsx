@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Button } from '@ui/shared/components/Button';
-import { durationsMs, FLOATING_SHADOW, spacing } from '@ui/shared/theme';
+import { durationsMs, FLOATING_SHADOW, FontScaleLimit, PINNED_FONT_SCALE, spacing } from '@ui/shared/theme';
 
 const fadeInAnimation = { animationName: { from: { opacity: 0 } }, animationDuration: durationsMs.control };
 
@@ -27,14 +27,16 @@ export function BackToTopButton({ scrollOffset, threshold, onPress }: BackToTopB
   if (!isVisible) return null;
   return (
     <Animated.View style={[styles.container, fadeInAnimation]}>
-      <Button
-        label={t('matches.backToTop')}
-        icon="arrow-up"
-        size="small"
-        round
-        style={styles.button}
-        onPress={onPress}
-      />
+      <FontScaleLimit value={PINNED_FONT_SCALE}>
+        <Button
+          label={t('matches.backToTop')}
+          icon="arrow-up"
+          size="small"
+          round
+          style={styles.button}
+          onPress={onPress}
+        />
+      </FontScaleLimit>
     </Animated.View>
   );
 }

@@ -9,7 +9,14 @@ import { StaleDataBanner } from '@ui/shared/components/QueryContent';
 import { SearchField } from '@ui/shared/components/SearchField';
 import { TextLink } from '@ui/shared/components/TextLink';
 import { TITLE_BAR_HEIGHT, TitleBar } from '@ui/shared/components/TitleBar';
-import { COMPACT_FONT_SCALE, FontScaleLimit, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import {
+  COMPACT_FONT_SCALE,
+  FontScaleLimit,
+  PINNED_FONT_SCALE,
+  spacing,
+  useStyles,
+  type Theme,
+} from '@ui/shared/theme';
 import type { MatchesScreenState } from '../hooks/useMatchesScreen';
 import { DateChips } from './DateChips';
 import { FilterChips } from './FilterChips';
@@ -64,16 +71,18 @@ export function MatchListControls({ screen, scrollOffset }: MatchListControlsPro
           </FontScaleLimit>
         </View>
       )}
-      <View style={styles.controls}>
-        <StaleDataBanner query={screen.matchesQuery} style={styles.banner} />
-        <DateChips today={screen.today} selectedDay={screen.day} onSelect={screen.selectDay} />
-        <FilterChips
-          filters={screen.filters}
-          liveCount={screen.liveCount}
-          onChange={screen.saveFilters}
-          onOpenSheet={setOpenSheet}
-        />
-      </View>
+      <FontScaleLimit value={PINNED_FONT_SCALE}>
+        <View style={styles.controls}>
+          <StaleDataBanner query={screen.matchesQuery} style={styles.banner} />
+          <DateChips today={screen.today} selectedDay={screen.day} onSelect={screen.selectDay} />
+          <FilterChips
+            filters={screen.filters}
+            liveCount={screen.liveCount}
+            onChange={screen.saveFilters}
+            onOpenSheet={setOpenSheet}
+          />
+        </View>
+      </FontScaleLimit>
       <CalendarSheet
         visible={openSheet === 'calendar'}
         title={t('matches.openCalendar')}

@@ -7,10 +7,11 @@ import { Icon } from '@ui/shared/components/Icon';
 import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
 import { SectionHeader } from '@ui/shared/components/SectionHeader';
 import {
-  COMPACT_FONT_SCALE,
-  DENSE_FONT_SCALE,
+  FontScaleLimit,
+  PINNED_FONT_SCALE,
   radii,
   spacing,
+  useIsLargeText,
   useStyles,
   type Theme,
 } from '@ui/shared/theme';
@@ -31,12 +32,14 @@ export function MatchListRow({ item, freshnessLabel, alwaysShowsValue, onOpenMat
   switch (item.type) {
     case 'group':
       return (
-        <SectionHeader
-          title={t(`matches.groups.${item.group}`)}
-          count={item.matchCount}
-          trailing={item.group === 'live' ? freshnessLabel : undefined}
-          style={styles.groupHeader}
-        />
+        <FontScaleLimit value={PINNED_FONT_SCALE}>
+          <SectionHeader
+            title={t(`matches.groups.${item.group}`)}
+            count={item.matchCount}
+            trailing={item.group === 'live' ? freshnessLabel : undefined}
+            style={styles.groupHeader}
+          />
+        </FontScaleLimit>
       );
     case 'league':
       return <LeagueHeader league={item.firstMatch.league} />;
@@ -52,6 +55,7 @@ export function MatchListRow({ item, freshnessLabel, alwaysShowsValue, onOpenMat
 function LeagueHeader({ league }: { league: League }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View
       accessible
@@ -60,29 +64,22 @@ function LeagueHeader({ league }: { league: League }) {
       style={[styles.cardRow, styles.leagueHeader]}
     >
       <LeagueFlag country={league.country} />
-      <AppText
-        variant="label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
-        style={styles.leagueName}
-      >
+      <AppText variant="label" numberOfLines={isLargeText ? 3 : 1} style={styles.leagueName}>
         {league.name}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        numberOfLines={1}
-        maxFontSizeMultiplier={DENSE_FONT_SCALE}
-        style={styles.country}
-      >
-        {league.country}
-      </AppText>
-      <View style={styles.guru}>
-        <Icon name="creation" size={12} color="guru" />
-        <AppText variant="micro" color="guru" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {t('matches.guru')}
-        </AppText>
-      </View>
+      {!isLargeText && (
+        <>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.country}>
+            {league.country}
+          </AppText>
+          <View style={styles.guru}>
+            <Icon name="creation" size={12} color="guru" />
+            <AppText variant="micro" color="guru">
+              {t('matches.guru')}
+            </AppText>
+          </View>
+        </>
+      )}
     </View>
   );
 }
@@ -104,6 +101,7 @@ const createStyles = ({ colors }: Theme) =>
       overflow: 'hidden',
     },
     leagueHeader: {
+      paddingVertical: spacing.xs,
       minHeight: 33,
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Match } from '@data/api/generated/types.gen';
 import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Tag } from '@ui/shared/components/Tag';
-import { DENSE_FONT_SCALE, FontScaleLimit, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
+import { radii, spacing, toneColors, useIsLargeText, useIsNarrow, useTheme } from '@ui/shared/theme';
 import { hasKickedOff, useMatchStatus, type MatchStatusText } from '../hooks/useMatchStatus';
 import { usePredictionChip } from '../hooks/usePredictionChip';
 import { GoalFlash } from './GoalFlash';
-import { KickoffTime, SideBySideTeams, StackedTeams } from './MatchTeams';
-import { PREDICTION_CHIP_WIDTH, PredictionChip } from './PredictionChip';
+import { LargeTextLayout, SideBySideLayout, StackedLayout } from './MatchRowLayouts';
+import { PredictionChip } from './PredictionChip';
 
 /** Below this window width, divided by the font scale, two team names do not fit on one line. */
 const MIN_SIDE_BY_SIDE_WIDTH = 350;
@@ -24,8 +24,9 @@ interface MatchRowProps {
 
 export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValue = false }: MatchRowProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isLargeText = useIsLargeText();
+  const ColumnLayout = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH) ? StackedLayout : SideBySideLayout;
+  const Layout = isLargeText ? LargeTextLayout : ColumnLayout;
   const status = useMatchStatus(match);
   const predictionChip = usePredictionChip(match, alwaysShowsValue);
   const prediction = status.isInterrupted ? undefined : predictionChip;
@@ -56,22 +57,22 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
       onPress={() => onPress(match.id)}
     >
       <GoalFlash matchId={match.id} goalCount={homeScore + awayScore} />
-      <View style={styles.status}>
-        {status.label !== '' && !status.isInterrupted && <StatusPill {...status} />}
-        {isStacked && !hasKickedOff(match) && <KickoffTime match={match} />}
-      </View>
-      <View style={styles.teams}>
-        <FontScaleLimit value={DENSE_FONT_SCALE}>
-          {isStacked ? <StackedTeams match={match} /> : <SideBySideTeams match={match} />}
-          {isDelayed && (
-            <AppText variant="micro" color="warning" align="center">
-              {t('matches.dataDelayed')}
-            </AppText>
-          )}
-          {status.isInterrupted && <Tag label={status.label} style={styles.tag} />}
-        </FontScaleLimit>
-      </View>
-      <View style={styles.prediction}>{prediction && <PredictionChip {...prediction} />}</View>
+      <Layout
+        match={match}
+        status={status.label !== '' && !status.isInterrupted && <StatusPill {...status} />}
+        trailing={
+          status.isInterrupted ? (
+            <Tag label={status.label} style={!isLargeText && styles.tag} />
+          ) : (
+            prediction && <PredictionChip {...prediction} />
+          )
+        }
+      />
+      {isDelayed && (
+        <AppText variant="micro" color="warning" align="center">
+          {t('matches.dataDelayed')}
+        </AppText>
+      )}
     </TouchTarget>
   );
 });
@@ -79,14 +80,10 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
 function StatusPill({ label, tone }: MatchStatusText) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const paddingHorizontal = useIsLargeText() ? spacing.lg : spacing.xs;
   return (
-    <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-      <AppText
-        variant={label.length > 4 ? 'code' : 'caption'}
-        weight="bold"
-        color={foreground}
-        allowFontScaling={false}
-      >
+    <View style={[styles.pill, { paddingHorizontal, backgroundColor: colors[background] }]}>
+      <AppText variant={label.length > 4 ? 'code' : 'caption'} weight="bold" color={foreground}>
         {label}
       </AppText>
     </View>
@@ -94,23 +91,13 @@ function StatusPill({ label, tone }: MatchStatusText) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 51,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
-  status: { minWidth: PREDICTION_CHIP_WIDTH, alignItems: 'flex-start' },
+  row: { minHeight: 51, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
   pill: {
     minWidth: 34,
-    height: 24,
+    minHeight: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
-  teams: { flex: 1, gap: spacing.xxs, paddingHorizontal: spacing.xxs },
-  prediction: { width: PREDICTION_CHIP_WIDTH },
-  tag: { minHeight: 18, alignSelf: 'center' },
+  tag: { paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
-import { radii, toneColors, useTheme, type ColorName, type Tone } from '@ui/shared/theme';
+import { radii, toneColors, useFontScale, useTheme, type ColorName, type Tone } from '@ui/shared/theme';
 import type { PredictionChipContent, PredictionState } from '../hooks/usePredictionChip';
 
 export const PREDICTION_CHIP_WIDTH = 42;
@@ -15,17 +15,20 @@ const appearances: Record<PredictionState, { tone: Tone; icon?: IconName; iconCo
 
 export function PredictionChip({ state, code, percent }: PredictionChipContent) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const { tone, icon, iconColor } = appearances[state];
   const { foreground, background } = toneColors[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.chip, { width: PREDICTION_CHIP_WIDTH * fontScale, backgroundColor: colors[background] }]}
+    >
       <View style={styles.outcome}>
-        <AppText variant="code" weight="semibold" color={foreground} allowFontScaling={false}>
+        <AppText variant="code" weight="semibold" color={foreground}>
           {code}
         </AppText>
-        {icon && <Icon name={icon} size={10} color={iconColor} />}
+        {icon && <Icon name={icon} size={10 * fontScale} color={iconColor} />}
       </View>
-      <AppText variant="caption" weight="bold" color={foreground} tabular allowFontScaling={false}>
+      <AppText variant="caption" weight="bold" color={foreground} tabular>
         {percent}
       </AppText>
     </View>
@@ -34,8 +37,7 @@ export function PredictionChip({ state, code, percent }: PredictionChipContent) 
 
 const styles = StyleSheet.create({
   chip: {
-    width: PREDICTION_CHIP_WIDTH,
-    height: 34,
+    minHeight: 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -5,7 +6,8 @@ import type { Plan, Tier } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
-import { COMPACT_FONT_SCALE, radii, spacing, type Theme, useStyles } from '@ui/shared/theme';
+import { ValueRow } from '@ui/shared/components/ValueRow';
+import { radii, spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 const FEATURES = ['activeAlerts', 'backtests', 'questions', 'regenerations', 'scores'] as const;
 const COLUMN_PERCENT = 20;
@@ -27,23 +29,29 @@ function getFeatureValue({ limits }: Plan, feature: Feature): FeatureValue {
   return limit === 0 ? 'notIncluded' : limit;
 }
 
+function describeValue(t: TFunction, value: FeatureValue): string {
+  return typeof value === 'number' ? String(value) : t(`plans.${value}`);
+}
+
 export function ComparisonTable({ plans, selectedTier }: ComparisonTableProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  if (isLargeText)
+    return FEATURES.map(feature => (
+      <FeatureCard key={feature} feature={feature} plans={plans} selectedTier={selectedTier} />
+    ));
+
   const columnsToTheRight = plans.length - 1 - plans.findIndex(plan => plan.tier === selectedTier);
 
   return (
-    <Card dense padded={false}>
+    <Card padded={false}>
       <View style={styles.table}>
         <View style={[styles.highlight, { right: `${columnsToTheRight * COLUMN_PERCENT}%` }]} />
         <View aria-hidden style={styles.headerRow}>
           {plans.map(({ tier }) => (
             <Cell key={tier}>
-              <AppText
-                variant="label"
-                color={tier === selectedTier ? 'primaryText' : 'textMuted'}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
+              <AppText variant="label" color={tier === selectedTier ? 'primaryText' : 'textMuted'}>
                 {t(`plans.tiers.${tier}`)}
               </AppText>
             </Cell>
@@ -57,15 +65,32 @@ export function ComparisonTable({ plans, selectedTier }: ComparisonTableProps) {
   );
 }
 
+function FeatureCard({ feature, plans, selectedTier }: ComparisonTableProps & { feature: Feature }) {
+  const { t } = useTranslation();
+  return (
+    <Card title={t(`plans.features.${feature}.name`)} trailing={t(`plans.features.${feature}.period`)}>
+      {plans.map(plan => (
+        <ValueRow key={plan.tier} label={t(`plans.tiers.${plan.tier}`)}>
+          <AppText
+            weight={plan.tier === selectedTier ? 'bold' : 'medium'}
+            color={plan.tier === selectedTier ? 'primaryText' : 'text'}
+          >
+            {describeValue(t, getFeatureValue(plan, feature))}
+          </AppText>
+        </ValueRow>
+      ))}
+    </Card>
+  );
+}
+
 function FeatureRow({ feature, plans, selectedTier }: ComparisonTableProps & { feature: Feature }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const name = t(`plans.features.${feature}.name`);
   const period = t(`plans.features.${feature}.period`);
-  const spokenValues = plans.map(plan => {
-    const value = getFeatureValue(plan, feature);
-    return `${t(`plans.tiers.${plan.tier}`)}: ${typeof value === 'number' ? value : t(`plans.${value}`)}`;
-  });
+  const spokenValues = plans.map(
+    plan => `${t(`plans.tiers.${plan.tier}`)}: ${describeValue(t, getFeatureValue(plan, feature))}`,
+  );
 
   return (
     <View accessible aria-label={`${name} ${period}. ${spokenValues.join(', ')}`} style={styles.row}>

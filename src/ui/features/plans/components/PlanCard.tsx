@@ -6,7 +6,7 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { Skeleton } from '@ui/shared/components/Skeleton';
 import { Tag } from '@ui/shared/components/Tag';
-import { COMPACT_FONT_SCALE, radii, spacing, type Theme, useStyles } from '@ui/shared/theme';
+import { radii, spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 
 /** Longer prices, such as "Rp 149.000", take the smaller type to fit a third of the screen. */
 const MAX_LARGE_PRICE_LENGTH = 5;
@@ -23,6 +23,7 @@ interface PlanCardProps {
 export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, onSelect }: PlanCardProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const name = t(`plans.tiers.${tier}`);
   const period = t(tier === 'free' ? 'plans.always' : 'plans.monthly');
   const label = [name, price && `${price} ${period}`, isCurrent && t('plans.yourPlan')]
@@ -35,12 +36,10 @@ export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, o
       label={label}
       checked={isSelected}
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, !isLargeText && styles.column, isSelected && styles.selected]}
     >
       <View style={styles.header}>
-        <AppText variant="subheading" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {name}
-        </AppText>
+        <AppText variant="subheading">{name}</AppText>
         <Icon
           name={isSelected ? 'check-circle' : 'circle-outline'}
           size={19}
@@ -51,19 +50,12 @@ export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, o
         {isPriceLoading ? (
           <Skeleton width="80%" height={20} />
         ) : (
-          <AppText
-            variant={price && price.length > MAX_LARGE_PRICE_LENGTH ? 'heading' : 'figure'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <AppText variant={price && price.length > MAX_LARGE_PRICE_LENGTH ? 'heading' : 'figure'}>
             {price ?? '—'}
           </AppText>
         )}
       </View>
-      <AppText
-        variant="caption"
-        color={isSelected ? 'textSecondary' : 'textMuted'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <AppText variant="caption" color={isSelected ? 'textSecondary' : 'textMuted'}>
         {period}
       </AppText>
       {isCurrent && <Tag label={t('plans.yourPlan')} style={styles.tag} />}
@@ -73,8 +65,8 @@ export function PlanCard({ tier, price, isPriceLoading, isCurrent, isSelected, o
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    column: { flex: 1 },
     card: {
-      flex: 1,
       justifyContent: 'flex-start',
       paddingTop: spacing.lg + 1,
       paddingBottom: spacing.md + 1,

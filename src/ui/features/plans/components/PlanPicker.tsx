@@ -8,7 +8,7 @@ import { Banner } from '@ui/shared/components/Banner';
 import { Screen } from '@ui/shared/components/Screen';
 import { TextLink } from '@ui/shared/components/TextLink';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
-import { spacing } from '@ui/shared/theme';
+import { spacing, useIsLargeText } from '@ui/shared/theme';
 import { usePlanPicker } from '../hooks/usePlanPicker';
 import { ComparisonTable } from './ComparisonTable';
 import { PlanActionButton } from './PlanActionButton';
@@ -27,6 +27,7 @@ export function PlanPicker({ account, plans, header, children }: PlanPickerProps
   const { selectedTier, action, checkout, pricesQuery, getPrice, selectTier, runAction } =
     usePlanPicker(account);
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const areLinksDisabled = useIsOffline() || checkout.runningKind !== undefined;
 
   const footer = (
@@ -56,7 +57,11 @@ export function PlanPicker({ account, plans, header, children }: PlanPickerProps
           onAction={() => void pricesQuery.refetch()}
         />
       )}
-      <View role="radiogroup" aria-label={t('plans.title')} style={styles.cards}>
+      <View
+        role="radiogroup"
+        aria-label={t('plans.title')}
+        style={[styles.cards, isLargeText ? styles.stackedCards : styles.row]}
+      >
         {plans.map(({ tier }) => (
           <PlanCard
             key={tier}
@@ -71,7 +76,7 @@ export function PlanPicker({ account, plans, header, children }: PlanPickerProps
       </View>
       <ComparisonTable plans={plans} selectedTier={selectedTier} />
       <View style={styles.links}>
-        <View style={styles.storeLinks}>
+        <View style={!isLargeText && styles.row}>
           <TextLink
             label={t(checkout.runningKind === 'restore' ? 'plans.restoring' : 'plans.restore')}
             disabled={areLinksDisabled}
@@ -97,9 +102,10 @@ export function PlanPicker({ account, plans, header, children }: PlanPickerProps
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.lg },
+  row: { flexDirection: 'row' },
+  cards: { gap: spacing.md, marginTop: spacing.lg },
+  stackedCards: { gap: spacing.xxl },
   links: { marginTop: -spacing.md, marginBottom: -spacing.xl },
-  storeLinks: { flexDirection: 'row' },
-  storeLink: { flex: 1 },
+  storeLink: { flexGrow: 1 },
   footer: { gap: spacing.md },
 });

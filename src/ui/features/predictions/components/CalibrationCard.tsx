@@ -6,10 +6,19 @@ import { Card } from '@ui/shared/components/Card';
 import { ChartLegend } from '@ui/shared/components/ChartLegend';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { COMPACT_FONT_SCALE, spacing, useStyles, type ColorName, type Theme } from '@ui/shared/theme';
+import {
+  spacing,
+  useFontScale,
+  useIsLargeText,
+  useStyles,
+  type ColorName,
+  type Theme,
+} from '@ui/shared/theme';
 
 const MIN_SAMPLE_SIZE = 30;
 const LINE_HEIGHT = 17;
+const RANGE_WIDTH = 58;
+const RATES_WIDTH = 100;
 
 interface Series {
   label: string;
@@ -23,19 +32,8 @@ function BinRate({ bin }: { bin: RecordBin }) {
   const { t } = useTranslation('translation', { keyPrefix: 'predictions.record.calibration' });
   const styles = useStyles(createStyles);
   return (
-    <AppText
-      variant="micro"
-      weight="regular"
-      color="textMuted"
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      style={styles.rate}
-    >
-      {bin.hitRate !== null && (
-        <AppText variant="micro" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {`${formatPercent(bin.hitRate)} `}
-        </AppText>
-      )}
+    <AppText variant="micro" weight="regular" color="textMuted" numberOfLines={1} style={styles.rate}>
+      {bin.hitRate !== null && <AppText variant="micro">{`${formatPercent(bin.hitRate)} `}</AppText>}
       {bin.hitRate === null ? t('noSample') : t('sample', { count: bin.count })}
     </AppText>
   );
@@ -45,6 +43,8 @@ function BinRate({ bin }: { bin: RecordBin }) {
 function BinRow({ range, index, series }: { range: RecordBin; index: number; series: Series[] }) {
   const { t } = useTranslation('translation', { keyPrefix: 'predictions.record.calibration' });
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
   const from = Math.round(range.from * 100);
   const to = Math.round(range.to * 100);
   const entries = series.map(({ label, color, bins }) => ({ label, color, bin: bins[index] ?? range }));
@@ -58,12 +58,12 @@ function BinRow({ range, index, series }: { range: RecordBin; index: number; ser
       accessible
       role="img"
       aria-label={`${t('range', { from, to })}. ${summaries.join(' ')}`}
-      style={styles.row}
+      style={[styles.row, isLargeText ? styles.stacked : styles.columns]}
     >
-      <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1} style={styles.range}>
+      <AppText variant="caption" weight="semibold" style={!isLargeText && { width: RANGE_WIDTH * fontScale }}>
         {t('range', { from, to })}
       </AppText>
-      <View style={styles.plot}>
+      <View style={[styles.plot, !isLargeText && styles.fill]}>
         <View style={[styles.band, { left: `${from}%`, width: `${to - from}%` }]} />
         {entries.map(({ label, color, bin }) => (
           <ProgressBar
@@ -76,7 +76,7 @@ function BinRow({ range, index, series }: { range: RecordBin; index: number; ser
           />
         ))}
       </View>
-      <View style={styles.rates}>
+      <View style={[styles.rates, !isLargeText && { width: RATES_WIDTH * fontScale }]}>
         {entries.map(({ label, bin }) => (
           <BinRate key={label} bin={bin} />
         ))}
@@ -93,7 +93,7 @@ export function CalibrationCard({ record: { guru, market } }: { record: GuruReco
     series.push({ label: t('predictions.market'), color: 'seriesNeutral', bins: market.bins });
 
   return (
-    <Card dense title={t('predictions.record.calibration.title')}>
+    <Card title={t('predictions.record.calibration.title')}>
       <AppText variant="label" weight="regular" color="textSecondary">
         {t('predictions.record.calibration.body')}
       </AppText>
@@ -124,19 +124,20 @@ export function CalibrationCard({ record: { guru, market } }: { record: GuruReco
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    header: { flexDirection: 'row', justifyContent: 'space-between', paddingBottom: spacing.sm },
-    row: {
+    header: {
       flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      borderTopWidth: 1,
-      borderTopColor: colors.border,
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      paddingBottom: spacing.sm,
     },
-    range: { width: 58 },
-    plot: { flex: 1, paddingVertical: spacing.xs },
+    columns: { flexDirection: 'row', alignItems: 'center' },
+    stacked: { paddingVertical: spacing.md },
+    row: { gap: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+    fill: { flex: 1 },
+    plot: { paddingVertical: spacing.xs },
     band: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.primary, opacity: 0.3 },
     bar: { marginVertical: (LINE_HEIGHT - 8) / 2 },
     faded: { opacity: 0.4 },
-    rates: { width: 100, alignItems: 'flex-end' },
+    rates: { alignItems: 'flex-end' },
     rate: { lineHeight: LINE_HEIGHT },
   });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import type { IconName } from '@ui/shared/components/Icon';
 import { IconTile } from '@ui/shared/components/IconTile';
-import { DENSE_FONT_SCALE, FontScaleLimit, spacing } from '@ui/shared/theme';
+import { spacing, useIsLargeText } from '@ui/shared/theme';
 
 interface DetailRowProps {
   icon: IconName;
@@ -13,18 +13,17 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ icon, title, detail, trailing }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
-      <IconTile icon={icon} />
-      <FontScaleLimit value={DENSE_FONT_SCALE}>
-        <View style={styles.texts}>
-          <AppText weight="semibold">{title}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {detail}
-          </AppText>
-        </View>
-        {trailing}
-      </FontScaleLimit>
+    <View accessible style={!isLargeText && styles.row}>
+      {!isLargeText && <IconTile icon={icon} />}
+      <View style={!isLargeText && styles.texts}>
+        <AppText weight="semibold">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {detail}
+        </AppText>
+      </View>
+      {trailing}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { Tag } from '@ui/shared/components/Tag';
 import { formatSigned } from '@ui/shared/format/numbers';
-import { COMPACT_FONT_SCALE, spacing } from '@ui/shared/theme';
+import { spacing, useFontScale, useIsLargeText } from '@ui/shared/theme';
 import { useGuruRecord } from '../hooks/useGuruRecord';
 import { useOutcomeStyles } from '../hooks/useOutcomeStyles';
 import type { PredictionProps } from '../types';
@@ -45,6 +45,7 @@ function PercentBar({
   maxPercent: number;
   isGuru?: boolean;
 }) {
+  const labelWidth = PERCENT_LABEL_WIDTH * useFontScale();
   return (
     <View style={styles.barRow}>
       <ProgressBar
@@ -58,8 +59,7 @@ function PercentBar({
         variant="micro"
         weight={isGuru ? 'semibold' : 'regular'}
         color={isGuru ? 'text' : 'textMuted'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.percent}
+        style={[styles.percent, { width: labelWidth }]}
       >
         {`${percent}%`}
       </AppText>
@@ -70,6 +70,8 @@ function PercentBar({
 export function MarketSection({ comparison, ...props }: PredictionProps & { comparison: MarketComparison }) {
   const { t } = useTranslation();
   const outcomes = useOutcomeStyles(props.match);
+  const isLargeText = useIsLargeText();
+  const labelWidth = PERCENT_LABEL_WIDTH * useFontScale();
   const { valueOutcome, agrees } = comparison;
   const guru = toOutcomePercents(props.prediction);
   const market = toOutcomePercents(comparison);
@@ -99,15 +101,11 @@ export function MarketSection({ comparison, ...props }: PredictionProps & { comp
           })}
           style={styles.row}
         >
-          <AppText
-            variant="label"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.name}
-          >
+          <AppText variant="label" numberOfLines={2} style={isLargeText ? styles.nameLine : styles.name}>
             {outcomes[outcome].name}
           </AppText>
-          <View style={styles.bars}>
+          {/* A label overflows its bar's row into the margin. */}
+          <View style={[styles.bars, { marginRight: labelWidth }]}>
             <PercentBar percent={guru[outcome]} maxPercent={maxPercent} isGuru />
             <PercentBar percent={market[outcome]} maxPercent={maxPercent} />
           </View>
@@ -137,11 +135,11 @@ export function MarketSection({ comparison, ...props }: PredictionProps & { comp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { width: '26%' },
-  // A label overflows its bar's row into this margin.
-  bars: { flex: 1, gap: spacing.xxs, marginRight: PERCENT_LABEL_WIDTH },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  name: { width: '30%' },
+  nameLine: { width: '100%' },
+  bars: { flex: 1, gap: spacing.xxs },
   barRow: { flexDirection: 'row', alignItems: 'center' },
-  percent: { width: PERCENT_LABEL_WIDTH, flexShrink: 0, paddingLeft: spacing.sm },
+  percent: { flexShrink: 0, paddingLeft: spacing.sm },
   edge: { minWidth: 40 },
 });

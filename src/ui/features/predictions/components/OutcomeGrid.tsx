@@ -22,7 +22,7 @@ export function OutcomeGrid({ match, percents }: { match: Match; percents: Outco
     Array<string>(percents[outcome]).fill(outcomes[outcome].color),
   );
   return (
-    <Card dense tone="inset">
+    <Card tone="inset">
       <View aria-hidden style={styles.grid}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${COLUMN_COUNT} ${ROW_COUNT}`}>
           {dotColors.map((color, index) => (

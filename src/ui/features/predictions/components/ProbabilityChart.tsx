@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text, type TextProps } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import type { Match, Outcome, ProbabilityPoint } from '@data/api/generated/types.gen';
 import { separateLabels } from '@domain/chartLabels';
 import { getMatchAxis } from '@domain/matchAxis';
 import { getOutcomeProbability, OUTCOMES } from '@domain/matchFilters';
 import { getGoalChange, toOutcomePercents } from '@domain/predictions';
 import { ChartMarker } from '@ui/shared/components/ChartMarker';
+import { ChartText } from '@ui/shared/components/ChartText';
 import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
 import { formatPercent } from '@ui/shared/format/numbers';
 import { useLayoutWidth } from '@ui/shared/hooks/useLayoutWidth';
-import { fonts, useTheme } from '@ui/shared/theme';
+import { fonts, useFontScale, useIsLargeText, useTheme } from '@ui/shared/theme';
 import { useOutcomeStyles } from '../hooks/useOutcomeStyles';
 
+// At a font scale of 1.
 const HEIGHT = 190;
 const PLOT_LEFT = 36;
 const PLOT_TOP = 26;
@@ -33,19 +35,23 @@ function createScale(
   lastPoint: ProbabilityPoint,
   width: number,
   labelWidth: number,
+  fontScale: number,
 ) {
+  const left = PLOT_LEFT * fontScale;
+  const top = PLOT_TOP * fontScale;
+  const bottom = PLOT_BOTTOM * fontScale;
   const axis = getMatchAxis(points);
   const minuteWidth = Math.min(
-    (width - PLOT_LEFT) / axis.length,
-    (width - PLOT_LEFT - labelWidth) / Math.max(1, lastPoint.playingMinute),
+    (width - left) / axis.length,
+    (width - left - labelWidth * fontScale) / Math.max(1, lastPoint.playingMinute),
   );
   const maxProbability = Math.max(...points.flatMap(point => [point.pHome, point.pDraw, point.pAway]));
   const axisMax = maxProbability > 0.75 ? 1 : 0.75;
   return {
     axis,
     gridValues: [0, 0.25, 0.5, 0.75, 1].filter(value => value <= axisMax),
-    toX: (playingMinute: number) => PLOT_LEFT + playingMinute * minuteWidth,
-    toY: (probability: number) => PLOT_BOTTOM - (probability / axisMax) * (PLOT_BOTTOM - PLOT_TOP),
+    toX: (playingMinute: number) => left + playingMinute * minuteWidth,
+    toY: (probability: number) => bottom - (probability / axisMax) * (bottom - top),
   };
 }
 
@@ -61,19 +67,16 @@ function buildSeriesPath(points: ProbabilityPoint[], outcome: Outcome, { toX, to
     .join('');
 }
 
-function ChartText(props: TextProps) {
-  const { colors } = useTheme();
-  return <Text fontSize={11} fontFamily={fonts.medium} fill={colors.textMuted} {...props} />;
-}
-
 function Axes({ scale, currentPoint }: { scale: Scale; currentPoint?: ProbabilityPoint }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { axis, gridValues, toX, toY } = scale;
+  const fontScale = useFontScale();
+  const tickY = (HEIGHT - 3) * fontScale;
   const endX = toX(axis.length);
   const currentX = currentPoint ? toX(currentPoint.playingMinute) : Infinity;
   const ticks = [
-    { x: PLOT_LEFT, anchor: 'start', text: formatMinute(0) },
+    { x: toX(0), anchor: 'start', text: formatMinute(0) },
     { x: toX(axis.halfTime), anchor: 'middle', text: t('matches.status.ht') },
     { x: endX, anchor: 'end', text: formatMinute(axis.endMinute) },
   ] as const;
@@ -82,28 +85,28 @@ function Axes({ scale, currentPoint }: { scale: Scale; currentPoint?: Probabilit
       {gridValues.map(value => (
         <G key={value}>
           <Line
-            x1={PLOT_LEFT}
+            x1={toX(0)}
             x2={value === 0 ? endX : Math.min(currentX, endX)}
             y1={toY(value)}
             y2={toY(value)}
             stroke={colors.border}
           />
-          <ChartText x={PLOT_LEFT - 6} y={toY(value) + BASELINE_OFFSET} textAnchor="end">
+          <ChartText x={toX(0) - 6} y={toY(value) + BASELINE_OFFSET * fontScale} textAnchor="end">
             {formatPercent(value)}
           </ChartText>
         </G>
       ))}
       {ticks
-        .filter(tick => Math.abs(tick.x - currentX) > MIN_TICK_DISTANCE)
+        .filter(tick => Math.abs(tick.x - currentX) > MIN_TICK_DISTANCE * fontScale)
         .map(({ x, anchor, text }) => (
-          <ChartText key={text} x={x} y={HEIGHT - 3} textAnchor={anchor}>
+          <ChartText key={text} x={x} y={tickY} textAnchor={anchor}>
             {text}
           </ChartText>
         ))}
       {currentPoint && (
         <ChartText
           x={currentX}
-          y={HEIGHT - 3}
+          y={tickY}
           textAnchor="middle"
           fontFamily={fonts.bold}
           fill={colors.primaryText}
@@ -118,18 +121,19 @@ function Axes({ scale, currentPoint }: { scale: Scale; currentPoint?: Probabilit
 /** A score is omitted when the next goal's icon would cover it. */
 function GoalLines({ goals }: { goals: { x: number; score: string }[] }) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return goals.map(({ x, score }, index) => (
     <G key={index}>
       <Line
         x1={x}
         x2={x}
         y1={GOAL_ICON_SIZE + 4}
-        y2={PLOT_BOTTOM}
+        y2={PLOT_BOTTOM * fontScale}
         stroke={colors.outline}
         strokeDasharray="2 3"
       />
-      {(goals[index + 1]?.x ?? Infinity) - x >= GOAL_LABEL_WIDTH && (
-        <ChartText x={x + 10} y={12} fontFamily={fonts.semibold} fill={colors.textSecondary}>
+      {(goals[index + 1]?.x ?? Infinity) - x >= GOAL_LABEL_WIDTH * fontScale && (
+        <ChartText x={x + 10} y={12 * fontScale} fontFamily={fonts.semibold} fill={colors.textSecondary}>
           {score}
         </ChartText>
       )}
@@ -142,16 +146,21 @@ export function ProbabilityChart({ match, points }: { match: Match; points: Prob
   const { colors } = useTheme();
   const outcomes = useOutcomeStyles(match);
   const { width, onLayout } = useLayoutWidth();
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const [firstPoint] = points;
   const lastPoint = points.at(-1);
   if (!firstPoint || !lastPoint) return null;
 
   const isFinished = match.status === 'finished';
+  const showsPercent = !isFinished && !isLargeText;
+  const height = HEIGHT * fontScale;
   const scale = createScale(
     points,
     lastPoint,
     width,
-    SERIES_LABEL_WIDTH[isFinished ? 'codeOnly' : 'withPercent'],
+    SERIES_LABEL_WIDTH[showsPercent ? 'withPercent' : 'codeOnly'],
+    fontScale,
   );
   const lastX = scale.toX(lastPoint.playingMinute);
   const getLastY = (outcome: Outcome) => scale.toY(getOutcomeProbability(lastPoint, outcome));
@@ -159,8 +168,8 @@ export function ProbabilityChart({ match, points }: { match: Match; points: Prob
   const lastPercents = toOutcomePercents(lastPoint);
   const labels = separateLabels(
     OUTCOMES.map(outcome => ({ outcome, y: getLastY(outcome) })),
-    LINE_HEIGHT,
-    PLOT_BOTTOM - 2 * BASELINE_OFFSET,
+    LINE_HEIGHT * fontScale,
+    (PLOT_BOTTOM - 2 * BASELINE_OFFSET) * fontScale,
   );
   const goals = points
     .filter((point, index) => getGoalChange(point, points[index - 1]) > 0)
@@ -180,8 +189,8 @@ export function ProbabilityChart({ match, points }: { match: Match; points: Prob
   });
 
   return (
-    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={styles.chart}>
-      <Svg width={width} height={HEIGHT}>
+    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
+      <Svg width={width} height={height}>
         <Axes scale={scale} currentPoint={isFinished ? undefined : lastPoint} />
         <GoalLines goals={goals} />
         {SERIES_DRAW_ORDER.map(outcome => (
@@ -201,11 +210,11 @@ export function ProbabilityChart({ match, points }: { match: Match; points: Prob
           <ChartText
             key={outcome}
             x={lastX + 9}
-            y={y + BASELINE_OFFSET}
+            y={y + BASELINE_OFFSET * fontScale}
             fontFamily={fonts.semibold}
             fill={outcome === 'draw' ? colors.textSecondary : outcomes[outcome].color}
           >
-            {isFinished ? outcomes[outcome].code : `${outcomes[outcome].code} ${lastPercents[outcome]}%`}
+            {showsPercent ? `${outcomes[outcome].code} ${lastPercents[outcome]}%` : outcomes[outcome].code}
           </ChartText>
         ))}
       </Svg>
@@ -215,5 +224,3 @@ export function ProbabilityChart({ match, points }: { match: Match; points: Prob
     </View>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: HEIGHT } });

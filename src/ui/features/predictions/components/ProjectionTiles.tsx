@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Prediction } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { formatScore } from '@ui/shared/format/matchClock';
-import { radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { radii, spacing, useIsNarrow, useStyles, type Theme } from '@ui/shared/theme';
 import type { PredictionProps } from '../types';
 import { Explanation } from './Explanation';
 
@@ -30,8 +30,8 @@ function listProjections({ projScore, xGoals, xCorners, xCards, current }: Predi
 export function ProjectionTiles(props: PredictionProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+
+  const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH);
   return (
     <View style={styles.tiles}>
       {listProjections(props.prediction).map(({ key, value, currentValue }) => (

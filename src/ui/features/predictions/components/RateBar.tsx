@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@ui/shared/components/AppText';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { spacing, type ColorName } from '@ui/shared/theme';
+import { spacing, useIsLargeText, type ColorName } from '@ui/shared/theme';
 
 interface RateBarProps {
   label: string;
@@ -13,21 +13,26 @@ interface RateBarProps {
 }
 
 export function RateBar({ label, note, rate, color }: RateBarProps) {
+  const isLargeText = useIsLargeText();
   if (rate === null) return null;
+  const noteText = note !== undefined && (
+    <AppText variant="caption" color="textMuted">
+      {note}
+    </AppText>
+  );
   return (
     <View accessible style={styles.container}>
       <View style={styles.row}>
-        <AppText variant="label" weight="medium" color="textSecondary">
+        <AppText variant="label" weight="medium" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="caption" color="textMuted" style={styles.note}>
-          {note}
-        </AppText>
+        {!isLargeText && noteText}
         <AppText variant="subheading" weight="bold" tabular>
           {formatPercent(rate, 1)}
         </AppText>
       </View>
       <ProgressBar progress={rate} color={color} height={8} />
+      {isLargeText && noteText}
     </View>
   );
 }
@@ -35,5 +40,5 @@ export function RateBar({ label, note, rate, color }: RateBarProps) {
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  note: { flex: 1 },
+  label: { flex: 1 },
 });

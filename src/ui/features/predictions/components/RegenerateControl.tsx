@@ -13,7 +13,7 @@ import { formatCountdown } from '@ui/shared/format/dates';
 import { useCountdown } from '@ui/shared/hooks/useCountdown';
 import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 import { useIsOffline } from '@ui/shared/hooks/useIsOffline';
-import { COMPACT_FONT_SCALE, FontScaleLimit, radii, spacing, useStyles, type Theme } from '@ui/shared/theme';
+import { radii, spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
 import { useRegenerate } from '../hooks/useRegenerate';
 
 function useOpenPlans() {
@@ -24,6 +24,12 @@ function useOpenPlans() {
 function LockedButton() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const linkText = (
+    <AppText variant="label" color="guru">
+      {t('predictions.regenerate.seePlans')}
+    </AppText>
+  );
   return (
     <TouchTarget
       role="button"
@@ -32,17 +38,14 @@ function LockedButton() {
       onPress={useOpenPlans()}
     >
       <Icon name="lock-outline" color="guru" />
-      <FontScaleLimit value={COMPACT_FONT_SCALE}>
-        <View style={styles.lockedTexts}>
-          <AppText weight="semibold">{t('predictions.regenerate.action')}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('predictions.regenerate.includedPlans')}
-          </AppText>
-        </View>
-        <AppText variant="label" color="guru">
-          {t('predictions.regenerate.seePlans')}
+      <View style={styles.lockedTexts}>
+        <AppText weight="semibold">{t('predictions.regenerate.action')}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('predictions.regenerate.includedPlans')}
         </AppText>
-      </FontScaleLimit>
+        {isLargeText && linkText}
+      </View>
+      {!isLargeText && linkText}
       <Icon name="chevron-right" size={18} color="guru" />
     </TouchTarget>
   );

@@ -15,7 +15,7 @@ import { useGuruRecord } from '../hooks/useGuruRecord';
 function OverviewCard({ record: { guru, market, firstKickoff, lastKickoff } }: { record: GuruRecord }) {
   const { t } = useTranslation();
   return (
-    <Card dense title={t('predictions.record.overview')}>
+    <Card title={t('predictions.record.overview')}>
       <RateBar
         label={t('predictions.guru')}
         note={t('predictions.record.matchCount', { count: guru.matchCount })}

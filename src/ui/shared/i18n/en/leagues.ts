@@ -15,6 +15,8 @@ export const leagues = {
     goalDifference: 'GD',
     points: 'Pts',
     form: 'Form',
+    pointsFigure: '{{points}} Pts',
+    otherFigures: ' · P\u00a0{{played}} · GD\u00a0{{goalDifference}}',
     row: '{{rank}}. {{team}}, {{points}} points, played {{played}}, goal difference {{goalDifference}}',
     playing: 'Playing',
     expand: 'Full table',
