@@ -5,7 +5,7 @@ import { queryKeys } from '@data/query/queryKeys';
 import type { IdentityProvider, IdentitySignIn } from '@data/services';
 import { useServices } from '@ui/app/ServicesContext';
 import { useSession } from '@ui/app/session/useSession';
-import { useErrorMessage } from '@ui/shared/hooks/useErrorMessage';
+import { useErrorWithCountdown } from '@ui/shared/hooks/useErrorWithCountdown';
 
 /** Resolves to null when the user cancels the provider's sheet. */
 async function requestSession(api: ApiClient, identity: IdentitySignIn, provider: IdentityProvider) {
@@ -21,7 +21,6 @@ async function requestSession(api: ApiClient, identity: IdentitySignIn, provider
 export function useIdentitySignIn() {
   const { api, identity } = useServices();
   const startSession = useSession(session => session.start);
-  const getErrorMessage = useErrorMessage();
 
   const { data: serverProviders } = useQuery({
     queryKey: queryKeys.signInProviders,
@@ -35,11 +34,13 @@ export function useIdentitySignIn() {
     },
   });
 
+  const errorMessage = useErrorWithCountdown(signIn.error);
+
   return {
     // Shown until the server says otherwise, so that the layout does not jump on a slow connection.
     providers: identity.providers.filter(provider => serverProviders?.[provider] !== false),
     pendingProvider: signIn.isPending ? signIn.variables : undefined,
-    error: signIn.error && getErrorMessage(signIn.error),
+    error: signIn.error && errorMessage,
     signInWith(provider: IdentityProvider) {
       if (!signIn.isPending) signIn.mutate(provider);
     },
