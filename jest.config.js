@@ -12,4 +12,6 @@ module.exports = {
   ],
   // The first render of a test file includes Babel's transform of its imports when the cache is cold.
   testTimeout: 120_000,
+  // A worker's heap grows with each test file. Freeing 800 MB at exit can outlast Jest's 500 ms deadline.
+  workerIdleMemoryLimit: '400MB',
 };

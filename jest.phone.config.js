@@ -1,10 +1,11 @@
-const { testTimeout, ...appConfig } = require('./jest.config');
+const { testTimeout, workerIdleMemoryLimit, ...appConfig } = require('./jest.config');
 
 const DEVICE_PACKAGES = '@bugsnag|@invertase|@notifee|@op-engineering';
 
 /** Runs the production entry point and the device services once per platform. */
 module.exports = {
   testTimeout,
+  workerIdleMemoryLimit,
   projects: ['android', 'ios'].map(platform => ({
     ...appConfig,
     displayName: platform,
