@@ -9,7 +9,7 @@ export const accountConfigSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.email('must be an e-mail address'),
   OPERATOR_NAME: z
-    .string()
+    .string({ error: 'is required' })
     .trim()
     .min(1, 'must name the company or person that runs the service')
     .max(MAX_OPERATOR_NAME_LENGTH),
