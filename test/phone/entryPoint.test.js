@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDeviceServices } from '@data/device/deviceServices';
+import { REQUESTED_EMAIL_KEY } from '@data/session/sessionStore';
+import { FAKE_LINK_EMAIL } from '../../dev/fakeApi/handlers/signIn';
 import { launchApp, storeSession } from './launchApp';
 import { phone } from './nativeModules';
 
@@ -24,7 +26,9 @@ test('requests the matches from API_URL with the token in the keychain', async (
   );
 });
 
-test('stores a session in the keychain when a sign-in link launches the app', async () => {
+test('stores a session in the keychain when a requested sign-in link launches the app', async () => {
+  phone.settings.set(REQUESTED_EMAIL_KEY, FAKE_LINK_EMAIL);
+
   launchApp({ initialUrl: 'https://pitchwire.example/auth/link?token=link-token' });
 
   await waitFor(() => expect(phone.keychain.size).toBe(1));
