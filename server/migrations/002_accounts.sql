@@ -45,6 +45,8 @@ create table subscriptions (
   expires_at timestamptz,
   -- A Play purchase token that a tier change superseded can still read as active.
   replaced_id text,
+  -- The store offer for which the user's discount codes were last spent.
+  redeemed_offer_id text,
   checked_at timestamptz not null,
   next_check_at timestamptz,
   failed_check_count smallint not null default 0,

@@ -137,3 +137,17 @@ export async function resetFailedChecks(database: Queryable, { store, id }: Subs
     id,
   ]);
 }
+
+/** Returns false when an earlier reading of the subscription already had this offer. */
+export async function saveRedeemedOffer(
+  database: Queryable,
+  { store, id }: SubscriptionKey,
+  offerId: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `update subscriptions set redeemed_offer_id = $3
+      where store = $1 and id = $2 and redeemed_offer_id is distinct from $3`,
+    [store, id, offerId],
+  );
+  return rowCount === 1;
+}

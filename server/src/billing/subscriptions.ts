@@ -11,6 +11,7 @@ import {
   findBestSubscription,
   findOwnerId,
   findUserId,
+  saveRedeemedOffer,
   saveSubscription,
   scheduleCheck,
   type SubscriptionKey,
@@ -78,7 +79,7 @@ async function recordReading(transaction: Transaction, reading: Reading, uploade
 
   // Apple keeps the id when one Apple ID subscribes again from another account. Sorting fixes the lock order.
   const affectedUserIds = [...new Set([userId, previousOwnerId ?? userId])].sort();
-  for (const id of affectedUserIds) await lockUserTier(transaction, id);
+  for (const affectedId of affectedUserIds) await lockUserTier(transaction, affectedId);
   await saveSubscription(transaction, {
     ...subscription,
     store,
@@ -89,9 +90,11 @@ async function recordReading(transaction: Transaction, reading: Reading, uploade
     nextCheckAt: subscription.needsAcknowledgement ? checkedAt : getNextCheckTime(reading),
   });
   await endReplacedSubscriptions(transaction, userId);
-  for (const id of affectedUserIds) await applyTier(transaction, id, checkedAt);
-  if (subscription.offerId && isEntitled(reading))
-    await deleteRedeemedCodes(transaction, userId, subscription.tier);
+  for (const affectedId of affectedUserIds) await applyTier(transaction, affectedId, checkedAt);
+  const { id, offerId, tier } = subscription;
+  if (offerId && isEntitled(reading) && (await saveRedeemedOffer(transaction, { store, id }, offerId))) {
+    await deleteRedeemedCodes(transaction, userId, tier);
+  }
   return userId;
 }
 

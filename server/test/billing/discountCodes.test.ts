@@ -92,6 +92,17 @@ test('a code is not valid after a purchase has used its offer', async () => {
   expect(await validateCode(user)).toEqual(NOT_VALID);
 });
 
+test('a new code stays valid when an earlier discounted purchase is restored', async () => {
+  const { user, buyOnPlay } = await buildAppWithCode();
+  const purchase = { lineItems: [buildLineItem('guru', { offerDetails: { offerId: 'first-month' } })] };
+  await buyOnPlay('token', purchase);
+  await validateCode(user);
+
+  await buyOnPlay('token', purchase);
+
+  expect((await validateCode(user)).tier).toBe('guru');
+});
+
 test('attempts are rate-limited', async () => {
   const { user } = await buildAppWithCode();
   for (let i = 0; i < RATE_LIMITS.discountCodesPerUser.maxCount; i++) await validateCode(user, `WRONG${i}`);
