@@ -64,7 +64,7 @@ export interface LiftEstimate {
   matchErrors: Float64Array;
 }
 
-function sum(values: Float64Array): number {
+function sumValues(values: Float64Array): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -89,7 +89,7 @@ export function toOutcomeReport(estimate: LiftEstimate): OutcomeReport | null {
   const { triggerCount, followedCount, rate, baselineRate, matchErrors } = estimate;
   if (triggerCount === 0) return null;
   // Correlated triggers carry the information of fewer independent ones.
-  const variance = sum(matchErrors.map(error => error ** 2));
+  const variance = sumValues(matchErrors.map(error => error ** 2));
   const independentCount = (rate * (1 - rate)) / variance;
   const sampleSize = independentCount > 0 ? Math.min(independentCount, triggerCount) : triggerCount;
   const [intervalLow, intervalHigh] = computeWilsonInterval(rate, sampleSize);
@@ -100,7 +100,7 @@ export function toOutcomeReport(estimate: LiftEstimate): OutcomeReport | null {
 /** How much more lift `edited` has than `original`, measured on the same matches. */
 export function compareLifts(original: LiftEstimate, edited: LiftEstimate): { gain: number; zScore: number } {
   const gain = edited.lift - original.lift;
-  const variance = sum(
+  const variance = sumValues(
     edited.matchErrors.map((error, index) => (error - (original.matchErrors[index] ?? 0)) ** 2),
   );
   return { gain, zScore: variance > 0 ? gain / Math.sqrt(variance) : 0 };

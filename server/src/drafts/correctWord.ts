@@ -28,6 +28,6 @@ export function correctWord(word: string, lexicons: Lexicon[]): string {
   const isCorrectable =
     /^[a-z]+$/.test(word) && word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH;
   if (!isCorrectable || isKnown(word) || isEnglishWord(word)) return word;
-  const nearestWords = () => lexicons.map(lexicon => correctSpelling(word, lexicon.words));
-  return listSlipCorrections(word).find(isKnown) ?? nearestWords().find(isKnown) ?? word;
+  const findNearestWords = () => lexicons.map(lexicon => correctSpelling(word, lexicon.words));
+  return listSlipCorrections(word).find(isKnown) ?? findNearestWords().find(isKnown) ?? word;
 }

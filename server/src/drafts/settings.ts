@@ -69,6 +69,6 @@ export function findOneSidedSettings(terms: Term[]): Span[] {
 }
 
 function isRepeatedLater(term: Term, following: Term[]): boolean {
-  const describe = (candidate: Term) => JSON.stringify({ ...candidate, start: 0, end: 0 });
-  return following.some(candidate => describe(candidate) === describe(term));
+  const serializeTerm = (candidate: Term) => JSON.stringify({ ...candidate, start: 0, end: 0 });
+  return following.some(candidate => serializeTerm(candidate) === serializeTerm(term));
 }

@@ -1,16 +1,16 @@
 import { capitalize, formatList, joinSentences, spellNumber } from '../language/phrases.js';
 import type { Match } from '../matches/schemas.js';
-import type { Angle } from './angle.js';
-import { FIXTURE_ANGLE_FINDERS } from './fixtureAngles.js';
-import { LIVE_ANGLE_FINDERS, rateTension } from './liveAngles.js';
+import type { StoryCandidate } from './storyCandidate.js';
+import { FIXTURE_STORY_FINDERS } from './fixtureStories.js';
+import { LIVE_STORY_FINDERS, rateTension } from './liveStories.js';
 import { formatSummaryMarkdown } from './markdown.js';
 import type { MatchFacts } from './matchFacts.js';
-import { RESULT_ANGLE_FINDERS } from './resultAngles.js';
+import { RESULT_STORY_FINDERS } from './resultStories.js';
 import type { Section, Summary } from './schemas.js';
 
 export interface RatedMatch extends MatchFacts {
   /** Most interesting first. */
-  angles: Angle[];
+  candidates: StoryCandidate[];
   interest: number;
 }
 
@@ -24,11 +24,11 @@ export interface DaySnapshot {
 
 const GROUPS = ['live', 'upcoming', 'finished'] as const;
 const MAX_STORY_COUNTS = { live: 6, upcoming: 3, finished: 4 };
-const ANGLE_FINDERS = {
-  live: LIVE_ANGLE_FINDERS,
-  ht: LIVE_ANGLE_FINDERS,
-  scheduled: FIXTURE_ANGLE_FINDERS,
-  finished: RESULT_ANGLE_FINDERS,
+const STORY_FINDERS = {
+  live: LIVE_STORY_FINDERS,
+  ht: LIVE_STORY_FINDERS,
+  scheduled: FIXTURE_STORY_FINDERS,
+  finished: RESULT_STORY_FINDERS,
   postponed: [],
   abandoned: [],
 };
@@ -36,11 +36,11 @@ const ANGLE_FINDERS = {
 export function rateMatch(facts: MatchFacts): RatedMatch {
   const { status, group } = facts.match;
   // A live match that left the Live group has neither a current score nor a result.
-  const finders = group === 'finished' && status !== 'finished' ? [] : ANGLE_FINDERS[status];
-  const angles = finders
-    .flatMap(findAngle => findAngle(facts) ?? [])
+  const finders = group === 'finished' && status !== 'finished' ? [] : STORY_FINDERS[status];
+  const candidates = finders
+    .flatMap(findStory => findStory(facts) ?? [])
     .sort((first, second) => second.interest - first.interest);
-  return { ...facts, angles, interest: (angles[0]?.interest ?? 0) + rateTension(facts) };
+  return { ...facts, candidates, interest: (candidates[0]?.interest ?? 0) + rateTension(facts) };
 }
 
 function composeSection(
@@ -55,13 +55,13 @@ function composeSection(
   );
   const useCounts = new Map<string, number>();
   const stories: Section['stories'] = [];
-  for (const { match, angles } of rankedMatches) {
+  for (const { match, candidates } of rankedMatches) {
     if (stories.length === MAX_STORY_COUNTS[group]) break;
-    const angle = angles.find(({ kind, wordings }) => (useCounts.get(kind) ?? 0) < wordings.length);
-    const useCount = useCounts.get(angle?.kind ?? '') ?? 0;
-    const wording = angle?.wordings[useCount];
-    if (!angle || !wording) continue;
-    useCounts.set(angle.kind, useCount + 1);
+    const candidate = candidates.find(({ kind, wordings }) => (useCounts.get(kind) ?? 0) < wordings.length);
+    const useCount = useCounts.get(candidate?.kind ?? '') ?? 0;
+    const wording = candidate?.wordings[useCount];
+    if (!candidate || !wording) continue;
+    useCounts.set(candidate.kind, useCount + 1);
     stories.push({ title: wording[0], text: wording[1], match });
   }
   const otherMatches = matches

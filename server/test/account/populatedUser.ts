@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { createLocalIdentityProviders } from '../../dev/standIns/identityProviders.js';
 import { saveDiscountCode } from '../../src/billing/discountCodes.js';
 import { saveDowngradeNotice } from '../../src/billing/downgradeNotices.js';
-import { buildAppleSignIn, post, requestMagicLink } from '../auth/signIn.js';
+import { buildAppleSignIn, postJson, requestMagicLink } from '../auth/signIn.js';
 import { buildBillingApp } from '../billing/billingApp.js';
 import { createAlert, listTriggers } from '../support/alerts.js';
 import { sendSnapshot } from '../support/feed.js';
@@ -30,7 +30,7 @@ export async function buildAppWithPopulatedUser(overrides = {}) {
   const magicLink = await requestMagicLink(context, user.email);
   await context.app.inject(magicLink.link);
   const appleSignIn = await buildAppleSignIn(context, signIdentityToken, { email: user.email });
-  await getBody(post(context, '/auth/apple', appleSignIn));
+  await getBody(postJson(context, '/auth/apple', appleSignIn));
   await getBody(buyOnPlay(PURCHASE_TOKEN));
   await getBody(user.request('PATCH', '/account', { pushDeviceId: PUSH_DEVICE_ID }));
   const discount = {

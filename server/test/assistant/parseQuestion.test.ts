@@ -7,7 +7,7 @@ const context = {
   teams: { home: { name: 'Manchester United' }, away: { name: 'Man City' } },
   playerNames: ['S. Long'],
 };
-const parse = (text: string, previousText?: string) =>
+const parseText = (text: string, previousText?: string) =>
   parseQuestion(text, { ...context, previousQuestion: previousText && parseQuestion(previousText, context) });
 
 test.each([
@@ -17,7 +17,7 @@ test.each([
   ['fouls by the visitors', 'away'],
   ['can city hang on if united score', 'home'],
 ])('"%s" is about the %s side', (text, side) => {
-  expect(parse(text).side).toBe(side);
+  expect(parseText(text).side).toBe(side);
 });
 
 test('a misspelled team name is recognised', () => {
@@ -33,7 +33,7 @@ test.each([
   ['fouls between 20 and 40 minutes', { kind: 'range', fromMinute: 20, toMinute: 40 }],
   ['shots since the red card', { kind: 'sinceEvent', event: 'redCard' }],
 ])('reads the period in "%s"', (text, period) => {
-  expect(parse(text).period).toEqual(period);
+  expect(parseText(text).period).toEqual(period);
 });
 
 test.each([
@@ -42,19 +42,19 @@ test.each([
   ['is the game over', 'score'],
   ['is a comeback on the cards', 'winProbability'],
 ])('"%s" has the topic %s', (text, topic) => {
-  expect(parse(text).topic).toBe(topic);
+  expect(parseText(text).topic).toBe(topic);
 });
 
 test('"shots on target" is one stat', () => {
-  expect(parse('shots on traget').stats).toEqual(['shotsOn']);
+  expect(parseText('shots on traget').stats).toEqual(['shotsOn']);
 });
 
 test('a surname that is also a word is read as a player', () => {
-  expect(parse('did Long score')).toMatchObject({ topic: 'goalEvents', playerName: 'long' });
+  expect(parseText('did Long score')).toMatchObject({ topic: 'goalEvents', playerName: 'long' });
 });
 
 test('a follow-up with a team keeps the stat and period', () => {
-  expect(parse('and city?', 'united corners in the first half')).toMatchObject({
+  expect(parseText('and city?', 'united corners in the first half')).toMatchObject({
     topic: 'statistic',
     side: 'away',
     stats: ['corners'],
@@ -63,14 +63,14 @@ test('a follow-up with a team keeps the stat and period', () => {
 });
 
 test('a follow-up with a stat keeps the topic', () => {
-  expect(parse('what about cards', 'how many corners do you expect')).toMatchObject({
+  expect(parseText('what about cards', 'how many corners do you expect')).toMatchObject({
     topic: 'projection',
     stats: ['cards'],
   });
 });
 
 test('"they" is the team named before', () => {
-  expect(parse('will they win', 'how many shots have city had').side).toBe('away');
+  expect(parseText('will they win', 'how many shots have city had').side).toBe('away');
 });
 
 test.each([
@@ -81,7 +81,7 @@ test.each([
   'is the draw worth backing',
   'should I green up on city',
 ])('refuses "%s" as betting', text => {
-  expect(parse(text).topic).toBe('betting');
+  expect(parseText(text).topic).toBe('betting');
 });
 
 test.each([
@@ -93,7 +93,7 @@ test.each([
   'will united earn a point',
   'should I keep watching',
 ])('does not take "%s" for betting', text => {
-  expect(parse(text).topic).not.toBe('betting');
+  expect(parseText(text).topic).not.toBe('betting');
 });
 
 test('a follow-up to a betting question is refused too', () => {
@@ -104,7 +104,7 @@ test('any text gets a topic', () => {
   fc.assert(
     fc.property(
       fc.string({ unit: 'grapheme', maxLength: 200 }),
-      text => void expect(TOPICS).toContain(parse(text).topic),
+      text => void expect(TOPICS).toContain(parseText(text).topic),
     ),
     { seed: 1 },
   );

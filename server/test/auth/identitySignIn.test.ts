@@ -5,20 +5,24 @@ import { findTablesContaining } from '../account/tableScan.js';
 import { startLocalServer } from '../support/localServer.js';
 import { buildTestApp } from '../support/testApp.js';
 import { createUser } from '../support/users.js';
-import { buildAppleSignIn, getAccountOf, post } from './signIn.js';
+import { buildAppleSignIn, getAccountOf, postJson } from './signIn.js';
 
 const EMAIL = 'fan@example.com';
 
 const { identityProviders, signIdentityToken } = await createLocalIdentityProviders();
 
 async function signInWithGoogle(context, email: string, claims = {}) {
-  return post(context, '/auth/google', {
+  return postJson(context, '/auth/google', {
     identityToken: await signIdentityToken({ provider: 'google', email, claims }),
   });
 }
 
 async function signInWithApple(context, email: string, claims = {}) {
-  return post(context, '/auth/apple', await buildAppleSignIn(context, signIdentityToken, { email, claims }));
+  return postJson(
+    context,
+    '/auth/apple',
+    await buildAppleSignIn(context, signIdentityToken, { email, claims }),
+  );
 }
 
 describe.each([
@@ -109,8 +113,8 @@ test('an Apple sign-in cannot be replayed', async () => {
   const request = await buildAppleSignIn(context, signIdentityToken, { email: EMAIL });
 
   const responses = [
-    await post(context, '/auth/apple', request),
-    await post(context, '/auth/apple', request),
+    await postJson(context, '/auth/apple', request),
+    await postJson(context, '/auth/apple', request),
   ];
 
   expect(responses.map(response => response.statusCode)).toEqual([200, 400]);
@@ -120,7 +124,7 @@ test('an Apple token for another nonce is refused', async () => {
   const context = await buildTestApp({ identityProviders });
   const request = await buildAppleSignIn(context, signIdentityToken, { email: EMAIL, nonce: 'other' });
 
-  expect((await post(context, '/auth/apple', request)).json().code).toBe('invalid_sign_in');
+  expect((await postJson(context, '/auth/apple', request)).json().code).toBe('invalid_sign_in');
 });
 
 test('Apple’s refresh token is not stored as received', async () => {

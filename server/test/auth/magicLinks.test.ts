@@ -7,7 +7,7 @@ import { createSmtpMailer } from '../../src/mail/mailer.js';
 import { findTablesContaining } from '../account/tableScan.js';
 import { buildTestApp } from '../support/testApp.js';
 import { createUser } from '../support/users.js';
-import { getAccountOf, post, requestMagicLink } from './signIn.js';
+import { getAccountOf, postJson, requestMagicLink } from './signIn.js';
 
 const EMAIL = 'fan@example.com';
 
@@ -18,16 +18,16 @@ describe('inspecting a link', () => {
     const context = await buildTestApp();
     const { token } = await requestMagicLink(context, EMAIL);
 
-    expect((await post(context, '/auth/inspect', { token })).json()).toEqual({ email: EMAIL });
+    expect((await postJson(context, '/auth/inspect', { token })).json()).toEqual({ email: EMAIL });
   });
 
   test('does not consume it', async () => {
     const context = await buildTestApp();
     const { token } = await requestMagicLink(context, EMAIL);
 
-    await post(context, '/auth/inspect', { token });
+    await postJson(context, '/auth/inspect', { token });
 
-    expect((await post(context, '/auth/verify', { token })).statusCode).toBe(200);
+    expect((await postJson(context, '/auth/verify', { token })).statusCode).toBe(200);
   });
 
   test('is refused once it has expired', async () => {
@@ -35,7 +35,7 @@ describe('inspecting a link', () => {
     const { token } = await requestMagicLink(context, EMAIL);
     context.clock.advanceSeconds(15 * 60);
 
-    expect((await post(context, '/auth/inspect', { token })).json().code).toBe('invalid_sign_in');
+    expect((await postJson(context, '/auth/inspect', { token })).json().code).toBe('invalid_sign_in');
   });
 });
 
@@ -46,10 +46,10 @@ describe('link', () => {
     const context = await buildTestApp({
       mailer: createSmtpMailer({ url: smtpServer.url, from: 'hello@example.com' }),
     });
-    await post(context, '/auth/magic', { email: EMAIL });
+    await postJson(context, '/auth/magic', { email: EMAIL });
     const token = new URL(smtpServer.mails[0].link).searchParams.get('token');
 
-    const response = await post(context, '/auth/verify', { token });
+    const response = await postJson(context, '/auth/verify', { token });
 
     expect(await getAccountOf(context, response)).toMatchObject({ email: EMAIL, tier: 'free' });
   });
@@ -59,7 +59,7 @@ describe('link', () => {
     const user = await createUser(context);
     const { token } = await requestMagicLink(context, ` ${user.email.toUpperCase()} `);
 
-    const response = await post(context, '/auth/verify', { token });
+    const response = await postJson(context, '/auth/verify', { token });
 
     expect((await getAccountOf(context, response)).id).toBe(user.id);
   });
@@ -69,7 +69,7 @@ describe('link', () => {
     const { token } = await requestMagicLink(context, EMAIL);
 
     const responses = await Promise.all(
-      Array.from({ length: 10 }, () => post(context, '/auth/verify', { token })),
+      Array.from({ length: 10 }, () => postJson(context, '/auth/verify', { token })),
     );
 
     expect(responses.map(response => response.statusCode).sort()).toEqual([200, ...Array(9).fill(400)]);
@@ -80,7 +80,7 @@ describe('link', () => {
     const { token } = await requestMagicLink(context, EMAIL);
     context.clock.advanceSeconds(15 * 60);
 
-    const response = await post(context, '/auth/verify', { token });
+    const response = await postJson(context, '/auth/verify', { token });
 
     expect(response.json().code).toBe('invalid_sign_in');
   });
@@ -90,7 +90,7 @@ describe('link', () => {
     const { token, link } = await requestMagicLink(context, EMAIL);
 
     const landingPage = await context.app.inject({ method, url: link });
-    const response = await post(context, '/auth/verify', { token });
+    const response = await postJson(context, '/auth/verify', { token });
 
     expect([landingPage.statusCode, response.statusCode]).toEqual([200, 200]);
   });
@@ -100,13 +100,13 @@ describe('link', () => {
     const { token } = await requestMagicLink(context, EMAIL);
     await requestMagicLink(context, EMAIL);
 
-    expect((await post(context, '/auth/verify', { token })).statusCode).toBe(200);
+    expect((await postJson(context, '/auth/verify', { token })).statusCode).toBe(200);
   });
 
   test('neither it nor the session token is stored as sent', async () => {
     const context = await buildTestApp();
     const usedLink = await requestMagicLink(context, EMAIL);
-    const session = (await post(context, '/auth/verify', { token: usedLink.token })).json();
+    const session = (await postJson(context, '/auth/verify', { token: usedLink.token })).json();
     const openLink = await requestMagicLink(context, EMAIL);
 
     expect(await findTablesContaining(context.database, [session.token, openLink.token])).toEqual([]);
@@ -118,7 +118,7 @@ describe('typed code', () => {
     const context = await buildTestApp();
     const { code } = await requestMagicLink(context, EMAIL);
 
-    const response = await post(context, '/auth/verify', { email: EMAIL, code });
+    const response = await postJson(context, '/auth/verify', { email: EMAIL, code });
 
     expect((await getAccountOf(context, response)).email).toBe(EMAIL);
   });
@@ -127,15 +127,17 @@ describe('typed code', () => {
     const context = await buildTestApp();
     const { code } = await requestMagicLink(context, EMAIL);
 
-    expect((await post(context, '/auth/verify', { email: 'other@example.com', code })).statusCode).toBe(400);
+    expect((await postJson(context, '/auth/verify', { email: 'other@example.com', code })).statusCode).toBe(
+      400,
+    );
   });
 
   test('consumes the link too', async () => {
     const context = await buildTestApp();
     const { code, token } = await requestMagicLink(context, EMAIL);
-    await post(context, '/auth/verify', { email: EMAIL, code });
+    await postJson(context, '/auth/verify', { email: EMAIL, code });
 
-    expect((await post(context, '/auth/verify', { token })).statusCode).toBe(400);
+    expect((await postJson(context, '/auth/verify', { token })).statusCode).toBe(400);
   });
 
   test.each([
@@ -146,10 +148,10 @@ describe('typed code', () => {
     const { code } = await requestMagicLink(context, EMAIL);
     const wrongAttempt = { email: EMAIL, code: getWrongCode(code) };
     await Promise.all(
-      Array.from({ length: attemptCount }, () => post(context, '/auth/verify', wrongAttempt)),
+      Array.from({ length: attemptCount }, () => postJson(context, '/auth/verify', wrongAttempt)),
     );
 
-    expect((await post(context, '/auth/verify', { email: EMAIL, code })).statusCode).toBe(expectedStatus);
+    expect((await postJson(context, '/auth/verify', { email: EMAIL, code })).statusCode).toBe(expectedStatus);
   });
 });
 
@@ -157,7 +159,7 @@ describe('requesting a link', () => {
   test.each(['fan', 'fan@example.com, other@example.com', 'fan@example.com\r\nBcc: other@example.com'])(
     'refuses the address %j',
     async email => {
-      const response = await post(await buildTestApp(), '/auth/magic', { email });
+      const response = await postJson(await buildTestApp(), '/auth/magic', { email });
 
       expect(response.json().fields).toEqual({ email: 'Enter a valid e-mail address' });
     },
@@ -170,7 +172,7 @@ describe('requesting a link', () => {
     const instances = [context, { app: secondApp }];
 
     await Promise.all(
-      Array.from({ length: 20 }, (_, i) => post(instances[i % 2], '/auth/magic', { email: EMAIL })),
+      Array.from({ length: 20 }, (_, i) => postJson(instances[i % 2], '/auth/magic', { email: EMAIL })),
     );
 
     expect(context.sentMails).toHaveLength(RATE_LIMITS.linksPerEmail.maxCount);
@@ -179,10 +181,10 @@ describe('requesting a link', () => {
   test('is allowed again after the wait that the refusal states', async () => {
     const context = await buildTestApp();
     for (let i = 0; i < RATE_LIMITS.linksPerEmail.maxCount; i++) await requestMagicLink(context, EMAIL);
-    const refusal = await post(context, '/auth/magic', { email: EMAIL });
+    const refusal = await postJson(context, '/auth/magic', { email: EMAIL });
 
     context.clock.advanceSeconds(refusal.json().retryAfterSeconds);
-    const response = await post(context, '/auth/magic', { email: EMAIL });
+    const response = await postJson(context, '/auth/magic', { email: EMAIL });
 
     expect([refusal.statusCode, response.statusCode]).toEqual([429, 202]);
   });
@@ -190,7 +192,7 @@ describe('requesting a link', () => {
   test('returns 503 when the mail cannot be sent', async () => {
     const context = await buildTestApp({ mailer: { send: () => Promise.reject(new Error('SMTP is down')) } });
 
-    const response = await post(context, '/auth/magic', { email: EMAIL });
+    const response = await postJson(context, '/auth/magic', { email: EMAIL });
 
     expect([response.statusCode, response.json().code]).toEqual([503, 'mail_unavailable']);
   });

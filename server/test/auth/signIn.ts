@@ -1,9 +1,9 @@
-export function post({ app }, url: string, payload?: object) {
+export function postJson({ app }, url: string, payload?: object) {
   return app.inject({ method: 'POST', url, payload });
 }
 
 export async function requestMagicLink(context, email: string) {
-  await post(context, '/auth/magic', { email });
+  await postJson(context, '/auth/magic', { email });
   const { text } = context.sentMails.at(-1);
   const [link, token] = /^https:.*token=(.*)$/m.exec(text);
   return { link, token, code: /^\d{6}$/m.exec(text)[0] };
@@ -18,7 +18,7 @@ export async function getAccountOf({ app }, signInResponse) {
 }
 
 export async function buildAppleSignIn(context, signIdentityToken, tokenRequest: object) {
-  const { nonce } = (await post(context, '/auth/nonce')).json();
+  const { nonce } = (await postJson(context, '/auth/nonce')).json();
   const identityToken = await signIdentityToken({ provider: 'apple', nonce, ...tokenRequest });
   return { identityToken, nonce, authorizationCode: 'apple-code' };
 }

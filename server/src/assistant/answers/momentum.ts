@@ -25,11 +25,11 @@ function findSideOnTop(pressure: Score, margins: typeof CURRENT_MARGINS): TeamSi
 function describeCurrentBalance({ names, question }: AnswerContext, pressure: Score): string {
   const side = findSideOnTop(pressure, CURRENT_MARGINS);
   if (!side) {
-    const mood =
+    const description =
       Math.min(pressure.home, pressure.away) >= HIGH_PRESSURE
         ? 'It’s end to end'
         : 'Neither side is on top right now';
-    return `${mood}: pressure is ${pressure.home} for ${names.home} and ${pressure.away} for ${names.away}.`;
+    return `${description}: pressure is ${pressure.home} for ${names.home} and ${pressure.away} for ${names.away}.`;
   }
   const opponent = getOpponent(side);
   const verdict =

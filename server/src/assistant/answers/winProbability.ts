@@ -169,7 +169,7 @@ export function answerMarketComparison(context: AnswerContext): Answer {
   const [make, give, agree, lean] = context.state
     ? ['made', 'gave', 'agreed', 'leaned']
     : ['makes', 'give', 'agree', 'lean'];
-  const compare = (outcome: Outcome) =>
+  const describeComparison = (outcome: Outcome) =>
     `I ${give} ${describeOutcome(context, outcome)} ${formatBold(formatPercent(guru[outcome]))} against the market’s ${formatBold(formatPercent(implied[outcome]))}`;
   const outcome = findAskedOutcome(context) ?? marketOutcome;
   const agreement = comparison.agrees
@@ -178,7 +178,7 @@ export function answerMarketComparison(context: AnswerContext): Answer {
   return createAnswer(
     [
       `The market ${make} ${describeOutcome(context, marketOutcome)} the likeliest result, ${agreement}.`,
-      `${compare(outcome)}.`,
+      `${describeComparison(outcome)}.`,
       comparison.valueOutcome &&
         comparison.valueOutcome !== outcome &&
         `We differ most on ${describeOutcome(context, comparison.valueOutcome)}: ${formatPercent(guru[comparison.valueOutcome])} against ${formatPercent(implied[comparison.valueOutcome])}.`,

@@ -1,25 +1,25 @@
 import { getPlayerName, isOwnGoal } from '../language/eventDetails.js';
-import { describeMinute, formatScore, spellNumber } from '../language/phrases.js';
+import { describeMinute, formatPercent, formatScore, spellNumber } from '../language/phrases.js';
 import type { MatchEvent } from '../matches/schemas.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
 import type { TeamSide } from '../timeline/timeline.js';
 import type { MatchFacts } from './matchFacts.js';
 
 /** One way to tell a match. Each wording is used at most once per summary. */
-export interface Angle {
+export interface StoryCandidate {
   kind: string;
   /** Orders the stories; roughly 0 to 100. */
   interest: number;
   wordings: [title: string, text: string][];
 }
 
-export type AngleFinder = (facts: MatchFacts) => Angle | undefined;
+export type StoryFinder = (facts: MatchFacts) => StoryCandidate | undefined;
 
 /** The side given less than this before kickoff, and less than its opponent, is an outsider. */
 const MAX_OUTSIDER_PROBABILITY = 0.25;
 
 /** The match as seen by `side`, with that side's goals first in `score`. */
-export function viewFrom({ match, score }: MatchFacts, side: TeamSide) {
+export function getSideView({ match, score }: MatchFacts, side: TeamSide) {
   const opponentSide = getOpponent(side);
   return {
     team: match[side],
@@ -29,12 +29,13 @@ export function viewFrom({ match, score }: MatchFacts, side: TeamSide) {
   };
 }
 
-/** The leader and its pre-match probability, when it was the outsider. */
-export function findLeadingOutsider({ score, preMatch }: MatchFacts) {
+/** The leader's view of the match and its pre-match probability, when it was the outsider. */
+export function findLeadingOutsider(facts: MatchFacts) {
+  const { score, preMatch } = facts;
   const side = findLeader(score);
   if (!side || !preMatch || preMatch[side] >= Math.min(MAX_OUTSIDER_PROBABILITY, preMatch[getOpponent(side)]))
     return undefined;
-  return { side, probability: preMatch[side] };
+  return { ...getSideView(facts, side), probability: preMatch[side], chance: formatPercent(preMatch[side]) };
 }
 
 /** The side that is level or ahead after trailing, with the largest deficit that it had. */

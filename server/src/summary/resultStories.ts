@@ -2,22 +2,21 @@ import { isRedCard } from '../language/eventDetails.js';
 import { capitalize, describeMinute, formatPercent } from '../language/phrases.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
 import {
-  type AngleFinder,
+  type StoryFinder,
   describeDeficit,
   describeGoal,
   findComeback,
   findLeadingOutsider,
-  viewFrom,
-} from './angle.js';
+  getSideView,
+} from './storyCandidate.js';
 
 const MIN_LATE_GOAL_MINUTE = 85;
 const MIN_ROUT_LEAD = 3;
 
-const findUpsetAngle: AngleFinder = facts => {
+const findUpsetStory: StoryFinder = facts => {
   const outsider = findLeadingOutsider(facts);
   if (!outsider) return undefined;
-  const { team, opponent, score } = viewFrom(facts, outsider.side);
-  const chance = formatPercent(outsider.probability);
+  const { team, opponent, score, chance } = outsider;
   return {
     kind: 'upsetResult',
     interest: 70 - 100 * outsider.probability,
@@ -31,10 +30,10 @@ const findUpsetAngle: AngleFinder = facts => {
   };
 };
 
-const findComebackAngle: AngleFinder = facts => {
+const findComebackStory: StoryFinder = facts => {
   const comeback = findComeback(facts);
   if (!comeback) return undefined;
-  const { team, opponent, score, lead } = viewFrom(facts, comeback.side);
+  const { team, opponent, score, lead } = getSideView(facts, comeback.side);
   const deficit = describeDeficit(comeback.deficit);
   return {
     kind: 'comebackResult',
@@ -52,10 +51,10 @@ const findComebackAngle: AngleFinder = facts => {
   };
 };
 
-const findLateGoalAngle: AngleFinder = facts => {
+const findLateGoalStory: StoryFinder = facts => {
   const goal = facts.goals.at(-1);
   if (!goal || goal.minute < MIN_LATE_GOAL_MINUTE) return undefined;
-  const { team, opponent, score, lead } = viewFrom(facts, goal.side);
+  const { team, opponent, score, lead } = getSideView(facts, goal.side);
   if (lead !== 0 && lead !== 1) return undefined;
   const result = `a ${score} ${lead === 1 ? 'win' : 'draw'}`;
   return {
@@ -71,16 +70,16 @@ const findLateGoalAngle: AngleFinder = facts => {
   };
 };
 
-const findRedCardAngle: AngleFinder = facts => {
+const findRedCardStory: StoryFinder = facts => {
   const card = facts.events.find(isRedCard);
   if (!card) return undefined;
-  const { team, opponent, score, lead } = viewFrom(facts, card.side);
+  const { team, opponent, score, lead } = getSideView(facts, card.side);
   const result =
     lead === 0
       ? `drew ${score} with`
       : lead > 0
         ? `still won ${score} against`
-        : `lost ${viewFrom(facts, getOpponent(card.side)).score} to`;
+        : `lost ${getSideView(facts, getOpponent(card.side)).score} to`;
   return {
     kind: 'redCardResult',
     interest: 30,
@@ -93,9 +92,9 @@ const findRedCardAngle: AngleFinder = facts => {
   };
 };
 
-const findScoreAngle: AngleFinder = facts => {
+const findScoreStory: StoryFinder = facts => {
   const side = findLeader(facts.score);
-  const { team, opponent, score, lead } = viewFrom(facts, side ?? 'home');
+  const { team, opponent, score, lead } = getSideView(facts, side ?? 'home');
   const interest = 4 * (facts.score.home + facts.score.away) + 2 * lead;
   const goal = facts.goals.findLast(event => event.side === side);
   if (!side) {
@@ -124,10 +123,10 @@ const findScoreAngle: AngleFinder = facts => {
   };
 };
 
-export const RESULT_ANGLE_FINDERS = [
-  findUpsetAngle,
-  findComebackAngle,
-  findLateGoalAngle,
-  findRedCardAngle,
-  findScoreAngle,
+export const RESULT_STORY_FINDERS = [
+  findUpsetStory,
+  findComebackStory,
+  findLateGoalStory,
+  findRedCardStory,
+  findScoreStory,
 ];

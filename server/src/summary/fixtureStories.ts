@@ -1,10 +1,10 @@
 import { formatPercent } from '../language/phrases.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
-import type { AngleFinder } from './angle.js';
+import type { StoryFinder } from './storyCandidate.js';
 
 const MAX_CLOSE_GAP = 0.12;
 
-const findPredictionAngle: AngleFinder = ({ match, preMatch, kickoffTime }) => {
+const findPredictionStory: StoryFinder = ({ match, preMatch, kickoffTime }) => {
   if (!preMatch) return undefined;
   const side = findLeader(preMatch) ?? 'home';
   const [team, opponent] = [match[side], match[getOpponent(side)]];
@@ -46,14 +46,14 @@ const findPredictionAngle: AngleFinder = ({ match, preMatch, kickoffTime }) => {
   };
 };
 
-const findMarketAngle: AngleFinder = ({ match, preMatch, kickoffTime }) => {
+const findMarketStory: StoryFinder = ({ match, preMatch, kickoffTime }) => {
   const { valueOutcome: side, pHome = 0, pAway = 0 } = match.marketComparison ?? {};
   if (!preMatch || !side || side === 'draw') return undefined;
   const text = `Guru gives ${match[side]} ${formatPercent(preMatch[side])} against ${match[getOpponent(side)]} at ${kickoffTime}, where the market says ${formatPercent(side === 'home' ? pHome : pAway)}.`;
   return { kind: 'market', interest: 25, wordings: [[`Guru and the market differ on ${match[side]}`, text]] };
 };
 
-const findKickoffAngle: AngleFinder = ({ match, kickoffTime }) => ({
+const findKickoffStory: StoryFinder = ({ match, kickoffTime }) => ({
   kind: 'kickoff',
   interest: 0,
   wordings: [
@@ -61,4 +61,4 @@ const findKickoffAngle: AngleFinder = ({ match, kickoffTime }) => ({
   ],
 });
 
-export const FIXTURE_ANGLE_FINDERS = [findPredictionAngle, findMarketAngle, findKickoffAngle];
+export const FIXTURE_STORY_FINDERS = [findPredictionStory, findMarketStory, findKickoffStory];

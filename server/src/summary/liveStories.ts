@@ -2,20 +2,19 @@ import { getPlayerName, isRedCard } from '../language/eventDetails.js';
 import {
   capitalize,
   describeMinute,
-  formatPercent,
   formatPossessive,
   formatQuantity,
   spellNumber,
 } from '../language/phrases.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
 import {
-  type AngleFinder,
+  type StoryFinder,
   describeDeficit,
   describeGoal,
   findComeback,
   findLeadingOutsider,
-  viewFrom,
-} from './angle.js';
+  getSideView,
+} from './storyCandidate.js';
 import { type MatchFacts, RECENT_MINUTE_COUNT } from './matchFacts.js';
 
 const MIN_SWING_POINTS = 25;
@@ -37,15 +36,15 @@ function describeMoment({ match }: MatchFacts): string {
 
 /** "lead 2–1", "are level at 1–1", "trail 1–0". */
 function describeStanding(facts: MatchFacts, side: 'home' | 'away'): string {
-  const { score, lead } = viewFrom(facts, side);
+  const { score, lead } = getSideView(facts, side);
   if (lead === 0) return `are level at ${score}`;
-  return lead > 0 ? `lead ${score}` : `trail ${viewFrom(facts, getOpponent(side)).score}`;
+  return lead > 0 ? `lead ${score}` : `trail ${getSideView(facts, getOpponent(side)).score}`;
 }
 
-const findRedCardAngle: AngleFinder = facts => {
+const findRedCardStory: StoryFinder = facts => {
   const side = findLeader({ home: facts.match.homeRedCards ?? 0, away: facts.match.awayRedCards ?? 0 });
   if (!side) return undefined;
-  const { team, opponent, lead } = viewFrom(facts, side);
+  const { team, opponent, lead } = getSideView(facts, side);
   const card = facts.events.findLast(event => event.side === side && isRedCard(event));
   const dismissal = `${(card && getPlayerName(card)) || 'A player'} was sent off${card ? ` ${describeMinute(card)}` : ''}`;
   const playerCount = 11 - ((side === 'home' ? facts.match.homeRedCards : facts.match.awayRedCards) ?? 1);
@@ -70,11 +69,10 @@ const findRedCardAngle: AngleFinder = facts => {
   };
 };
 
-const findUpsetAngle: AngleFinder = facts => {
+const findUpsetStory: StoryFinder = facts => {
   const outsider = findLeadingOutsider(facts);
   if (!outsider) return undefined;
-  const { team, opponent, score } = viewFrom(facts, outsider.side);
-  const chance = formatPercent(outsider.probability);
+  const { team, opponent, score, chance } = outsider;
   return {
     kind: 'upset',
     interest: 60 - 60 * outsider.probability,
@@ -92,11 +90,11 @@ const findUpsetAngle: AngleFinder = facts => {
   };
 };
 
-const findComebackAngle: AngleFinder = facts => {
+const findComebackStory: StoryFinder = facts => {
   const comeback = findComeback(facts);
   const goal = facts.goals.findLast(({ side }) => side === comeback?.side);
   if (!comeback || !goal) return undefined;
-  const { team, opponent, lead } = viewFrom(facts, comeback.side);
+  const { team, opponent, lead } = getSideView(facts, comeback.side);
   const standing = describeStanding(facts, comeback.side);
   return {
     kind: 'comeback',
@@ -111,11 +109,11 @@ const findComebackAngle: AngleFinder = facts => {
   };
 };
 
-const findSwingAngle: AngleFinder = facts => {
+const findSwingStory: StoryFinder = facts => {
   const side = findLeader(facts.recentWinProbabilityChange);
   const points = side ? facts.recentWinProbabilityChange[side] : 0;
   if (!side || points < MIN_SWING_POINTS) return undefined;
-  const { team, opponent } = viewFrom(facts, side);
+  const { team, opponent } = getSideView(facts, side);
   const goal = facts.goals.at(-1);
   const cause = goal?.side === side ? ` after ${describeGoal(goal)}` : '';
   return {
@@ -134,10 +132,10 @@ const findSwingAngle: AngleFinder = facts => {
   };
 };
 
-const findPressureAngle: AngleFinder = facts => {
+const findPressureStory: StoryFinder = facts => {
   const side = findLeader(facts.pressure);
   if (!side || facts.match.status === 'ht') return undefined;
-  const { team, opponent, lead } = viewFrom(facts, side);
+  const { team, opponent, lead } = getSideView(facts, side);
   const [pressure, opponentPressure] = [facts.pressure[side], facts.pressure[getOpponent(side)]];
   const shotCount = facts.recentShots[side];
   if (lead > 1 || pressure - opponentPressure < MIN_PRESSURE_MARGIN || !(shotCount >= MIN_RECENT_SHOT_COUNT))
@@ -163,10 +161,10 @@ const findPressureAngle: AngleFinder = facts => {
   };
 };
 
-const findHighScoringAngle: AngleFinder = facts => {
+const findHighScoringStory: StoryFinder = facts => {
   const goalCount = facts.score.home + facts.score.away;
   const side = findLeader(facts.score) ?? 'home';
-  const { team, opponent, score, lead } = viewFrom(facts, side);
+  const { team, opponent, score, lead } = getSideView(facts, side);
   if (lead >= MIN_ROUT_LEAD) {
     return {
       kind: 'rout',
@@ -197,10 +195,10 @@ const findHighScoringAngle: AngleFinder = facts => {
   };
 };
 
-const findScoreAngle: AngleFinder = facts => {
+const findScoreStory: StoryFinder = facts => {
   const side = findLeader(facts.score);
   const moment = describeMoment(facts);
-  const { team, opponent, score } = viewFrom(facts, side ?? 'home');
+  const { team, opponent, score } = getSideView(facts, side ?? 'home');
   const goal = facts.goals.findLast(event => event.side === side);
   if (side) {
     return {
@@ -234,14 +232,14 @@ const findScoreAngle: AngleFinder = facts => {
   };
 };
 
-export const LIVE_ANGLE_FINDERS = [
-  findRedCardAngle,
-  findUpsetAngle,
-  findComebackAngle,
-  findSwingAngle,
-  findPressureAngle,
-  findHighScoringAngle,
-  findScoreAngle,
+export const LIVE_STORY_FINDERS = [
+  findRedCardStory,
+  findUpsetStory,
+  findComebackStory,
+  findSwingStory,
+  findPressureStory,
+  findHighScoringStory,
+  findScoreStory,
 ];
 
 /** Up to 50: a close match is worth more the later it gets. */
