@@ -3,7 +3,7 @@ import type { DehydratedState } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@data/services';
 
-/** Increment when the shape of a stored response changes. A cache with another version is discarded. */
+/** A cache with another version is discarded, so a new version needs a `deserialize` that converts the earlier ones. */
 const FORMAT_VERSION = '1';
 
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
