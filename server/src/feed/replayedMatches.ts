@@ -4,7 +4,8 @@ import { isInPlay, type StoredMatch } from '../matches/storedMatch.js';
 import type { MatchChange } from './matchUpdate.js';
 import type { FeedMatch } from './schemas.js';
 
-const MINUTE_MS = 60_000;
+/** A smaller move of the kickoff is a correction, such as of its time zone. */
+const MIN_REPLAY_DELAY_MS = 12 * 3_600_000;
 
 function isStopped(status: MatchStatus): boolean {
   return status === 'postponed' || status === 'abandoned';
@@ -13,11 +14,12 @@ function isStopped(status: MatchStatus): boolean {
 /** True when `update` starts a postponed or abandoned match again, and false when it resumes or corrects it. */
 export function isReplay(update: FeedMatch, stored: StoredMatch): boolean {
   if (!isStopped(stored.status)) return false;
-  const stoppedMinute = stored.minute ?? 0;
-  const stoppedAtMs = stored.kickoff.getTime() + stoppedMinute * MINUTE_MS;
-  if (update.status === 'scheduled' || Date.parse(update.kickoff) > stoppedAtMs) return true;
+  if (update.status === 'scheduled') return true;
+  const hasNewKickoff = Date.parse(update.kickoff) - stored.kickoff.getTime() > MIN_REPLAY_DELAY_MS;
   const minutes = update.snapshots?.map(snapshot => snapshot.minute) ?? [];
-  return isInPlay(update.status) && minutes.length > 0 && Math.max(...minutes) < stoppedMinute;
+  if (!isInPlay(update.status) || minutes.length === 0 || stored.minute === null) return hasNewKickoff;
+  // With the same kickoff, a minute shortly before the stop is a delayed update or a corrected clock.
+  return Math.max(...minutes) < (hasNewKickoff ? stored.minute : stored.minute / 2);
 }
 
 /** Deletes the live predictions, pushes and triggers of a replayed match. The triggers hold its cooldowns. */

@@ -2,11 +2,18 @@ import { LRUCache } from 'lru-cache';
 import type { ActiveAlert } from '../alerts/alertIndex.js';
 import { getCooldownEnd } from '../alerts/evaluator.js';
 import type { Queryable } from '../database/database.js';
+import type { StoredMatch } from '../matches/storedMatch.js';
 import type { MatchTime } from '../timeline/matchClock.js';
 import { findSnapshotIndex, type Timeline } from '../timeline/timeline.js';
 
 /** For one match, the playing minute before which each alert cannot fire again. */
 export type CooldownEnds = Map<ActiveAlert, number>;
+
+interface CacheEntry {
+  kickoffMs: number;
+  minute: number;
+  cooldownEnds: CooldownEnds;
+}
 
 const MAX_MATCH_COUNT = 3000;
 /** Longer than a half-time break. */
@@ -17,20 +24,25 @@ const IDLE_TIMEOUT_MS = 20 * 60_000;
  * an alert; only the `triggers` table can allow one to fire.
  */
 export class CooldownCache {
-  private readonly endsByMatchId = new LRUCache<string, CooldownEnds>({
+  private readonly entriesByMatchId = new LRUCache<string, CacheEntry>({
     max: MAX_MATCH_COUNT,
     ttl: IDLE_TIMEOUT_MS,
     ttlAutopurge: true,
   });
 
-  getCooldownEnds(matchId: string): CooldownEnds {
-    const cooldownEnds = this.endsByMatchId.get(matchId) ?? new Map<ActiveAlert, number>();
-    this.endsByMatchId.set(matchId, cooldownEnds);
+  /** Starts empty after a new kickoff or an earlier minute: another process may have stored the match's replay. */
+  getCooldownEnds(match: StoredMatch): CooldownEnds {
+    const kickoffMs = match.kickoff.getTime();
+    const minute = match.minute ?? 0;
+    const entry = this.entriesByMatchId.get(match.id);
+    const isCurrent = entry?.kickoffMs === kickoffMs && entry.minute <= minute;
+    const cooldownEnds = isCurrent ? entry.cooldownEnds : new Map<ActiveAlert, number>();
+    this.entriesByMatchId.set(match.id, { kickoffMs, minute, cooldownEnds });
     return cooldownEnds;
   }
 
   removeMatch(matchId: string): void {
-    this.endsByMatchId.delete(matchId);
+    this.entriesByMatchId.delete(matchId);
   }
 }
 

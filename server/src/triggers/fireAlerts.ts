@@ -69,7 +69,7 @@ export async function fireAlerts(
   const { match, timeline } = change.current;
   if (!timeline || !canTrigger(change)) return;
   const evaluatedMatch = await loadEvaluatedMatch(transaction, match, timeline);
-  const cooldownEnds = cooldownCache.getCooldownEnds(match.id);
+  const cooldownEnds = cooldownCache.getCooldownEnds(match);
   const isCooldownOver = ({ alert, reader }: MetAlert) =>
     (timeline.playingMinutes[reader.index] ?? 0) >= (cooldownEnds.get(alert) ?? 0);
 

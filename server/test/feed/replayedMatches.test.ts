@@ -1,4 +1,6 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { buildApp } from '../../src/app.js';
+import { createCaches } from '../../src/caches.js';
 import { createAlert, listTriggerMinutes } from '../support/alerts.js';
 import { createSnapshot, sendUpdate } from '../support/feed.js';
 import { buildTestApp } from '../support/testApp.js';
@@ -78,4 +80,41 @@ test('a corrected kickoff time is not a replay', async () => {
   const { getStats } = await stopMatch([ABANDONED, { ...ABANDONED, kickoff: '2026-03-14T15:05:00Z' }]);
 
   expect((await getStats()).match).toMatchObject({ minute: 60, homeScore: 1 });
+});
+
+describe.each([
+  ['a delayed live update', { snapshots: [createSnapshot(59)] }],
+  ['a kickoff corrected by a time zone', { ...ABANDONED, kickoff: '2026-03-14T17:00:00Z' }],
+  [
+    'play that resumes on another day',
+    { kickoff: NEW_KICKOFF, snapshots: [createSnapshot(61, { goals: 1 })] },
+  ],
+])('after an abandonment, %s', (_, update) => {
+  test('keeps the triggers', async () => {
+    const { user } = await stopMatch([ABANDONED, update]);
+
+    expect(await listTriggerMinutes(user)).toEqual([60]);
+  });
+
+  test('keeps the score and the events', async () => {
+    const { getStats } = await stopMatch([ABANDONED, update]);
+
+    expect(await getStats()).toMatchObject({ match: { homeScore: 1 }, events: [{ minute: 60 }] });
+  });
+});
+
+test.each([
+  ['the same kickoff', {}, 10],
+  ['a new kickoff', { kickoff: NEW_KICKOFF }, 70],
+])('a replay with %s that began in another process ends the cached cooldowns', async (_, fields, minute) => {
+  const { context, user } = await stopMatch([{ snapshots: [createSnapshot(61, { goals: 1 })] }]);
+  const otherApp = await buildApp({ ...context.services, ...createCaches() });
+  onTestFinished(() => otherApp.close());
+  const otherContext = { ...context, app: otherApp };
+  await sendUpdate(otherContext, ABANDONED);
+  await sendUpdate(otherContext, { ...fields, snapshots: [createSnapshot(2)] });
+
+  await sendUpdate(context, { ...fields, snapshots: [createSnapshot(minute, { goals: 1 })] });
+
+  expect(await listTriggerMinutes(user)).toEqual([minute]);
 });
