@@ -34,7 +34,10 @@ export async function listFinishedMatchIds(
   return rows.map(row => row.id);
 }
 
-/** Counts those of `matchIds` that wait for the refresh job's `winProbability`, when `rule` reads it. */
+/**
+ * Counts those of `matchIds` that wait for the refresh job's `winProbability`, when `rule` reads it.
+ * A match that still has none after its league's refresh has no known score, and is not pending.
+ */
 export async function countPendingMatches(
   database: Queryable,
   matchIds: string[],
@@ -42,7 +45,9 @@ export async function countPendingMatches(
 ): Promise<number> {
   if (!rule.conditions.some(({ metric }) => metric === 'winProbability')) return 0;
   const result = await database.query<{ matchCount: number }>(
-    'select count(*)::integer as "matchCount" from match_timelines where match_id = any($1) and win_probability is null',
+    `select count(*)::integer as "matchCount"
+       from match_timelines join matches on matches.id = match_id join league_models using (league_id)
+      where match_id = any($1) and win_probability is null and refreshed_revision < revision`,
     [matchIds],
   );
   return getOnlyRow(result).matchCount;

@@ -7,10 +7,10 @@ import { createUser } from '../support/users.js';
 const LIKELY_WIN = { metric: 'winProbability', side: 'either', op: 'gte', value: 70 };
 
 /** Adds a finished match and leaves its refresh job queued. */
-async function setUpPendingMatch() {
+async function setUpPendingMatch(snapshot = createSnapshot(80, { goals: 2 })) {
   const context = await buildTestApp();
   const user = await createUser(context, { tier: 'guru' });
-  await sendUpdate(context, { status: 'finished', snapshots: [createSnapshot(80, { goals: 2 })] });
+  await sendUpdate(context, { status: 'finished', snapshots: [snapshot] });
 
   async function runBacktest(condition: object) {
     const draft = { name: 'Draft', conditions: [condition] };
@@ -48,6 +48,14 @@ test('the match is scanned once the refresh job has run', async () => {
   await context.runJobs();
 
   expect(await runBacktest(LIKELY_WIN)).toMatchObject({ matchesScanned: 1, matchesPending: 0 });
+});
+
+test('a match without a known score is no longer pending once the refresh job has run', async () => {
+  const { context, runBacktest } = await setUpPendingMatch(createSnapshot(80, { goals: undefined }));
+
+  await context.runJobs();
+
+  expect(await runBacktest(LIKELY_WIN)).toMatchObject({ matchesSkipped: 1, matchesPending: 0 });
 });
 
 test('an alert without a winProbability condition does not wait', async () => {
