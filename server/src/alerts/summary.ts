@@ -79,7 +79,7 @@ function listQualifiers(rule: AlertRule): string[] {
   ].filter(qualifier => typeof qualifier === 'string');
 }
 
-/** The one wording of a rule, split where the builder emphasizes it.  */
+/** The one wording of a rule, split where the builder emphasizes it. */
 export function getSummaryParts(rule: AlertRule): SummaryPart[] {
   const conjunction = rule.logic === 'all' ? 'and' : 'or';
   const parts: SummaryPart[] = [];
