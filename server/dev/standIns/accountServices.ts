@@ -37,7 +37,12 @@ export async function startAccountStandIns(publicUrl: string) {
 
   const services: AccountServices = {
     authSecret: 'development-auth-secret',
-    site: { publicUrl, operatorName: 'The development server’s operator', contactEmail: CONTACT_EMAIL, applicationId: 'com.pitchwire.app' },
+    site: {
+      publicUrl,
+      operatorName: 'The development server’s operator',
+      contactEmail: CONTACT_EMAIL,
+      applicationId: 'com.pitchwire.app',
+    },
     mailer: createSmtpMailer({ url: smtpServer.url, from: CONTACT_EMAIL }),
     identityProviders,
     storeClients: fakeStoreClients,

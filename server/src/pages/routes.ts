@@ -44,9 +44,7 @@ export const registerPageRoutes: RegisterRoutes = (api, { site }) => {
 
   api.get('/privacy', { schema }, (_request, reply) => sendPage(reply, buildPrivacyPage(site)));
   api.get('/terms', { schema }, (_request, reply) => sendPage(reply, buildTermsPage(site)));
-  api.get('/delete-account', { schema }, (_request, reply) =>
-    sendPage(reply, buildDeletionPage(site)),
-  );
+  api.get('/delete-account', { schema }, (_request, reply) => sendPage(reply, buildDeletionPage(site)));
 
   api.get('/.well-known/apple-app-site-association', { schema }, () => {
     if (!site.appleTeamId) throw new NotFoundError('APPLE_TEAM_ID is not configured');
