@@ -21,7 +21,10 @@ export async function lockMatches(transaction: Transaction, matchIds: string[]):
   );
 }
 
-/** Finds the same fixture under another id. Results files have no ids of their own, and often no kickoff time. */
+/**
+ * Finds the same fixture under another id: results files have no ids of their own, and often no kickoff time.
+ * It locks the row, which `lockMatches` has not covered.
+ */
 async function findCounterparts(
   transaction: Transaction,
   updates: MatchUpdate[],
@@ -42,7 +45,8 @@ async function findCounterparts(
                       where (league_id, home_id, away_id) = (input.league, input.home, input.away)
                         and kickoff between input.kickoff - interval '36 hours' and input.kickoff + interval '36 hours'
                         and 'resultsFile' in (source, input.source)
-                      order by abs(extract(epoch from kickoff - input.kickoff)) limit 1) as counterpart`,
+                      order by abs(extract(epoch from kickoff - input.kickoff)) limit 1
+                        for no key update) as counterpart`,
     [JSON.stringify(fixtures)],
   );
   return new Map(rows.map(({ updateId, ...match }) => [updateId, match]));

@@ -94,3 +94,24 @@ test.each([
 ])('a fixture stays when the same teams meet %s', async (_, date) => {
   expect((await importInOrder(FIXTURE, toResultOn(date))).matches).toMatchObject([{ status: 'scheduled' }]);
 });
+
+test('a results file does not overwrite a feed update that commits during the import', async () => {
+  const { context, listMatches } = await importInOrder(TIMELINE);
+  const { database, clock } = context;
+  const feedTransaction = await database.connect();
+  await feedTransaction.query('begin; update matches set home_score = 3');
+  const countBlockedSessions = async () =>
+    (
+      await database.query('select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))', [
+        feedTransaction.processID,
+      ])
+    ).rowCount;
+
+  const runningImport = importMatches(database, [RESULT], clock.now());
+  await expect.poll(countBlockedSessions, { timeout: 10_000 }).toBe(1);
+  await feedTransaction.query('commit');
+  feedTransaction.release();
+  await runningImport;
+
+  expect(await listMatches()).toMatchObject([{ homeScore: 3, marketHome: 1.9 }]);
+});
