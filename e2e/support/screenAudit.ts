@@ -47,9 +47,15 @@ function findClippedText(page: Page): Promise<string[]> {
       while (clipper.parentElement && getComputedStyle(clipper).overflowX === 'visible')
         clipper = clipper.parentElement;
       if (getComputedStyle(clipper).overflowX === 'auto') return [];
-      const text = element.getBoundingClientRect();
+      // A centred label's box can be wider than its glyphs, and an ellipsis hides glyphs outside the box.
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      const glyphs = range.getBoundingClientRect();
+      const box = element.getBoundingClientRect();
       const bounds = clipper.getBoundingClientRect();
-      const isClipped = text.left < bounds.left - 1 || text.right > bounds.right + 1;
+      const isClipped =
+        Math.max(glyphs.left, box.left) < bounds.left - 1 ||
+        Math.min(glyphs.right, box.right) > bounds.right + 1;
       return isClipped ? [`Clipped text: ${element.innerText}`] : [];
     }),
   );

@@ -10,7 +10,7 @@ export const COMPACT_FONT_SCALE = 1.2;
 
 /** Large type grows less than body text, as it does in the systems' own text styles. */
 const MAX_SCALED_FONT_SIZE = 32;
-const MIN_WIDTH_FOR_COLUMNS = 270;
+const MIN_WIDTH_FOR_COLUMNS = 300;
 
 /** Limits the font scale of every text inside it. */
 export const FontScaleLimit = createContext(MAX_FONT_SCALE);

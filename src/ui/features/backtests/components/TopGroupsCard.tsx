@@ -7,15 +7,19 @@ import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
 import { RankingRow } from '@ui/shared/components/RankingRow';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatPercent } from '@ui/shared/format/numbers';
-import { spacing, useIsLargeText } from '@ui/shared/theme';
+import { spacing, useFontScale, useIsNarrow } from '@ui/shared/theme';
 import { CardSection } from './CardSection';
 
 const SHOWN_GROUP_COUNT = 5;
+const MIN_FIGURE_WIDTH = 32;
+/** Below this window width, divided by the font scale, the teams are listed like the leagues. */
+const MIN_TEAM_COLUMNS_WIDTH = 360;
 
 export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Backtest }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow(MIN_TEAM_COLUMNS_WIDTH);
   const maxTriggerCount = Math.max(...byLeague.map(group => group.triggerCount));
+  const figureStyle = { minWidth: MIN_FIGURE_WIDTH * useFontScale() };
   const teams = byTeam.slice(0, SHOWN_GROUP_COUNT);
   const maxTeamTriggerCount = Math.max(...teams.map(group => group.triggerCount));
   // An alert that repeats can fire more than once a match, which a percentage would misrepresent.
@@ -38,16 +42,16 @@ export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Ba
           note={describeMatches(matchCount)}
           progress={triggerCount / maxTriggerCount}
         >
-          <AppText variant="label" weight="bold" align="right" tabular style={styles.figure}>
+          <AppText variant="label" weight="bold" align="right" tabular style={figureStyle}>
             {triggerCount}
           </AppText>
-          <AppText variant="caption" color="textMuted" align="right" tabular style={styles.figure}>
+          <AppText variant="caption" color="textMuted" align="right" tabular style={figureStyle}>
             {isPerMatch ? rate.toFixed(2) : formatPercent(rate)}
           </AppText>
         </RankingRow>
       ))}
       <CardSection title={t('backtests.groups.teams')} caption={t('backtests.groups.teamColumns')} />
-      {isLargeText ? (
+      {isNarrow ? (
         teams.map(({ team, triggerCount, matchCount }) => (
           <RankingRow
             key={team.id}
@@ -57,7 +61,7 @@ export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Ba
             note={describeMatches(matchCount)}
             progress={triggerCount / maxTeamTriggerCount}
           >
-            <AppText variant="label" weight="bold" tabular>
+            <AppText variant="label" weight="bold" align="right" tabular style={figureStyle}>
               {triggerCount}
             </AppText>
           </RankingRow>
@@ -90,7 +94,6 @@ export function TopGroupsCard({ backtest: { byLeague, byTeam } }: { backtest: Ba
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: 32 },
   teams: { flexDirection: 'row', gap: spacing.xs },
   team: { flex: 1, alignItems: 'center', gap: spacing.xxs },
 });

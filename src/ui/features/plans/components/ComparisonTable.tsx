@@ -1,17 +1,17 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Plan, Tier } from '@data/api/generated/types.gen';
 import { AppText } from '@ui/shared/components/AppText';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { ValueRow } from '@ui/shared/components/ValueRow';
-import { radii, spacing, useIsLargeText, useStyles, type Theme } from '@ui/shared/theme';
+import { radii, spacing, useIsLargeText, useIsNarrow, useStyles, type Theme } from '@ui/shared/theme';
 
 const FEATURES = ['activeAlerts', 'backtests', 'questions', 'regenerations', 'scores'] as const;
 const COLUMN_PERCENT = 20;
-/** Below this window width, "Unlimited" fits its column only in the smallest type. */
+/** Below this window width, divided by the font scale, "Unlimited" fits its column only in the smallest type. */
 const NARROW_WIDTH = 375;
 
 type Feature = (typeof FEATURES)[number];
@@ -115,7 +115,7 @@ function Cell({ children }: { children: ReactNode }) {
 
 function CellValue({ value, isSelected }: { value: FeatureValue; isSelected: boolean }) {
   const { t } = useTranslation();
-  const wordVariant = useWindowDimensions().width < NARROW_WIDTH ? 'micro' : 'label';
+  const wordVariant = useIsNarrow(NARROW_WIDTH) ? 'micro' : 'label';
   if (value === 'included')
     return <Icon name="check" size={18} color={isSelected ? 'primaryText' : 'textSecondary'} />;
   if (value === 'notIncluded') return <Icon name="minus" size={18} color="textMuted" />;
