@@ -113,5 +113,6 @@ test('a results file does not overwrite a feed update that commits during the im
   feedTransaction.release();
   await runningImport;
 
+  context.matchListCache.clear();
   expect(await listMatches()).toMatchObject([{ homeScore: 3, marketHome: 1.9 }]);
 });
