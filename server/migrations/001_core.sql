@@ -85,6 +85,8 @@ create index matches_home_form_index on matches (home_id, league_id, kickoff) in
 create index matches_away_form_index on matches (away_id, league_id, kickoff) include (home_score, away_score)
   where status = 'finished';
 create index matches_in_play_index on matches (kickoff) where status in ('live', 'ht');
+-- For src/feed/supersededFixtures.ts.
+create index matches_unplayed_fixtures_index on matches (league_id) where source = 'resultsFile' and status = 'scheduled';
 
 -- Points from a team's last 5 finished matches in a league before a kickoff; null with fewer.
 -- PL/pgSQL keeps the query's plan between calls, which a SQL function does not.

@@ -13,6 +13,8 @@ create table backtests (
   status text not null default 'queued' check (status in ('queued', 'running', 'done', 'failed')),
   match_count integer not null default 0,
   processed_count integer not null default 0,
+  -- When the worker of a running backtest last reported progress.
+  heartbeat_at timestamptz,
   result jsonb,
   failure text check (failure in ('timeout', 'error')),
   created_at timestamptz not null

@@ -1,4 +1,0 @@
--- Up Migration
-
--- When the worker of a running backtest last reported progress.
-alter table backtests add column heartbeat_at timestamptz;
