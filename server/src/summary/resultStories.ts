@@ -1,5 +1,5 @@
 import { isRedCard } from '../language/eventDetails.js';
-import { capitalize, describeMinute, formatPercent } from '../language/phrases.js';
+import { capitalize, describeMinute } from '../language/phrases.js';
 import { findLeader, getOpponent } from '../timeline/sides.js';
 import {
   type StoryFinder,
