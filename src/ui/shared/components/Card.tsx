@@ -20,13 +20,11 @@ interface CardProps {
   tone?: keyof typeof cardColors;
   /** A padded card also puts 12 pt between its children. */
   padded?: boolean;
-
   style?: StyleProp<ViewStyle>;
 }
 
 export function Card({ children, title, trailing, tone = 'surface', padded = true, style }: CardProps) {
   const { colors } = useTheme();
-
   const { background, border } = cardColors[tone];
   const colorStyle = { backgroundColor: colors[background], borderColor: colors[border] };
   return (
@@ -52,6 +50,5 @@ export function CardTitle({ title, trailing }: { title: string; trailing?: React
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, borderWidth: 1, overflow: 'hidden' },
   padded: { padding: spacing.xl - 1, gap: spacing.lg },
-
   title: { flexShrink: 1 },
 });

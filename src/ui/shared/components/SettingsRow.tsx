@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   padded: { paddingHorizontal: spacing.xl },
-
   texts: { flex: 1 },
   trailingValue: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginHorizontal: -spacing.sm },

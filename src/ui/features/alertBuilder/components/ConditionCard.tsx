@@ -19,7 +19,6 @@ const MIN_FIELD_WIDTH = 80;
 
 export function ConditionCard({ index, onRemove }: { index: number; onRemove?: () => void }) {
   const { t } = useTranslation();
-
   const { condition, options, errors, change, valueRef, changeValue } = useConditionFields(index);
   const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH);
   const minFieldWidth = MIN_FIELD_WIDTH * useFontScale();

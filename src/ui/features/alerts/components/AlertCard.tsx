@@ -32,7 +32,6 @@ function LastTrigger({ trigger, now }: { trigger: Alert['lastTrigger']; now: num
         variant="caption"
         weight={isFresh ? 'medium' : 'regular'}
         color={color}
-
         style={styles.fill}
       >
         {trigger ? describeTrigger(trigger) : t('alerts.card.neverTriggered')}

@@ -34,7 +34,6 @@ export function TriggerRow({ trigger, time }: { trigger: Trigger; time: string }
         <AppText
           variant="label"
           color={isRetracted ? 'textMuted' : 'text'}
-
           style={isRetracted && styles.retracted}
         >
           {scoreline}

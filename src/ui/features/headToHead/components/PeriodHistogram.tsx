@@ -37,7 +37,6 @@ function Bar({ x, width, count, maxCount, color }: BarProps) {
         y={top - 5}
         fill={colors.textSecondary}
         fontFamily={fonts.semibold}
-
         textAnchor="middle"
       >
         {String(count)}
@@ -94,7 +93,6 @@ export function PeriodHistogram({ headToHead, colors }: { headToHead: HeadToHead
               <ChartText
                 x={centerX}
                 y={HEIGHT - 3}
-
                 textAnchor="middle"
               >
                 {period}

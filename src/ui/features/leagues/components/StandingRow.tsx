@@ -28,7 +28,6 @@ function useColumns() {
     ({
       align: 'right',
       tabular: true,
-
       style: { width: cellWidth * scale },
     }) as const;
   return {

@@ -66,7 +66,6 @@ export function TeamMetricsCard({ standings }: { standings: Standing[] }) {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
-
   value: { minWidth: 34 },
   link: { alignSelf: 'flex-end', marginVertical: -spacing.lg },
 });

@@ -7,7 +7,6 @@ import { useLeagueChoices } from './useLeagueChoices';
 export function useFollowLeaguesScreen() {
   const choicesQuery = useLeagueChoices();
   const accountUpdate = useUpdateAccount();
-
   const [searchText, setSearchText] = useState('');
 
   const pendingIds = accountUpdate.isPending ? accountUpdate.variables.followedLeagueIds : undefined;

@@ -149,7 +149,6 @@ function AxisLabel(props: { x: number; text: string; chartWidth: number; isCurre
       x={x}
       y={AXIS_TOP + typography.micro.fontSize * fontScale}
       textAnchor={getAnchor()}
-
       fontFamily={isCurrent ? fonts.bold : fonts.medium}
       fill={isCurrent ? colors.primaryText : colors.textMuted}
     >

@@ -103,7 +103,6 @@ function StatusBadge({ match }: { match: Match }) {
 
 function TeamDetails({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
   const { t } = useTranslation();
-
   const shownGoals = goals.length > MAX_SCORER_LINE_COUNT ? goals.slice(0, MAX_SCORER_LINE_COUNT - 1) : goals;
   const textProps = {
     variant: 'caption',

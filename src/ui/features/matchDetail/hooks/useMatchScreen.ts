@@ -41,7 +41,6 @@ export function useMatchScreen({ route, navigation }: RootStackScreenProps<'Matc
     match: statsQuery.data?.match ?? listedMatch,
     triggerId,
     question,
-
     // A link can carry any text as `tab`.
     tab: MATCH_TABS.find(tab => tab === route.params.tab) ?? 'stats',
     selectTab: (tab: MatchTab) => navigation.setParams({ tab, question: undefined }),

@@ -69,7 +69,6 @@ interface RegenerateControlProps {
 
 export function RegenerateControl({ matchId, regeneration, fetchedAt }: RegenerateControlProps) {
   const { t } = useTranslation();
-
   const isOffline = useIsOffline();
   const { regenerate, isPending, error } = useRegenerate(matchId);
   const errorMessage = useErrorWithCountdown(error);
