@@ -125,7 +125,7 @@ function OpenBottomSheet(props: Omit<BottomSheetProps, 'visible'>) {
             ]}
           >
             <SurfaceContext value>
-              {/* A sheet has the whole width, whatever opened it. */}
+              {/* Resets the limit of the component that opened the sheet. */}
               <FontScaleLimit value={MAX_FONT_SCALE}>
                 <GestureDetector gesture={dragGesture}>
                   <View>

@@ -8,6 +8,7 @@ import type { Match } from '@data/api/generated/types.gen';
 import type { MatchListItem } from '@domain/matchList';
 import { TITLE_BAR_HEIGHT } from '@ui/shared/components/TitleBar';
 import { usePullToRefresh } from '@ui/shared/hooks/usePullToRefresh';
+import { useFrozenDuringTouch } from '../hooks/useFrozenDuringTouch';
 import { BackToTopButton } from './BackToTopButton';
 import { FastScrollHandle } from './FastScrollHandle';
 import { MatchListRow } from './MatchListRow';
@@ -36,22 +37,10 @@ interface MatchListProps {
   onRefresh: () => unknown;
 }
 
-/** Holds back new items while a finger is on the list, so that a tap opens the match it was aimed at. */
-function useItemsHeldDuringTouch(latestItems: Item[]) {
-  const [heldItems, setHeldItems] = useState<Item[] | null>(null);
-  const hold = () => setHeldItems(latestItems);
-  const release = () => setHeldItems(null);
-  return {
-    items: heldItems ?? latestItems,
-    touchHandlers: { onTouchStart: hold, onTouchEnd: release, onTouchCancel: release },
-    dragHandlers: { onScrollBeginDrag: hold, onScrollEndDrag: release },
-  };
-}
-
 export function MatchList(props: MatchListProps) {
   const { freshnessLabel, alwaysShowsValue, scrollOffset, onOpenMatch, onRefresh } = props;
   const { t } = useTranslation();
-  const { items, touchHandlers, dragHandlers } = useItemsHeldDuringTouch(props.items);
+  const { items, touchHandlers, dragHandlers } = useFrozenDuringTouch(props.items);
   const refreshProps = usePullToRefresh(onRefresh);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);

@@ -15,7 +15,7 @@ export function NoMatches({ screen }: { screen: MatchesScreenState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reason = getEmptyReason(screen);
-  const remedies = {
+  const propsByReason = {
     day: { icon: 'calendar-blank-outline', onAction: () => screen.selectDay(addDaysToIsoDay(screen.day, 1)) },
     search: { icon: 'magnify', onAction: () => screen.setSearchText(null) },
     followed: { icon: 'star-outline', onAction: () => navigation.navigate('FollowLeagues') },
@@ -26,7 +26,7 @@ export function NoMatches({ screen }: { screen: MatchesScreenState }) {
       title={t(`matches.empty.${reason}.title`)}
       message={t(`matches.empty.${reason}.message`)}
       actionLabel={t(`matches.empty.${reason}.action`)}
-      {...remedies[reason]}
+      {...propsByReason[reason]}
     />
   );
 }

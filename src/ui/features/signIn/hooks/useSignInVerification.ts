@@ -10,8 +10,8 @@ export function useSignInVerification() {
   const startSession = useSession(session => session.start);
 
   return useMutation({
-    async mutationFn(proof: VerifyRequestInput) {
-      const { token } = await verifySignIn(api, proof);
+    async mutationFn(credentials: VerifyRequestInput) {
+      const { token } = await verifySignIn(api, credentials);
       await startSession(token);
     },
   });

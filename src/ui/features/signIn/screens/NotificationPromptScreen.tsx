@@ -11,7 +11,7 @@ import { Hero } from '../components/Hero';
 import { IconEmblem } from '../components/IconEmblem';
 import { useNotificationPrompt } from '../hooks/useNotificationPrompt';
 
-const ASSURANCES = [
+const LIST_ITEMS = [
   { key: 'ownAlertsOnly', icon: 'tune-variant' },
   { key: 'noPromotions', icon: 'tag-off-outline' },
   { key: 'quietHours', icon: 'weather-night' },
@@ -29,11 +29,11 @@ export function NotificationPromptScreen() {
         message={t('signIn.notificationPrompt.message')}
         showsExample
       />
-      <View style={styles.assurances}>
-        {ASSURANCES.map(({ key, icon }) => (
-          <View key={key} style={styles.assurance}>
+      <View style={styles.list}>
+        {LIST_ITEMS.map(({ key, icon }) => (
+          <View key={key} style={styles.listItem}>
             <IconTile icon={icon} tone="primary" />
-            <AppText variant="subheading" weight="medium" style={styles.assuranceText}>
+            <AppText variant="subheading" weight="medium" style={styles.listItemText}>
               {t(`signIn.notificationPrompt.${key}`)}
             </AppText>
           </View>
@@ -52,14 +52,14 @@ export function NotificationPromptScreen() {
 }
 
 const styles = StyleSheet.create({
-  assurances: {
+  list: {
     flexGrow: 1,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
     maxWidth: '100%',
   },
-  assurance: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  assuranceText: { flexShrink: 1 },
+  listItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  listItemText: { flexShrink: 1 },
   actions: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });
