@@ -1,5 +1,5 @@
-import { renderHook } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { act, renderHook } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { useBottomInset } from './useBottomInset';
 
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 34 }) }));
@@ -15,3 +15,12 @@ test.each([
     expect(renderHook(useBottomInset).result.current).toBe(expectedInset);
   },
 );
+
+test('is 0 as soon as the keyboard starts to open', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(false);
+  const { result } = renderHook(useBottomInset);
+
+  act(() => DeviceEventEmitter.emit('keyboardWillShow'));
+
+  expect(result.current).toBe(0);
+});

@@ -1,14 +1,20 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-function subscribe(onChange: () => void) {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
+// On iOS, KeyboardAvoidingView moves on the "will" events. Android sends only the "did" events.
+const SHOW_EVENTS = ['keyboardWillShow', 'keyboardDidShow'] as const;
+const HIDE_EVENTS = ['keyboardWillHide', 'keyboardDidHide'] as const;
 
 export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+
+  useEffect(() => {
+    const subscriptions = [
+      ...SHOW_EVENTS.map(event => Keyboard.addListener(event, () => setIsVisible(true))),
+      ...HIDE_EVENTS.map(event => Keyboard.addListener(event, () => setIsVisible(false))),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+
+  return isVisible;
 }
