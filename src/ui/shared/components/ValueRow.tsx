@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useFontScale } from '../theme';
 import { AppText } from './AppText';
 
-/** A label with its value at the end of the line, or on the next line when both do not fit. */
+/** With less room than this for the label, the value moves to a second line. */
+const MIN_LABEL_WIDTH = 60;
+
+/** A label with its value at the end of the line. */
 export function ValueRow({ label, children }: { label: string; children: ReactNode }) {
+  const minWidth = MIN_LABEL_WIDTH * useFontScale();
   return (
     <View accessible style={styles.row}>
-      <AppText color="textSecondary" style={styles.label}>
+      <AppText color="textSecondary" style={[styles.label, { minWidth }]}>
         {label}
       </AppText>
       {children}
@@ -23,5 +27,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flex: 1 },
 });
