@@ -1,5 +1,5 @@
 import { darkColors, lightColors } from './colors';
-import { getReadableColor, getSeriesColors, hasTextContrast } from './seriesColors';
+import { getGradientColor, getReadableColor, getSeriesColors, hasTextContrast } from './seriesColors';
 
 const darkTheme = { colors: darkColors, isDark: true };
 const lightTheme = { colors: lightColors, isDark: false };
@@ -33,4 +33,13 @@ test.each([
   ['yellow', '#FFE600', darkColors.ink],
 ])('text on %s takes the more readable of white and ink', (_name, background, expectedColor) => {
   expect(getReadableColor(background, darkColors)).toBe(expectedColor);
+});
+
+test.each([
+  ['red and white', '#d4101a', '#ffffff', '#d4101a'],
+  ['black and red', '#000000', '#d4101a', '#d4101a'],
+  ['navy and white', '#000060', '#ffffff', '#0000cc'],
+  ['black and white', '#000000', '#ffffff', lightColors.primary],
+])('the gradient of a club in %s is not grey', (_name, primaryColor, secondaryColor, expectedColor) => {
+  expect(getGradientColor({ primaryColor, secondaryColor }, lightColors.primary)).toBe(expectedColor);
 });

@@ -9,6 +9,7 @@ const MIN_TEXT_CONTRAST = 4.5;
 const MIN_HUE_DISTANCE = 40;
 const MIN_CHROMA = 40;
 const LIGHTNESS_STEP = 0.02;
+const MIN_GRADIENT_LIGHTNESS = 40;
 
 export interface SeriesColors {
   home: string;
@@ -55,6 +56,14 @@ export function getSeriesColors(homeColor: ClubColor, awayColor: ClubColor, them
     return { home: theme.colors.primaryText, away: theme.colors.seriesAway };
   }
   return { home: raiseContrast(home, theme), away: raiseContrast(away, theme) };
+}
+
+/** Returns the club's first chromatic colour, else `fallback`. A dark one is lightened, or it would fade to grey. */
+export function getGradientColor(club: { primaryColor: string; secondaryColor: string }, fallback: string): string {
+  const color = parseChromaticColor(club.primaryColor) ?? parseChromaticColor(club.secondaryColor);
+  if (!color) return fallback;
+  const hsl = color.toHsl();
+  return (hsl.l < MIN_GRADIENT_LIGHTNESS ? colord({ ...hsl, l: MIN_GRADIENT_LIGHTNESS }) : color).toHex();
 }
 
 export function useSeriesColors(homeColor: ClubColor, awayColor: ClubColor): SeriesColors {

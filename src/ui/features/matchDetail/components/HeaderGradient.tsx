@@ -1,14 +1,15 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '@ui/shared/theme';
+import type { Team } from '@data/api/generated/types.gen';
+import { getGradientColor, useTheme } from '@ui/shared/theme';
 
-export function HeaderGradient({ homeColor, awayColor }: { homeColor: string; awayColor: string }) {
+export function HeaderGradient({ homeTeam, awayTeam }: { homeTeam: Team; awayTeam: Team }) {
   const { colors, isDark } = useTheme();
   const id = useId();
   const gradients = [
-    { id: `${id}home`, color: homeColor, centerX: '0%' },
-    { id: `${id}away`, color: awayColor, centerX: '100%' },
+    { id: `${id}home`, color: getGradientColor(homeTeam, colors.primary), centerX: '0%' },
+    { id: `${id}away`, color: getGradientColor(awayTeam, colors.seriesAway), centerX: '100%' },
   ];
   return (
     <View

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Match, MatchEvent } from '@data/api/generated/types.gen';
@@ -10,12 +10,12 @@ import { IconButton } from '@ui/shared/components/IconButton';
 import { LeagueFlag } from '@ui/shared/components/LeagueFlag';
 import { StackHeader } from '@ui/shared/components/StackHeader';
 import { TITLE_BAR_HEIGHT } from '@ui/shared/components/TitleBar';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@ui/shared/theme';
+import { COMPACT_FONT_SCALE, FontScaleLimit, MIN_TOUCH_SIZE, spacing, useIsNarrow } from '@ui/shared/theme';
 import { DETAIL_TABS_HEIGHT, DetailTabs } from './DetailTabs';
 import { HeaderGradient } from './HeaderGradient';
 import { CompactScoreboard, Scoreboard } from './Scoreboard';
 
-/** Below this window width, the round would truncate. */
+/** Below this window width, divided by the font scale, the round would truncate. */
 const MIN_WIDTH_WITH_ROUND = 360;
 
 interface MatchHeaderProps {
@@ -57,10 +57,10 @@ export function MatchHeader(props: MatchHeaderProps) {
     </>
   );
   return (
-    <>
+    <FontScaleLimit value={COMPACT_FONT_SCALE}>
       <View style={{ height: insets.top + TITLE_BAR_HEIGHT + DETAIL_TABS_HEIGHT }} />
       <View style={[styles.header, { paddingTop: insets.top }]}>
-        <HeaderGradient homeColor={match.homeTeam.primaryColor} awayColor={match.awayTeam.primaryColor} />
+        <HeaderGradient homeTeam={match.homeTeam} awayTeam={match.awayTeam} />
         <StackHeader title={title} trailing={<HeaderActions match={match} hasReplay={hasReplay} />} />
         <Animated.View style={[styles.scoreboardClip, heightStyle, expandedStyle]}>
           <View
@@ -74,13 +74,13 @@ export function MatchHeader(props: MatchHeaderProps) {
         </Animated.View>
         <DetailTabs selectedTab={tab} onSelect={onSelectTab} />
       </View>
-    </>
+    </FontScaleLimit>
   );
 }
 
 function LeagueTitle({ match: { league, round } }: { match: Match }) {
   const { t } = useTranslation();
-  const showsRound = useWindowDimensions().width >= MIN_WIDTH_WITH_ROUND;
+  const showsRound = !useIsNarrow(MIN_WIDTH_WITH_ROUND);
   const roundLabel = round !== null && /^\d+$/.test(round) ? t('matchDetail.round', { round }) : round;
   return (
     <>
@@ -88,7 +88,6 @@ function LeagueTitle({ match: { league, round } }: { match: Match }) {
       <AppText
         variant="label"
         numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.leagueName}
       >
         {league.name}
@@ -97,7 +96,6 @@ function LeagueTitle({ match: { league, round } }: { match: Match }) {
             variant="label"
             weight="regular"
             color="textSecondary"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {` · ${roundLabel}`}
           </AppText>

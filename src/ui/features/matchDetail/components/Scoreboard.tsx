@@ -1,26 +1,26 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Match, MatchEvent, Team, TeamSide } from '@data/api/generated/types.gen';
-import { describeEvents, type DescribedEvent } from '@domain/matchEvents';
+import type { Match, MatchEvent, TeamSide } from '@data/api/generated/types.gen';
+import { describeEvents } from '@domain/matchEvents';
 import { hasKickedOff, useMatchStatus } from '@ui/features/matches';
 import { AppText } from '@ui/shared/components/AppText';
 import { Dot } from '@ui/shared/components/Dot';
-import { Icon } from '@ui/shared/components/Icon';
 import { Pulse } from '@ui/shared/components/Pulse';
 import { Tag } from '@ui/shared/components/Tag';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { formatDate, formatTime } from '@ui/shared/format/dates';
-import { formatMinute, formatScore } from '@ui/shared/format/matchClock';
+import { formatScore } from '@ui/shared/format/matchClock';
 import { getLongestWordLength } from '@ui/shared/format/names';
-import { COMPACT_FONT_SCALE, durationsMs, radii, spacing, toneColors, useTheme } from '@ui/shared/theme';
+import { durationsMs, radii, spacing, toneColors, useIsNarrow, useTheme } from '@ui/shared/theme';
+import { ScorerList } from './ScorerList';
 
-const MAX_SCORER_LINE_COUNT = 3;
+const CENTER_WIDTH = 96;
 /**
- * A column beside the score holds about one character of a name for this many points of window width.
+ * A column beside the score fits one character of a name for this many points of window width.
  * Longer names go below the score, where each has half the width.
  */
 const WINDOW_WIDTH_PER_CHARACTER = 31;
-const LEADING_INITIAL_PATTERN = /^\S\. /;
 
 function formatHeadline(match: Match): string {
   return hasKickedOff(match) ? `${match.homeScore} – ${match.awayScore}` : formatTime(match.kickoff);
@@ -32,16 +32,21 @@ export function Scoreboard({ match, events }: { match: Match; events: readonly M
     event => event.type === 'goal',
   );
   const { halfTimeScore } = match;
-  const { width, fontScale } = useWindowDimensions();
-  const columnLength = width / Math.min(fontScale, COMPACT_FONT_SCALE) / WINDOW_WIDTH_PER_CHARACTER;
-  const hasLongName = [match.home, match.away].some(name => getLongestWordLength(name) > columnLength);
-  const renderDetails = (side: TeamSide) => (
-    <TeamDetails team={match[`${side}Team`]} goals={goals.filter(goal => goal.side === side)} />
+  const hasLongName = useIsNarrow(
+    getLongestWordLength(`${match.home} ${match.away}`) * WINDOW_WIDTH_PER_CHARACTER,
+  );
+  const renderName = (side: TeamSide) => (
+    <AppText variant="subheading" align="center" numberOfLines={3} style={styles.teamName}>
+      {match[side]}
+    </AppText>
+  );
+  const renderScorers = (side: TeamSide) => (
+    <ScorerList teamName={match[side]} goals={goals.filter(goal => goal.side === side)} />
   );
   const renderColumn = (side: TeamSide) => (
     <View style={styles.column}>
       <TeamBadge team={match[`${side}Team`]} size={54} />
-      {!hasLongName && renderDetails(side)}
+      {!hasLongName && renderName(side)}
     </View>
   );
 
@@ -49,7 +54,7 @@ export function Scoreboard({ match, events }: { match: Match; events: readonly M
     <View style={styles.scoreboard}>
       <View style={styles.row}>
         {renderColumn('home')}
-        <View accessible style={[styles.center, !hasLongName && styles.tallCenter]}>
+        <View accessible style={styles.center}>
           <AppText
             variant={hasKickedOff(match) ? 'display' : 'title'}
             color={match.status === 'postponed' ? 'textMuted' : 'text'}
@@ -61,19 +66,29 @@ export function Scoreboard({ match, events }: { match: Match; events: readonly M
           </AppText>
           <StatusBadge match={match} />
           {halfTimeScore && match.status !== 'ht' && (
-            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <AppText variant="caption" color="textSecondary">
               {t('matchDetail.halfTimeScore', { score: formatScore(halfTimeScore.home, halfTimeScore.away) })}
             </AppText>
           )}
         </View>
         {renderColumn('away')}
       </View>
-      {hasLongName && (
-        <View style={styles.row}>
-          <View style={styles.column}>{renderDetails('home')}</View>
-          <View style={styles.column}>{renderDetails('away')}</View>
+      {hasLongName && <HalfWidthRow renderSide={renderName} />}
+      <HalfWidthRow renderSide={renderScorers} />
+    </View>
+  );
+}
+
+/** Centres each side's content below its badge. Wider content extends towards the middle. */
+function HalfWidthRow({ renderSide }: { renderSide: (side: TeamSide) => ReactNode }) {
+  const columnWidth = (useWindowDimensions().width - CENTER_WIDTH) / 2 - spacing.lg - spacing.xs;
+  return (
+    <View style={styles.row}>
+      {(['home', 'away'] as const).map(side => (
+        <View key={side} style={[styles.half, side === 'away' && styles.awayHalf]}>
+          <View style={[styles.halfContent, { minWidth: columnWidth }]}>{renderSide(side)}</View>
         </View>
-      )}
+      ))}
     </View>
   );
 }
@@ -93,50 +108,9 @@ function StatusBadge({ match }: { match: Match }) {
         weight="bold"
         color="onPrimary"
         tabular
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {label}
       </AppText>
-    </View>
-  );
-}
-
-function TeamDetails({ team, goals }: { team: Team; goals: DescribedEvent[] }) {
-  const { t } = useTranslation();
-  const shownGoals = goals.length > MAX_SCORER_LINE_COUNT ? goals.slice(0, MAX_SCORER_LINE_COUNT - 1) : goals;
-  const textProps = {
-    variant: 'caption',
-    color: 'textSecondary',
-    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-  } as const;
-  return (
-    <View accessible style={styles.team}>
-      <AppText
-        variant="subheading"
-        align="center"
-        numberOfLines={3}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.teamName}
-      >
-        {team.name}
-      </AppText>
-      {shownGoals.map(({ kind, subject, minute, addedMinute }, index) => (
-        <View key={index} style={styles.scorer}>
-          <Icon name="soccer" size={12} />
-          <AppText {...textProps} numberOfLines={1} style={styles.scorerName}>
-            {subject.replace(LEADING_INITIAL_PATTERN, '')}
-          </AppText>
-          <AppText {...textProps} style={styles.scorerMinute}>
-            {formatMinute(minute, addedMinute)}
-            {(kind === 'penaltyGoal' || kind === 'ownGoal') && t(`matchDetail.scorerMarks.${kind}`)}
-          </AppText>
-        </View>
-      ))}
-      {shownGoals.length < goals.length && (
-        <AppText {...textProps}>
-          {t('matchDetail.moreScorers', { count: goals.length - shownGoals.length })}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -162,17 +136,17 @@ export function CompactScoreboard({ match }: { match: Match }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   column: { flex: 1, alignItems: 'center', gap: spacing.xxs },
-  tallCenter: { minHeight: 104 },
-  scoreboard: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xxs,
-  },
+  half: { flex: 1, alignItems: 'flex-start' },
+  awayHalf: { alignItems: 'flex-end' },
+  halfContent: { maxWidth: '100%', alignItems: 'center' },
+  scoreboard: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingTop: spacing.xxs },
   center: {
-    minWidth: 96,
+    minWidth: CENTER_WIDTH,
+    minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
     alignSelf: 'flex-start',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
   cancelled: { textDecorationLine: 'line-through' },
   livePill: {
@@ -183,11 +157,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
-  team: { maxWidth: '100%', alignItems: 'center', gap: spacing.xxs },
   teamName: { maxWidth: '100%', marginTop: spacing.sm },
-  scorer: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  scorerMinute: { flexShrink: 0 },
-  scorerName: { flexShrink: 1 },
   compact: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   compactCenter: { alignItems: 'center' },
 });

@@ -6,6 +6,7 @@ export const matchDetail = {
   halfTimeScore: 'HT {{score}}',
   tabs: { stats: 'Stats', guruVision: 'Guru Vision', headToHead: 'H2H', askGuru: 'Ask Guru' },
   scorerMarks: { penaltyGoal: ' pen', ownGoal: ' og' },
+  scorers: 'Goals for {{team}}: {{scorers}}',
   moreScorers: '+{{count}} more',
   alert: {
     matched: 'Alert matched',
