@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { spacing, toneColors, useTheme, type Tone } from '../theme';
@@ -40,11 +41,13 @@ interface EmptyStateProps {
   actionLabel?: string;
   actionIcon?: IconName;
   onAction?: () => void;
+  /** A secondary action, below the button. */
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 export function EmptyState(props: EmptyStateProps) {
-  const { icon, title, message, tone = 'primary', actionLabel, actionIcon, onAction, style } = props;
+  const { icon, title, message, tone = 'primary', actionLabel, actionIcon, onAction, children, style } = props;
   return (
     <View style={[styles.container, style]}>
       <PitchIllustration icon={icon} tone={tone} />
@@ -57,6 +60,7 @@ export function EmptyState(props: EmptyStateProps) {
       {actionLabel !== undefined && onAction && (
         <Button label={actionLabel} icon={actionIcon} style={styles.action} onPress={onAction} />
       )}
+      {children}
     </View>
   );
 }

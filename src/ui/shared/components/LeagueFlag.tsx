@@ -19,5 +19,5 @@ export function LeagueFlag({ country, size = 16 }: { country: string | null | un
 const styles = StyleSheet.create({
   flag: { borderRadius: radii.pill, overflow: 'hidden' },
   // Keeps the edge of a white flag visible on a white card.
-  ring: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, borderWidth: 1, opacity: 0.14 },
+  ring: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, borderWidth: 1, opacity: 0.24 },
 });

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   padded: { paddingHorizontal: spacing.xl },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.xs },
   trailingValue: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginHorizontal: -spacing.sm },
 });

@@ -14,7 +14,7 @@ interface SkeletonProps {
 
 export function Skeleton({ width, height = 12, radius = radii.small, style }: SkeletonProps) {
   const { colors } = useTheme();
-  const shape = { width, height, borderRadius: radius, backgroundColor: colors.surfaceRaised };
+  const shape = { width, height, borderRadius: radius, backgroundColor: colors.border };
   return <Pulse periodMs={SHIMMER_PERIOD_MS} style={[shape, style]} />;
 }
 

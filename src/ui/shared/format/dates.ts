@@ -24,6 +24,8 @@ export function formatTime(input: DateInput): string {
   return lightFormat(toDate(input), 'HH:mm');
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const datePatterns = {
   weekday: 'EEE',
   dayOfMonth: 'd',
@@ -36,9 +38,9 @@ const datePatterns = {
   spoken: 'EEEE d MMMM',
 };
 
-/** "16 Jan" by default. */
+/** "16 Jan" by default. The result does not wrap. */
 export function formatDate(input: DateInput, style: keyof typeof datePatterns = 'short'): string {
-  return format(toDate(input), datePatterns[style]);
+  return format(toDate(input), datePatterns[style]).replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** "1:24" */

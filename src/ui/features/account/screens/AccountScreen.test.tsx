@@ -21,7 +21,7 @@ describe('plan', () => {
     await openAccount(createAccountHandlers({ tier: 'guru', usage }));
 
     expect(await screen.findByLabelText('Active alerts: 2 of 50')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Backtests: 4 no limit')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Backtests: 4 · no limit')).toBeOnTheScreen();
   });
 
   test.each([

@@ -32,7 +32,7 @@ function LastTrigger({ trigger, now }: { trigger: Alert['lastTrigger']; now: num
         variant="caption"
         weight={isFresh ? 'medium' : 'regular'}
         color={color}
-        style={styles.fill}
+        style={styles.lastTrigger}
       >
         {trigger ? describeTrigger(trigger) : t('alerts.card.neverTriggered')}
       </AppText>
@@ -101,4 +101,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   fill: { flex: 1 },
+  lastTrigger: { flex: 1, paddingVertical: spacing.md },
 });

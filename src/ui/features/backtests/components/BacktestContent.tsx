@@ -34,13 +34,6 @@ export function BacktestContent(subject: BacktestSubject) {
           {model.draft.name}
         </AppText>
       </HeaderRow>
-      {isDone ? (
-        <BacktestResults backtest={backtest} model={model} />
-      ) : (
-        <SetupCard scope={model.scope} isRunning={isRunning} onRun={model.startRun} />
-      )}
-      {isRunning && backtest && <ProgressCard backtest={backtest} />}
-      {isRunning && pollError && <Banner tone="warning" message={requestErrorMessage} />}
       {failureMessage !== undefined && (
         <Banner
           tone="danger"
@@ -49,6 +42,13 @@ export function BacktestContent(subject: BacktestSubject) {
           onAction={model.startRun}
         />
       )}
+      {isDone ? (
+        <BacktestResults backtest={backtest} model={model} />
+      ) : (
+        <SetupCard scope={model.scope} isRunning={isRunning} onRun={model.startRun} />
+      )}
+      {isRunning && backtest && <ProgressCard backtest={backtest} />}
+      {isRunning && pollError && <Banner tone="warning" message={requestErrorMessage} />}
       {model.quota && (
         <AppText variant="caption" color="textMuted" align="center">
           {t('backtests.quota', model.quota)}

@@ -6,7 +6,7 @@ import { OutcomeBar } from '@ui/shared/components/OutcomeBar';
 import { QueryContent } from '@ui/shared/components/QueryContent';
 import { SegmentedControl } from '@ui/shared/components/SegmentedControl';
 import { SkeletonCard } from '@ui/shared/components/Skeleton';
-import { useSeriesColors } from '@ui/shared/theme';
+import { useIsNarrow, useSeriesColors } from '@ui/shared/theme';
 import { useHeadToHead } from '../hooks/useHeadToHead';
 import { GoalPeriodsCard } from './GoalPeriodsCard';
 import { MeetingsCard } from './MeetingsCard';
@@ -14,7 +14,9 @@ import { RatesCard } from './RatesCard';
 
 const VENUES = ['all', 'home', 'away'] as const;
 /** A longer team name does not fit a segment, which then shows the team's code. */
-const MAX_SEGMENT_NAME_LENGTH = 12;
+const MAX_SEGMENT_NAME_LENGTH = 9;
+/** Below this window width, divided by the font scale, no team name fits. */
+const MIN_WIDTH_WITH_NAME = 375;
 
 function NoMeetings({ match, venue, onShowAll }: { match: Match; venue: Venue; onShowAll: () => void }) {
   const { t } = useTranslation();
@@ -47,7 +49,8 @@ export function HeadToHeadTab({ match }: { match: Match }) {
   const { t } = useTranslation();
   const { venue, setVenue, headToHeadQuery } = useHeadToHead(match.id);
   const colors = useSeriesColors(match.homeTeam.primaryColor, match.awayTeam.primaryColor);
-  const team = match.home.length > MAX_SEGMENT_NAME_LENGTH ? match.homeTeam.code : match.home;
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_NAME);
+  const team = isNarrow || match.home.length > MAX_SEGMENT_NAME_LENGTH ? match.homeTeam.code : match.home;
   const venueOptions = VENUES.map(value => ({
     value,
     label: t(`headToHead.venue.${value}`, { team }),

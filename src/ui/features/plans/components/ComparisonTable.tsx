@@ -11,7 +11,7 @@ import { radii, spacing, useIsLargeText, useIsNarrow, useStyles, type Theme } fr
 
 const FEATURES = ['activeAlerts', 'backtests', 'questions', 'regenerations', 'scores'] as const;
 const COLUMN_PERCENT = 20;
-/** Below this window width, divided by the font scale, "Unlimited" fits its column only in the smallest type. */
+/** Below this window width, divided by the font scale, an icon replaces "Unlimited". */
 const NARROW_WIDTH = 375;
 
 type Feature = (typeof FEATURES)[number];
@@ -115,15 +115,17 @@ function Cell({ children }: { children: ReactNode }) {
 
 function CellValue({ value, isSelected }: { value: FeatureValue; isSelected: boolean }) {
   const { t } = useTranslation();
-  const wordVariant = useIsNarrow(NARROW_WIDTH) ? 'micro' : 'label';
+  const isNarrow = useIsNarrow(NARROW_WIDTH);
+  const color = isSelected ? 'text' : 'textSecondary';
   if (value === 'included')
     return <Icon name="check" size={18} color={isSelected ? 'primaryText' : 'textSecondary'} />;
   if (value === 'notIncluded') return <Icon name="minus" size={18} color="textMuted" />;
+  if (value === 'unlimited' && isNarrow) return <Icon name="infinity" size={20} color={color} />;
   return (
     <AppText
-      variant={value === 'unlimited' ? wordVariant : 'body'}
+      variant={value === 'unlimited' ? 'micro' : 'body'}
       weight={isSelected ? 'bold' : 'medium'}
-      color={isSelected ? 'text' : 'textSecondary'}
+      color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
       tabular

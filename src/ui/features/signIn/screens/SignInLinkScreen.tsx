@@ -44,8 +44,9 @@ export function SignInLinkScreen({ route, navigation }: RootStackScreenProps<'Si
           actionLabel={t('components.tryAgain')}
           actionIcon="refresh"
           onAction={retry}
-        />
-        <TextLink label={t('signIn.link.otherWay')} onPress={openSignIn} />
+        >
+          <TextLink label={t('signIn.link.otherWay')} onPress={openSignIn} />
+        </EmptyState>
       </Screen>
     );
   }
@@ -59,8 +60,9 @@ export function SignInLinkScreen({ route, navigation }: RootStackScreenProps<'Si
           message={t('signIn.link.confirmMessage', { email: unconfirmedEmail })}
           actionLabel={t('signIn.link.confirm')}
           onAction={confirmEmail}
-        />
-        <TextLink label={t('signIn.link.decline')} onPress={openSignIn} />
+        >
+          <TextLink label={t('signIn.link.decline')} onPress={openSignIn} />
+        </EmptyState>
       </Screen>
     );
   }

@@ -17,7 +17,7 @@ export const account = {
     backtests: 'Backtests',
     questions: 'Questions',
     ofLimit: 'of {{limit}}',
-    unlimited: 'no limit',
+    unlimited: '· no limit',
   },
   downgrade: {
     message: 'Your plan changed, so we switched off your newest alerts: {{names}}.',

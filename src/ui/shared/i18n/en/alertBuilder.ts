@@ -106,9 +106,9 @@ export const alertBuilder = {
   },
   summary: {
     title: 'Your alert',
-    invalid: 'Fix the highlighted fields to read your alert back.',
-    offline: 'The read-back needs a connection.',
-    failed: 'The read-back didn’t load.',
+    invalid: 'Fix the highlighted fields to see a summary.',
+    offline: 'The summary needs a connection.',
+    failed: 'The summary didn’t load.',
   },
   live: {
     count_zero: 'No live match meets this now',
