@@ -5,6 +5,7 @@ import type { Match } from '@data/api/generated/types.gen';
 import { TouchTarget } from '@ui/shared/components/TouchTarget';
 import { AppText } from '@ui/shared/components/AppText';
 import { Tag } from '@ui/shared/components/Tag';
+import { getLongestWordLength } from '@ui/shared/format/names';
 import { radii, spacing, toneColors, useIsLargeText, useIsNarrow, useTheme } from '@ui/shared/theme';
 import { hasKickedOff, useMatchStatus, type MatchStatusText } from '../hooks/useMatchStatus';
 import { usePredictionChip } from '../hooks/usePredictionChip';
@@ -14,6 +15,9 @@ import { PredictionChip } from './PredictionChip';
 
 /** Below this window width, divided by the font scale, two team names do not fit on one line. */
 const MIN_SIDE_BY_SIDE_WIDTH = 350;
+
+/** The Postponed or Abandoned tag would truncate a longer word of the away name, so it goes below the score. */
+const MAX_WORD_LENGTH_BESIDE_TAG = 6;
 
 interface MatchRowProps {
   match: Match;
@@ -25,12 +29,15 @@ interface MatchRowProps {
 export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValue = false }: MatchRowProps) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const ColumnLayout = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH) ? StackedLayout : SideBySideLayout;
+  const isNarrow = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH);
+  const ColumnLayout = isNarrow ? StackedLayout : SideBySideLayout;
   const Layout = isLargeText ? LargeTextLayout : ColumnLayout;
   const status = useMatchStatus(match);
   const predictionChip = usePredictionChip(match, alwaysShowsValue);
   const prediction = status.isInterrupted ? undefined : predictionChip;
   const isDelayed = match.group === 'live' && match.isDataDelayed;
+  const tag = status.isInterrupted && <Tag label={status.label} style={!isLargeText && styles.tag} />;
+  const isTagBelow = !isNarrow && getLongestWordLength(match.away) > MAX_WORD_LENGTH_BESIDE_TAG;
 
   const { home, away, homeScore, awayScore } = match;
   const describeRedCards = (team: string, count: number | null) =>
@@ -60,14 +67,9 @@ export const MatchRow = memo(function MatchRow({ match, onPress, alwaysShowsValu
       <Layout
         match={match}
         status={status.label !== '' && !status.isInterrupted && <StatusPill {...status} />}
-        trailing={
-          status.isInterrupted ? (
-            <Tag label={status.label} style={!isLargeText && styles.tag} />
-          ) : (
-            prediction && <PredictionChip {...prediction} />
-          )
-        }
+        trailing={prediction ? <PredictionChip {...prediction} /> : !isTagBelow && tag}
       />
+      {isTagBelow && tag && <View style={styles.tagLine}>{tag}</View>}
       {isDelayed && (
         <AppText variant="micro" color="warning" align="center">
           {t('matches.dataDelayed')}
@@ -100,4 +102,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   tag: { paddingHorizontal: spacing.xs },
+  tagLine: { alignItems: 'center', marginTop: spacing.xxs },
 });
