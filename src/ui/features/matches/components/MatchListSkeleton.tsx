@@ -1,13 +1,49 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { Card } from '@ui/shared/components/Card';
 import { Divider } from '@ui/shared/components/Divider';
 import { Skeleton } from '@ui/shared/components/Skeleton';
-import { radii, spacing } from '@ui/shared/theme';
+import { radii, spacing, useIsNarrow } from '@ui/shared/theme';
+import { MIN_SIDE_BY_SIDE_WIDTH } from './MatchRowLayouts';
 import { PREDICTION_CHIP_WIDTH } from './PredictionChip';
 
 const NAME_WIDTHS = ['65%', '80%', '55%'] as const;
 
+interface TeamsProps {
+  nameWidth: DimensionValue;
+}
+
+function SideBySideTeams({ nameWidth }: TeamsProps) {
+  return (
+    <>
+      <View style={styles.homeName}>
+        <Skeleton width={nameWidth} height={10} />
+      </View>
+      <Skeleton width={24} height={26} />
+      <Skeleton width={32} height={14} />
+      <Skeleton width={24} height={26} />
+      <View style={styles.awayName}>
+        <Skeleton width={nameWidth} height={10} />
+      </View>
+    </>
+  );
+}
+
+function StackedTeams({ nameWidth }: TeamsProps) {
+  return (
+    <View style={styles.teams}>
+      {['home', 'away'].map(side => (
+        <View key={side} style={styles.team}>
+          <Skeleton width={24} height={24} />
+          <Skeleton width={nameWidth} height={10} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function SkeletonLeague({ rowCount }: { rowCount: number }) {
+  const isNarrow = useIsNarrow(MIN_SIDE_BY_SIDE_WIDTH);
+  const Teams = isNarrow ? StackedTeams : SideBySideTeams;
   return (
     <Card padded={false}>
       <View style={styles.leagueHeader}>
@@ -17,17 +53,9 @@ function SkeletonLeague({ rowCount }: { rowCount: number }) {
       {NAME_WIDTHS.slice(0, rowCount).map(nameWidth => (
         <View key={nameWidth}>
           <Divider />
-          <View style={styles.row}>
+          <View style={[styles.row, isNarrow && styles.stackedRow]}>
             <Skeleton width={34} height={24} radius={radii.pill} />
-            <View style={styles.homeName}>
-              <Skeleton width={nameWidth} height={10} />
-            </View>
-            <Skeleton width={24} height={26} />
-            <Skeleton width={32} height={14} />
-            <Skeleton width={24} height={26} />
-            <View style={styles.awayName}>
-              <Skeleton width={nameWidth} height={10} />
-            </View>
+            <Teams nameWidth={nameWidth} />
             <Skeleton width={PREDICTION_CHIP_WIDTH} height={34} />
           </View>
         </View>
@@ -65,6 +93,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
   },
+  stackedRow: { height: 68 },
+  teams: { flex: 1, gap: spacing.sm },
+  team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   homeName: { flex: 1, alignItems: 'flex-end' },
   awayName: { flex: 1 },
 });

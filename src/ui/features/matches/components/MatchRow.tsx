@@ -10,11 +10,8 @@ import { radii, spacing, toneColors, useIsLargeText, useIsNarrow, useTheme } fro
 import { hasKickedOff, useMatchStatus, type MatchStatusText } from '../hooks/useMatchStatus';
 import { usePredictionChip } from '../hooks/usePredictionChip';
 import { GoalFlash } from './GoalFlash';
-import { LargeTextLayout, SideBySideLayout, StackedLayout } from './MatchRowLayouts';
+import { LargeTextLayout, MIN_SIDE_BY_SIDE_WIDTH, SideBySideLayout, StackedLayout } from './MatchRowLayouts';
 import { PredictionChip } from './PredictionChip';
-
-/** Below this window width, divided by the font scale, two team names do not fit on one line. */
-const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 /** The Postponed or Abandoned tag would truncate a longer word of the away name, so it goes below the score. */
 const MAX_WORD_LENGTH_BESIDE_TAG = 6;

@@ -10,6 +10,8 @@ import { spacing } from '@ui/shared/theme';
 import { hasKickedOff } from '../hooks/useMatchStatus';
 import { PREDICTION_CHIP_WIDTH } from './PredictionChip';
 
+/** Below this window width, divided by the font scale, two team names do not fit on one line. */
+export const MIN_SIDE_BY_SIDE_WIDTH = 350;
 /** A longer word fits beside the score only in smaller type. */
 const MAX_SIDE_BY_SIDE_WORD_LENGTH = 9;
 
