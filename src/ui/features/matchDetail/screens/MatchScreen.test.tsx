@@ -48,6 +48,14 @@ test('summarises the momentum chart in a sentence', async () => {
   ).toBeOnTheScreen();
 });
 
+test('labels the header’s scorers with their team', async () => {
+  await renderMatch({
+    events: [{ minute: 46, addedMinute: 0, type: 'goal', side: 'home', detail: 'B. Ford (penalty)' }],
+  });
+
+  expect(screen.getByLabelText('Goals for Arsenal: Ford 46′ pen')).toBeOnTheScreen();
+});
+
 test('lists the timeline latest first', async () => {
   await renderMatch({
     events: [
