@@ -47,7 +47,17 @@ interface EmptyStateProps {
 }
 
 export function EmptyState(props: EmptyStateProps) {
-  const { icon, title, message, tone = 'primary', actionLabel, actionIcon, onAction, children, style } = props;
+  const {
+    icon,
+    title,
+    message,
+    tone = 'primary',
+    actionLabel,
+    actionIcon,
+    onAction,
+    children,
+    style,
+  } = props;
   return (
     <View style={[styles.container, style]}>
       <PitchIllustration icon={icon} tone={tone} />

@@ -59,7 +59,10 @@ export function getSeriesColors(homeColor: ClubColor, awayColor: ClubColor, them
 }
 
 /** Returns the club's first chromatic colour, else `fallback`. A dark one is lightened, or it would fade to grey. */
-export function getGradientColor(club: { primaryColor: string; secondaryColor: string }, fallback: string): string {
+export function getGradientColor(
+  club: { primaryColor: string; secondaryColor: string },
+  fallback: string,
+): string {
   const color = parseChromaticColor(club.primaryColor) ?? parseChromaticColor(club.secondaryColor);
   if (!color) return fallback;
   const hsl = color.toHsl();

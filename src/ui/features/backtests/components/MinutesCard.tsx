@@ -30,7 +30,9 @@ export function MinutesCard({ countsByMinute }: { countsByMinute: number[] }) {
   // Three-digit counts do not fit side by side on a small phone.
   const hasThreeDigitCounts = maxCount >= 100;
   const isCountShown = ({ count, isBusy }: (typeof bins)[number], index: number) =>
-    isLargeText ? index === bins.indexOf(busiest) : count > 0 && (isBusy || !hasThreeDigitCounts || index % 2 === 0);
+    isLargeText
+      ? index === bins.indexOf(busiest)
+      : count > 0 && (isBusy || !hasThreeDigitCounts || index % 2 === 0);
   const tickInterval = isLargeText ? 4 : 2;
   const labelProps = {
     variant: 'micro',

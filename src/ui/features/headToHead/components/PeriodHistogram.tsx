@@ -90,11 +90,7 @@ export function PeriodHistogram({ headToHead, colors }: { headToHead: HeadToHead
                 color={colors.home}
               />
               <Bar {...barProps} x={centerX + BAR_GAP / 2} count={away} color={colors.away} />
-              <ChartText
-                x={centerX}
-                y={HEIGHT - 3}
-                textAnchor="middle"
-              >
+              <ChartText x={centerX} y={HEIGHT - 3} textAnchor="middle">
                 {period}
               </ChartText>
             </G>

@@ -85,18 +85,10 @@ function LeagueTitle({ match: { league, round } }: { match: Match }) {
   return (
     <>
       <LeagueFlag country={league.country} />
-      <AppText
-        variant="label"
-        numberOfLines={1}
-        style={styles.leagueName}
-      >
+      <AppText variant="label" numberOfLines={1} style={styles.leagueName}>
         {league.name}
         {showsRound && roundLabel !== null && (
-          <AppText
-            variant="label"
-            weight="regular"
-            color="textSecondary"
-          >
+          <AppText variant="label" weight="regular" color="textSecondary">
             {` · ${roundLabel}`}
           </AppText>
         )}

@@ -103,12 +103,7 @@ function StatusBadge({ match }: { match: Match }) {
       <Pulse periodMs={durationsMs.pulse}>
         <Dot color="onPrimary" size={6} />
       </Pulse>
-      <AppText
-        variant="caption"
-        weight="bold"
-        color="onPrimary"
-        tabular
-      >
+      <AppText variant="caption" weight="bold" color="onPrimary" tabular>
         {label}
       </AppText>
     </View>

@@ -16,7 +16,10 @@ export function ScorerList({ teamName, goals }: { teamName: string; goals: Descr
 
   const scorers = goals.map(({ kind, subject, minute, addedMinute }) => {
     const mark = kind === 'penaltyGoal' || kind === 'ownGoal' ? t(`matchDetail.scorerMarks.${kind}`) : '';
-    return { name: subject.replace(LEADING_INITIAL_PATTERN, ''), time: formatMinute(minute, addedMinute) + mark };
+    return {
+      name: subject.replace(LEADING_INITIAL_PATTERN, ''),
+      time: formatMinute(minute, addedMinute) + mark,
+    };
   });
   const shownScorers = scorers.length > MAX_LINE_COUNT ? scorers.slice(0, MAX_LINE_COUNT - 1) : scorers;
   const hiddenCount = scorers.length - shownScorers.length;
@@ -38,7 +41,9 @@ export function ScorerList({ teamName, goals }: { teamName: string; goals: Descr
           </AppText>
         </View>
       ))}
-      {hiddenCount > 0 && <AppText {...TEXT_PROPS}>{t('matchDetail.moreScorers', { count: hiddenCount })}</AppText>}
+      {hiddenCount > 0 && (
+        <AppText {...TEXT_PROPS}>{t('matchDetail.moreScorers', { count: hiddenCount })}</AppText>
+      )}
     </View>
   );
 }
