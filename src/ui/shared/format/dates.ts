@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { NO_BREAK_SPACE } from './lineBreaks';
 
 /** A Date, epoch milliseconds, an ISO timestamp or an ISO day. Results use the device's time zone. */
 type DateInput = Date | number | string;
@@ -23,8 +24,6 @@ export function addDaysToIsoDay(isoDay: string, dayCount: number): string {
 export function formatTime(input: DateInput): string {
   return lightFormat(toDate(input), 'HH:mm');
 }
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const datePatterns = {
   weekday: 'EEE',

@@ -6,6 +6,7 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Banner } from '@ui/shared/components/Banner';
 import { Card } from '@ui/shared/components/Card';
 import { Skeleton } from '@ui/shared/components/Skeleton';
+import { joinComparisons } from '@ui/shared/format/lineBreaks';
 import { spacing } from '@ui/shared/theme';
 
 interface ConditionSummaryCardProps {
@@ -23,7 +24,7 @@ function Summary({ query, isValid, isOffline }: ConditionSummaryCardProps) {
         {query.data.summaryParts.map(({ text, isEmphasized }, index) =>
           isEmphasized ? (
             <AppText key={index} weight="semibold">
-              {text}
+              {joinComparisons(text)}
             </AppText>
           ) : (
             text

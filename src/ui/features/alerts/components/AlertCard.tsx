@@ -8,6 +8,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Toggle } from '@ui/shared/components/Toggle';
 import { formatDate, formatTime, toIsoDay } from '@ui/shared/format/dates';
+import { joinComparisons } from '@ui/shared/format/lineBreaks';
 import { spacing, useIsLargeText } from '@ui/shared/theme';
 import { useAlertToggle } from '../hooks/useAlertToggle';
 
@@ -70,7 +71,7 @@ export function AlertCard({ alert, now, isAtLimit, isOffline, onEdit, onOpenMenu
             {name}
           </AppText>
           <AppText variant="label" weight="regular" color={isActive ? 'textSecondary' : 'textMuted'}>
-            {summary}
+            {joinComparisons(summary)}
           </AppText>
         </TouchTarget>
         {!isLargeText && toggle}
